@@ -1,0 +1,65 @@
+const js = require('@eslint/js');
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+const UNSHIPPED = ['dev', 'test', 'bench', 'scripts'];
+const OUTSIDE_APP = ['device', 'server', ...UNSHIPPED];
+const UI_LAYER = ['Component', 'Control', 'Hooks'];
+
+const forbidImports = (files, directories) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(\\.\\.?/)+(${directories.join('|')})/`,
+            caseSensitive: true,
+            message: `${files.join(', ')} must not import from ${directories.join(', ')}.`,
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = [
+  { ignores: ['android/', 'ios/', 'build/', 'dev/.data/'] },
+  js.configs.recommended,
+  ...reactNativeConfig,
+  {
+    rules: {
+      curly: 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    files: ['server/**', ...UNSHIPPED.map(directory => `${directory}/**`)],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['dev/browser/**', 'test/acceptance/**', 'bench/app/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  forbidImports(['index.js', 'device/**'], ['server', ...UNSHIPPED]),
+  forbidImports(['App.js', 'src/**'], OUTSIDE_APP),
+  forbidImports(
+    ['src/Control/**', 'src/Hooks/**'],
+    [...OUTSIDE_APP, 'Component'],
+  ),
+  forbidImports(['src/Controller/**'], [...OUTSIDE_APP, ...UI_LAYER]),
+  forbidImports(
+    ['src/API/**', 'src/Redux/**'],
+    [...OUTSIDE_APP, ...UI_LAYER, 'Controller'],
+  ),
+  forbidImports(
+    ['src/Core/**', 'src/Themes/**', 'src/Utils/**'],
+    [...OUTSIDE_APP, ...UI_LAYER, 'Controller', 'API', 'Redux'],
+  ),
+  forbidImports(['server/**'], ['src', 'device', ...UNSHIPPED]),
+  forbidImports(['rules/**'], ['src', ...OUTSIDE_APP]),
+];
