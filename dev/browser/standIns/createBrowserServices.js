@@ -1,0 +1,18 @@
+import { connectivity } from '../../../device/connectivity';
+import { storage } from '../../../device/storage';
+import { camera } from './camera';
+import { files } from './files';
+import { keychain } from './keychain';
+import { documentPicker, photoLibrary } from './pickers';
+
+/** Returns the browser's implementations of src/Context/serviceInterfaces.js. */
+export const createBrowserServices = () => ({
+  config: { serverUrl: window.location.origin, deviceName: 'Web browser' },
+  storage,
+  keychain,
+  connectivity,
+  files,
+  camera,
+  photoLibrary,
+  documentPicker,
+});

@@ -1,0 +1,25 @@
+import { getBrand, getModel } from 'react-native-device-info';
+import { serverUrl } from '../app.json';
+import { connectivity } from './connectivity';
+import { createConfig } from './createConfig';
+import { documentPicker } from './files/documentPicker';
+import { files } from './files/files';
+import { keychain } from './keychain';
+import { camera } from './photos/camera';
+import { photoLibrary } from './photos/photoLibrary';
+import { storage } from './storage';
+
+/** Returns the phone's implementations of src/Context/serviceInterfaces.js. */
+export const createDeviceServices = () => ({
+  config: createConfig({
+    serverUrl,
+    deviceName: `${getBrand()} ${getModel()}`,
+  }),
+  storage,
+  keychain,
+  connectivity,
+  files,
+  camera,
+  photoLibrary,
+  documentPicker,
+});

@@ -1,0 +1,24 @@
+import { openFile, shareFile } from './fileExports';
+import {
+  getSize,
+  getUri,
+  hasFile,
+  importFile,
+  listFiles,
+  removeEntry,
+} from './fileStore';
+import { downloadFile, uploadFile } from './fileTransfers';
+
+export const files = {
+  importFile,
+  hasFile,
+  getSize,
+  getUri,
+  listFiles,
+  removeFile: removeEntry,
+  removeDirectory: removeEntry,
+  uploadFile,
+  downloadFile,
+  openFile,
+  shareFile,
+};

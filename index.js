@@ -1,0 +1,10 @@
+import 'react-native-gesture-handler';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import { createDeviceServices } from './device/createDeviceServices';
+
+const services = createDeviceServices();
+const PhoneApp = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

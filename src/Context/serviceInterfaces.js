@@ -1,0 +1,97 @@
+/**
+ * The services that an entry point hands to `App`, each with its required
+ * members. Methods return promises unless stated otherwise.
+ *
+ * A PickedFile is `{ path, fileName, mimeType, sizeBytes }`. Its `path` is a
+ * temporary URI that <Image> and `files.importFile` accept. A photo is always an
+ * upright JPEG with a long edge of at most 1600 px and no location data.
+ */
+const SERVICE_INTERFACES = {
+  /** Values: the build's HTTPS `serverUrl` or null, and `deviceName`. */
+  config: ['serverUrl', 'deviceName'],
+
+  /**
+   * Persistent strings of less than 2 MB each. `getMany(keys)` maps a missing
+   * key to null. `setMany(valuesByKey)` and `removeMany(keys)` are atomic for up
+   * to 999 keys; a larger call is applied in batches, in order.
+   */
+  storage: ['getAllKeys', 'getMany', 'setMany', 'removeMany'],
+
+  /** `getRefreshToken()` resolves to null when no token is stored. */
+  keychain: ['getRefreshToken', 'setRefreshToken', 'clearRefreshToken'],
+
+  /**
+   * `subscribe(healthUrl, listener)` synchronously returns an unsubscribe
+   * function, and replaces any earlier subscription. `listener(isOnline)` tells
+   * whether our server answers, and may receive the same value repeatedly.
+   */
+  connectivity: ['subscribe'],
+
+  /**
+   * The app's private files, by `relativeName`, such as `uploads/<id>`.
+   * - `importFile(sourcePath, relativeName)` copies in a PickedFile's `path`.
+   * - `getUri(relativeName)` resolves to a URI for <Image>.
+   * - `listFiles(directory)` resolves to its direct children, as
+   *   `[{ relativeName, sizeBytes, modifiedAtMs }]`.
+   * - `removeFile(relativeName)` and `removeDirectory(directory)` accept a name
+   *   that doesn't exist.
+   * - `uploadFile({ relativeName, url, method, headers, onProgress })` calls
+   *   `onProgress` with 0 to 1, and `downloadFile({ url, headers, relativeName })`
+   *   stores only a complete 2xx body from our server. Both resolve to
+   *   `{ status, headers, body }` for every HTTP status, with lower-case header
+   *   names and `body` as text (empty for a 2xx download), and reject on a
+   *   network failure or stall.
+   * - `openFile({ relativeName, fileName, mimeType })` opens the system viewer,
+   *   and rejects if no app handles the file. `shareFile` takes the same
+   *   argument and opens the share sheet; cancelling it is not an error.
+   */
+  files: [
+    'importFile',
+    'hasFile',
+    'getSize',
+    'getUri',
+    'listFiles',
+    'removeFile',
+    'removeDirectory',
+    'uploadFile',
+    'downloadFile',
+    'openFile',
+    'shareFile',
+  ],
+
+  /**
+   * `requestPermission()` resolves to 'granted', 'denied', 'blocked' (only the
+   * system settings can change it) or 'unavailable'.
+   * `<Preview ref flashMode style onReady onError />` takes a `flashMode` of
+   * 'off', 'on' or 'auto'. After `onReady({ hasFlash })`,
+   * `ref.current.capturePhoto()` resolves to a PickedFile.
+   */
+  camera: ['requestPermission', 'Preview'],
+
+  /** `pickPhotos()` resolves to PickedFiles, or to [] when cancelled. */
+  photoLibrary: ['pickPhotos'],
+
+  /**
+   * `pickFiles({ kind = 'any', allowsMultiple = true })`, where `kind` may also
+   * be 'csv', resolves to PickedFiles, or to [] when cancelled.
+   */
+  documentPicker: ['pickFiles'],
+};
+
+/** Throws an error that names every service or member missing from `services`. */
+export const assertServices = services => {
+  const missingNames = Object.entries(SERVICE_INTERFACES).flatMap(
+    ([serviceName, memberNames]) => {
+      const service = services?.[serviceName];
+      if (!service) {
+        return [serviceName];
+      }
+      return memberNames
+        .filter(memberName => service[memberName] === undefined)
+        .map(memberName => `${serviceName}.${memberName}`);
+    },
+  );
+  if (missingNames.length > 0) {
+    throw new Error(`services is missing ${missingNames.join(', ')}`);
+  }
+};
