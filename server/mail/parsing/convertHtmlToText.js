@@ -2,7 +2,7 @@ import { compile } from 'html-to-text';
 import { DomUtils, Parser } from 'htmlparser2';
 
 const MAX_LINE_COUNT = 100_000;
-const MAX_TEXT_LENGTH = 1_000_000;
+const MAX_HTML_LENGTH = 2_000_000;
 const MAX_NESTING_COST = 100_000_000;
 
 const LINK_SCHEME = /^(https?:\/\/|mailto:|tel:)/i;
@@ -64,12 +64,9 @@ const convertDocument = compile({
 function isWithinLimits(html) {
   let depth = 0;
   let lineCount = 0;
-  let textLength = 0;
   let nestingCost = 0;
   const isExceeded = () =>
-    lineCount > MAX_LINE_COUNT ||
-    textLength > MAX_TEXT_LENGTH ||
-    nestingCost > MAX_NESTING_COST;
+    lineCount > MAX_LINE_COUNT || nestingCost > MAX_NESTING_COST;
   const addLines = count => {
     lineCount += count;
     nestingCost += count * depth ** 2;
@@ -86,7 +83,7 @@ function isWithinLimits(html) {
       depth -= 1;
     },
     ontext(text) {
-      textLength += text.length;
+      nestingCost += text.length * depth;
       addLines(text.split('\n').length - 1);
     },
   });
@@ -96,5 +93,7 @@ function isWithinLimits(html) {
 
 /** Returns the text of `html`, or null when it is too large or too deep. */
 export function convertHtmlToText(html) {
-  return isWithinLimits(html) ? convertDocument(html) : null;
+  return html.length <= MAX_HTML_LENGTH && isWithinLimits(html)
+    ? convertDocument(html)
+    : null;
 }

@@ -95,7 +95,7 @@ export async function parseInboundMail(rawMail) {
     cc: readAddresses(parsedMail.cc),
     subject,
     text: body.text,
-    attachments: [...readAttachments(parsedMail), ...body.attachments],
+    attachments: readAttachments([...parsedMail.attachments, ...body.parts]),
     headers,
   };
   return {

@@ -46,5 +46,6 @@ export const isSignatureStart = createMatcher(
   /^(--$|sent from |get outlook for )/i,
 );
 
-export const isQuoted = line => line.trimStart().startsWith('>');
+// ">500 kPa" is a measurement.
+export const isQuoted = line => /^>(?![\d$])/.test(line.trimStart());
 export const hasContent = line => line.trim() !== '';

@@ -21,9 +21,9 @@ function cleanFileName(fileName) {
   return shortName.replace(/^[. ]+|[. ]+$/g, '');
 }
 
-/** Returns every part that isn't the body, under a name that is safe to save. */
-export function readAttachments(parsedMail) {
-  return parsedMail.attachments.map((part, index) => {
+/** Gives each mailparser attachment a valid type and a name that is safe to save. */
+export function readAttachments(parts) {
+  return parts.map((part, index) => {
     const mimeType = MIME_TYPE.test(part.contentType)
       ? part.contentType
       : 'application/octet-stream';

@@ -12,7 +12,7 @@ const RECIPIENT_LINE = /^ {0,8}<?([\w.+'-]{1,64}@[\w.-]{1,189})>?(?::|$)/gm;
 const SMTP_ERROR = /(?<![\w.])[45][0-5]\d[ -].+/;
 const DELAY_NOTICE =
   /\bdelay(ed)?\b|warning (message )?only|\bwill (retry|be retried|(keep|continue) (trying|to try))|not yet been delivered/i;
-const FINAL_NOTICE = /\bpermanent(ly)?\b|\bgiv(en|ing) up\b/i;
+const FINAL_NOTICE = /\bpermanent (error|failure)|\bgiv(en|ing) up\b/i;
 
 function readParts(attachments, mimeTypePattern) {
   const contents = attachments

@@ -19,7 +19,7 @@ import {
 const HEADER_FIELDS = [isFromField, isDateField, isToField, isSubjectField];
 const HEADER_BLOCK_LINE_COUNT = 10;
 const MIN_WRAPPED_LENGTH = 72;
-// Answers typed inside a quote without ">" can't be told from the quote itself.
+// Answers typed inside a quote can't be told from the quote itself.
 const INLINE_ANSWER_HINT =
   /\b(answer(s|ed)?|comments|responses?|replies|see)( are| is)? (below|in-?line|in (red|blue|green|bold))\b/i;
 
@@ -83,9 +83,6 @@ function findUnprefixedHistory(lines) {
     if (startIndex >= 0 && !lines.slice(index + 1, index + 4).some(isQuoted)) {
       return startIndex;
     }
-    if (INLINE_ANSWER_HINT.test(line)) {
-      break;
-    }
   }
   return -1;
 }
@@ -99,10 +96,14 @@ function findPrefixedHistory(lines) {
   }
   const previousIndex = lines.slice(0, end).findLastIndex(isOwnText);
   const attributionIndex = findAttributionStart(lines, previousIndex);
-  return {
-    start: attributionIndex >= 0 ? attributionIndex : previousIndex + 1,
-    end,
-  };
+  if (attributionIndex >= 0) {
+    return { start: attributionIndex, end };
+  }
+  // Above a ">" block, a bare "Sam wrote:" is an attribution too.
+  const previousLine = lines[previousIndex];
+  const isBareAttribution =
+    hasAttributionVerb(previousLine) && hasAttributionEnding(previousLine);
+  return { start: isBareAttribution ? previousIndex : previousIndex + 1, end };
 }
 
 function findHistory(lines) {
@@ -127,7 +128,8 @@ export function splitQuotedText(text) {
   const isForward = [...ownLines, quotedLines.find(hasContent)].some(
     isForwardMarker,
   );
-  if (isForward || !ownLines.some(hasContent)) {
+  const hasInlineAnswers = ownLines.some(line => INLINE_ANSWER_HINT.test(line));
+  if (isForward || hasInlineAnswers || !ownLines.some(hasContent)) {
     return unsplit;
   }
   const signature = joinLines(lines.slice(history.end));
