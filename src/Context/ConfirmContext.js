@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Provided by ConfirmProvider. */
+export const ConfirmContext = createContext(null);

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds the services that the entry point hands to App. */
+export const ServicesContext = createContext(null);

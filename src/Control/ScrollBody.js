@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
+import { spacing } from '../Themes';
+import PullToRefresh from './PullToRefresh';
+
+const FOCUSED_FIELD_CLEARANCE = 96;
+// Screen already shrinks for the keyboard, so the library's inset would count it twice.
+const CONTENT_INSET = { bottom: 0 };
+
+/** Screen's scrolling body, which keeps the focused field above the footer and keyboard. */
+const ScrollBody = ({ footerHeight, onRefresh, contentStyle, children }) => (
+  <KeyboardAwareScrollView
+    contentInset={CONTENT_INSET}
+    extraHeight={footerHeight + FOCUSED_FIELD_CLEARANCE}
+    enableResetScrollToCoords={false}
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode="none"
+    refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+    contentContainerStyle={[styles.content, contentStyle]}
+  >
+    {children}
+  </KeyboardAwareScrollView>
+);
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+});
+
+export default ScrollBody;

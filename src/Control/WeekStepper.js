@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/** A period's `label` between buttons named "Previous `unit`" and "Next `unit`". */
+const WeekStepper = ({
+  label,
+  unit = 'week',
+  onPrevious,
+  onNext,
+  isNextDisabled,
+}) => (
+  <View style={styles.row}>
+    <IconButton
+      icon="chevron-left"
+      label={`Previous ${unit}`}
+      onPress={onPrevious}
+    />
+    <AppText
+      aria-live="polite"
+      variant="bodyStrong"
+      align="center"
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+    <IconButton
+      icon="chevron-right"
+      label={`Next ${unit}`}
+      isDisabled={isNextDisabled}
+      onPress={onNext}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+});
+
+export default WeekStepper;
