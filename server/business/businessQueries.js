@@ -1,0 +1,19 @@
+export const BUSINESS_FIELDS = [
+  'name',
+  'abn',
+  'address',
+  'phone',
+  'timeZone',
+  'hourlyRateCents',
+  'paymentTermsDays',
+  'bankAccountName',
+  'bankBsb',
+  'bankAccountNumber',
+];
+
+export function getBusiness(db) {
+  return db
+    .selectFrom('business')
+    .select(BUSINESS_FIELDS)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,49 @@
+import { canSeeAllCustomers } from '@kelpie/rules/permissions';
+import { getPhoneDigits } from '@kelpie/rules/phone';
+import { sql } from 'kysely';
+import { acquireTransactionLock } from '../database/expressions.js';
+import {
+  CUSTOMER_FIELDS,
+  insertCustomer,
+  updateCustomer,
+} from './customerQueries.js';
+
+// Households and offices share a phone, so a match by phone needs the name too.
+function findMatchingCustomer(db, { name, email, phone }) {
+  const filter = email
+    ? sql`email = ${email}`
+    : sql`phone_digits = ${getPhoneDigits(phone)} and lower(name) = lower(${name})`;
+
+  return db
+    .selectFrom('customers')
+    .select(CUSTOMER_FIELDS)
+    .where(filter)
+    .orderBy('createdAt')
+    .executeTakeFirst();
+}
+
+/**
+ * Returns the stored customer that `details` describes, with its empty fields
+ * filled in, or else a new one. A contractor's entry is never matched, as the
+ * match would reveal a customer whom they may not see.
+ */
+export async function findOrCreateCustomer(context, details) {
+  const { db, user } = context;
+  if (user && !canSeeAllCustomers(user)) {
+    return insertCustomer(context, details);
+  }
+
+  await acquireTransactionLock(
+    db,
+    `customer:${details.email || getPhoneDigits(details.phone)}`,
+  );
+  const customer = await findMatchingCustomer(db, details);
+  if (!customer) {
+    return insertCustomer(context, details);
+  }
+
+  const missingEntries = Object.entries(details).filter(
+    ([field, value]) => value && !customer[field],
+  );
+  return updateCustomer(db, customer, Object.fromEntries(missingEntries));
+}

@@ -1,0 +1,107 @@
+import { createTextSchema, idSchema } from '@kelpie/rules/fields';
+import { canSeeAllCustomers } from '@kelpie/rules/permissions';
+import { getPhoneDigits } from '@kelpie/rules/phone';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { toContainsPattern } from '../database/expressions.js';
+import { PAGE_SIZE, buildPage, decodeCursor } from '../database/pagination.js';
+import { errors } from '../errors.js';
+import { buildVisibilityFilter } from '../tickets/ticketAccess.js';
+
+export const CUSTOMER_FIELDS = [
+  'id',
+  'name',
+  'email',
+  'phone',
+  'siteAddress',
+  'suburb',
+  'createdAt',
+];
+
+const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
+
+function selectVisibleCustomers(db, user) {
+  const query = db.selectFrom('customers').select(CUSTOMER_FIELDS);
+  return canSeeAllCustomers(user)
+    ? query
+    : query.where(
+        sql`exists (
+          select from tickets
+          where tickets.customer_id = customers.id and ${buildVisibilityFilter(user)}
+        )`,
+      );
+}
+
+export async function getVisibleCustomer({ db, user }, customerId) {
+  const customer = await selectVisibleCustomers(db, user)
+    .where('id', '=', customerId)
+    .executeTakeFirst();
+  if (!customer) {
+    throw errors.notFound('customer');
+  }
+  return customer;
+}
+
+export function buildCustomerSearchFilter({ text, phoneDigits }) {
+  const filters = [
+    sql`customers.name ilike ${toContainsPattern(text)}`,
+    sql`customers.email = ${text}`,
+  ];
+  if (phoneDigits) {
+    filters.push(
+      sql`customers.phone_digits like ${toContainsPattern(phoneDigits)}`,
+    );
+  }
+  return sql`(${sql.join(filters, sql` or `)})`;
+}
+
+export async function searchCustomers(db, user, terms, cursor) {
+  const customers = await selectVisibleCustomers(db, user)
+    .where(buildCustomerSearchFilter(terms))
+    .$if(Boolean(cursor), query =>
+      query.where(
+        sql`(name, id) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`,
+      ),
+    )
+    .orderBy('name')
+    .orderBy('id')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .execute();
+  return buildPage(customers, ({ name, id }) => [name, id]);
+}
+
+export function listCustomerTickets(db, customerId) {
+  return db
+    .selectFrom('tickets')
+    .select(['id', 'number', 'subject', 'status', 'assigneeId', 'createdAt'])
+    .where('customerId', '=', customerId)
+    .where('deleted', '=', false)
+    .orderBy('number', 'desc')
+    .execute();
+}
+
+function toCustomerRow(fields) {
+  return fields.phone === undefined
+    ? fields
+    : { ...fields, phoneDigits: getPhoneDigits(fields.phone) };
+}
+
+export function insertCustomer({ db, now }, fields) {
+  return db
+    .insertInto('customers')
+    .values({ ...toCustomerRow(fields), createdAt: now })
+    .returning(CUSTOMER_FIELDS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateCustomer(db, customer, changes) {
+  if (Object.keys(changes).length === 0) {
+    return customer;
+  }
+  return db
+    .updateTable('customers')
+    .set(toCustomerRow(changes))
+    .where('id', '=', customer.id)
+    .returning(CUSTOMER_FIELDS)
+    .executeTakeFirstOrThrow();
+}

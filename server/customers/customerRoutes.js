@@ -1,0 +1,78 @@
+import {
+  CONTACT_REQUIRED_MESSAGE,
+  customerEditSchema,
+  hasContactDetails,
+} from '@kelpie/rules/customerSchemas';
+import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
+import { canSeeTicket } from '@kelpie/rules/permissions';
+import { parseSearchQuery } from '@kelpie/rules/search';
+import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
+import { z } from 'zod';
+import { errors } from '../errors.js';
+import {
+  getVisibleCustomer,
+  listCustomerTickets,
+  searchCustomers,
+  updateCustomer,
+} from './customerQueries.js';
+
+// A ticket that the user may not see shows only its number, date and status.
+function toHistoryEntry(user, ticket) {
+  const { id, subject, number, status, createdAt } = ticket;
+  return canSeeTicket(user, ticket)
+    ? { id, subject, number, status, createdAt }
+    : { number, status, createdAt };
+}
+
+async function addTicketHistory({ db, user }, customer) {
+  const tickets = await listCustomerTickets(db, customer.id);
+  return {
+    ...customer,
+    tickets: tickets.map(ticket => toHistoryEntry(user, ticket)),
+  };
+}
+
+export const customerRoutes = [
+  {
+    method: 'GET',
+    url: '/customers',
+    summary: 'Search customers by name, email or phone',
+    access: 'user',
+    schema: {
+      querystring: z.object({
+        q: createTextSchema(MAX_SEARCH_LENGTH).default(''),
+        cursor: createTextSchema(2000).optional(),
+      }),
+    },
+    handler: ({ db, user, query }) =>
+      searchCustomers(db, user, parseSearchQuery(query.q), query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/customers/:id',
+    summary: 'Get a customer with their tickets',
+    access: 'user',
+    schema: { params: idParamsSchema },
+    async handler(context) {
+      const customer = await getVisibleCustomer(context, context.params.id);
+      return addTicketHistory(context, customer);
+    },
+  },
+  {
+    method: 'PATCH',
+    url: '/customers/:id',
+    summary: 'Change fields of a customer',
+    access: 'user',
+    schema: { params: idParamsSchema, body: customerEditSchema },
+    async handler(context) {
+      const { db, params, body } = context;
+      const customer = await getVisibleCustomer(context, params.id);
+
+      const updatedCustomer = await updateCustomer(db, customer, body);
+      if (hasContactDetails(customer) && !hasContactDetails(updatedCustomer)) {
+        throw errors.invalidInput(CONTACT_REQUIRED_MESSAGE);
+      }
+      return addTicketHistory(context, updatedCustomer);
+    },
+  },
+];

@@ -1,0 +1,3 @@
+import { customerRoutes } from './customerRoutes.js';
+
+export const customerFeature = { routes: customerRoutes };

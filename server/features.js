@@ -1,0 +1,23 @@
+import { customerFeature } from './customers/index.js';
+import { noteFeature } from './notes/index.js';
+import { syncFeature } from './sync/index.js';
+import { systemFeature } from './system/index.js';
+import { ticketFeature } from './tickets/index.js';
+
+/**
+ * A feature is an object with any of:
+ * - `routes`: see http/registerRoute.js.
+ * - `jobs`: `{ job_name: (services, payload, job) => Promise }`.
+ * - `cronItems`: `[{ task: 'job_name', match: '* * * * *' }]`.
+ * - `start(services)`: starts a long-lived process and resolves to
+ *   `{ stop, services }`, where `services` are added to the shared ones.
+ */
+export const features = [
+  systemFeature,
+  customerFeature,
+  ticketFeature,
+  noteFeature,
+  syncFeature,
+];
+
+export const routes = features.flatMap(feature => feature.routes ?? []);

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { API_HEADER, API_VERSION } from '@kelpie/rules/protocol';
+import Fastify, { LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { errors } from '../errors.js';
+import { sendError } from './errorHandler.js';
+import { registerRoute } from './registerRoute.js';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 4096;
+
+// The route pattern is logged, not the URL, which can hold a token or a search.
+function logResponse(request, reply, done) {
+  request.log.info(
+    {
+      method: request.method,
+      route: request.routeOptions.url,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      userId: request.session?.user.id,
+    },
+    'Request completed',
+  );
+  done();
+}
+
+function setCommonHeaders(request, reply, done) {
+  reply.headers({
+    [API_HEADER]: API_VERSION,
+    'cache-control': 'no-store',
+    'x-request-id': request.id,
+  });
+  done();
+}
+
+export async function createHttpServer(services, routes) {
+  const { settings, logger } = services;
+  const app = Fastify({
+    https: settings.tls,
+    trustProxy: settings.trustProxy,
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: sendError,
+  });
+
+  app.decorateRequest('session', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw errors.notFound('page');
+  });
+  app.addHook('onRequest', setCommonHeaders);
+  app.addHook('onResponse', logResponse);
+
+  await app.register(helmet);
+  await app.register(formBody);
+  await app.register(compress, { global: false });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+  });
+  await app.register(rateLimit, {
+    global: false,
+    keyGenerator: request => request.session?.user.id ?? request.ip,
+    errorResponseBuilder: errors.rateLimited,
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Kelpie', version: API_VERSION },
+      components: {
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const route of routes) {
+    registerRoute(app, services, route);
+  }
+  return app;
+}

@@ -1,0 +1,26 @@
+import { createLogger } from './logger.js';
+import { createSmtpMailer } from './mail/smtpMailer.js';
+import { runCommand } from './runCommand.js';
+import { readSettings } from './settings.js';
+import { startServer } from './startServer.js';
+import { systemClock } from './systemClock.js';
+
+await runCommand(async () => {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+
+  const server = await startServer({
+    settings,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.smtpUrl),
+  });
+  await server.startJobWorker();
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      logger.info({ signal }, 'Draining requests and jobs');
+      await server.close();
+    });
+  }
+});

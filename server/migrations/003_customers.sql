@@ -1,0 +1,16 @@
+create table customers (
+  id uuid primary key default gen_random_uuid(),
+  name text not null check (name <> ''),
+  -- Not unique: a contractor's entry is never matched to an existing customer.
+  email text not null default '',
+  phone text not null default '',
+  phone_digits text not null default '',
+  site_address text not null default '',
+  suburb text not null default '',
+  created_at timestamptz(3) not null
+);
+
+create index on customers (email);
+create index on customers (name, id);
+create index on customers using gin (name gin_trgm_ops);
+create index on customers using gin (phone_digits gin_trgm_ops);

@@ -1,0 +1,3 @@
+import { ticketRoutes } from './ticketRoutes.js';
+
+export const ticketFeature = { routes: ticketRoutes };

@@ -1,0 +1,56 @@
+export const eventSection = {
+  name: 'events',
+  table: 'ticketEvents',
+  fields: ['id', 'actorId', 'field', 'fromValue', 'toValue', 'createdAt'],
+};
+
+// Event values are text. A booking is an ISO 8601 interval, "start/end".
+function getTrackedValues(ticket) {
+  return {
+    assigneeId: ticket.assigneeId,
+    booking:
+      ticket.scheduledStart &&
+      `${ticket.scheduledStart}/${ticket.scheduledEnd ?? ''}`,
+    status: ticket.status,
+    priority: ticket.priority,
+    deleted: String(ticket.deleted),
+  };
+}
+
+/** One event for each tracked value that differs between two versions of a ticket. */
+export function buildChangeEvents(previousTicket, nextTicket) {
+  const nextValues = getTrackedValues(nextTicket);
+
+  return Object.entries(getTrackedValues(previousTicket))
+    .filter(([field, fromValue]) => fromValue !== nextValues[field])
+    .map(([field, fromValue]) => ({
+      ticketId: nextTicket.id,
+      field,
+      fromValue,
+      toValue: nextValues[field],
+    }));
+}
+
+export async function insertEvents({ db, user, now }, events) {
+  if (events.length > 0) {
+    await db
+      .insertInto('ticketEvents')
+      .values(
+        events.map(event => ({
+          ...event,
+          actorId: user?.id ?? null,
+          createdAt: now,
+        })),
+      )
+      .execute();
+  }
+}
+
+export function listEventsSince(db, ticketId, since) {
+  return db
+    .selectFrom('ticketEvents')
+    .select(['field', 'fromValue'])
+    .where('ticketId', '=', ticketId)
+    .where('createdAt', '>=', since)
+    .execute();
+}

@@ -1,0 +1,78 @@
+import { idParamsSchema } from '@kelpie/rules/fields';
+import { isAdmin } from '@kelpie/rules/permissions';
+import {
+  newTicketSchema,
+  ticketEditSchema,
+  ticketIdsSchema,
+  ticketListQuerySchema,
+} from '@kelpie/rules/ticketSchemas';
+import { errors } from '../errors.js';
+import { createTicketFromInput } from './createTicket.js';
+import { editTicket } from './editTicket.js';
+import { assertTicketVisible } from './ticketAccess.js';
+import { setTicketsDeleted } from './ticketDeletion.js';
+import { findTicketDocument } from './ticketDocument.js';
+import { listTicketCards } from './ticketListQueries.js';
+
+export const ticketRoutes = [
+  {
+    method: 'GET',
+    url: '/tickets',
+    summary: 'List or search tickets',
+    access: 'user',
+    schema: { querystring: ticketListQuerySchema },
+    handler({ db, user, query }) {
+      if (query.tab === 'all' && !isAdmin(user)) {
+        throw errors.forbidden('Only an admin can list all tickets');
+      }
+      return listTicketCards(db, user, query);
+    },
+  },
+  {
+    method: 'POST',
+    url: '/tickets',
+    summary: 'Create a ticket',
+    access: 'user',
+    schema: { body: newTicketSchema },
+    async handler(context) {
+      const ticket = await createTicketFromInput(context, context.body);
+      return findTicketDocument(context.db, ticket.id);
+    },
+  },
+  {
+    method: 'GET',
+    url: '/tickets/:id',
+    summary: 'Get a ticket with its customer and timeline',
+    access: 'user',
+    schema: { params: idParamsSchema },
+    async handler({ db, user, params }) {
+      const ticket = await findTicketDocument(db, params.id);
+      assertTicketVisible(user, ticket);
+      return ticket;
+    },
+  },
+  {
+    method: 'PATCH',
+    url: '/tickets/:id',
+    summary: 'Change fields of a ticket',
+    access: 'user',
+    schema: { params: idParamsSchema, body: ticketEditSchema },
+    handler: context => editTicket(context, context.params.id, context.body),
+  },
+  {
+    method: 'POST',
+    url: '/tickets/delete',
+    summary: 'Soft-delete tickets',
+    access: 'admin',
+    schema: { body: ticketIdsSchema },
+    handler: context => setTicketsDeleted(context, context.body.ids, true),
+  },
+  {
+    method: 'POST',
+    url: '/tickets/restore',
+    summary: 'Undo the deletion of tickets',
+    access: 'admin',
+    schema: { body: ticketIdsSchema },
+    handler: context => setTicketsDeleted(context, context.body.ids, false),
+  },
+];

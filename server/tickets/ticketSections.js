@@ -1,0 +1,9 @@
+import { noteSection } from '../notes/noteQueries.js';
+import { eventSection } from './ticketEvents.js';
+
+/**
+ * The lists of records in a ticket document. Each is `{ name, table, fields }`,
+ * for a table with `id`, `ticket_id` and `created_at`. `computedFields`
+ * optionally maps more field names to SQL expressions over the table's row.
+ */
+export const ticketSections = [noteSection, eventSection];

@@ -1,0 +1,35 @@
+import {
+  notifyAssignment,
+  notifyBooking,
+} from '../notifications/ticketNotifications.js';
+import { buildChangeEvents, insertEvents } from './ticketEvents.js';
+import { updateTicketRow } from './ticketQueries.js';
+
+/**
+ * Saves `changes` to a locked ticket, with their timeline events and
+ * notifications. Without `context.user`, the events are recorded as automatic.
+ */
+export async function updateTicket(context, ticket, changes) {
+  const changedEntries = Object.entries(changes).filter(
+    ([field, value]) => ticket[field] !== value,
+  );
+  if (changedEntries.length === 0) {
+    return ticket;
+  }
+
+  const updatedTicket = await updateTicketRow(context.db, ticket.id, {
+    ...Object.fromEntries(changedEntries),
+    updatedAt: context.now,
+    lastActivityAt: context.now,
+  });
+  const events = buildChangeEvents(ticket, updatedTicket);
+  await insertEvents(context, events);
+
+  const hasChanged = field => events.some(event => event.field === field);
+  if (updatedTicket.assigneeId && hasChanged('assigneeId')) {
+    await notifyAssignment(context, updatedTicket);
+  } else if (updatedTicket.assigneeId && hasChanged('booking')) {
+    await notifyBooking(context, updatedTicket);
+  }
+  return updatedTicket;
+}

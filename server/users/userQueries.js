@@ -1,0 +1,38 @@
+export const USER_FIELDS = [
+  'id',
+  'email',
+  'name',
+  'role',
+  'isContractor',
+  'signatureHtml',
+  'active',
+  'mustChangePassword',
+  'createdAt',
+];
+
+export function findUser(db, userId) {
+  return db
+    .selectFrom('users')
+    .select(USER_FIELDS)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}
+
+/** What every user may know about the others. Disabled users stay, as timelines name them. */
+export function listColleagues(db) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name', 'role', 'isContractor', 'active'])
+    .orderBy('name')
+    .execute();
+}
+
+export async function listActiveUserIds(db, { role } = {}) {
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('active', '=', true)
+    .$if(role !== undefined, query => query.where('role', '=', role))
+    .execute();
+  return users.map(user => user.id);
+}
