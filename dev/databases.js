@@ -1,0 +1,55 @@
+import pg from 'pg';
+import { getConnectionOptions } from '../server/database/createPool.js';
+import { SettingsError } from '../server/settings.js';
+
+const DEFAULT_DATABASE_URL = 'postgres://localhost/postgres';
+
+const adminUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+
+/** The URL of the database `name` on the PostgreSQL server that DATABASE_URL names. */
+export function getDatabaseUrl(name) {
+  const url = new URL(adminUrl);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+/** Runs `action` with a connection that can create and drop databases. */
+export async function withAdminClient(action) {
+  const client = new pg.Client(getConnectionOptions(adminUrl));
+  try {
+    await client.connect();
+  } catch (error) {
+    throw new SettingsError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or set DATABASE_URL=postgres://user:password@host/postgres for a role that can create databases.`,
+    );
+  }
+  try {
+    return await action(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database `name` unless it exists, and resolves to its URL. */
+export function ensureDatabase(name) {
+  return withAdminClient(async client => {
+    const { rowCount } = await client.query(
+      'select from pg_database where datname = $1',
+      [name],
+    );
+    if (rowCount === 0) {
+      await client.query(
+        `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      );
+    }
+    return getDatabaseUrl(name);
+  });
+}
+
+export function dropDatabase(name) {
+  return withAdminClient(client =>
+    client.query(
+      `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
+    ),
+  );
+}

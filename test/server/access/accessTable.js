@@ -1,0 +1,36 @@
+import { readdir } from 'node:fs/promises';
+import { createTicket } from '../../support/fixtures.js';
+
+const ROWS_DIRECTORY = new URL('./rows/', import.meta.url);
+
+/**
+ * One row for each route, gathered from the files in rows/:
+ * - `route`: 'METHOD /pattern'.
+ * - `expected`: the status for each caller.
+ * - `prepare({ server, ticket, assignee, admin, caller })`: optional. Creates
+ *   what the route needs and returns a valid request's
+ *   `{ params, query, body, headers }`. `:id` defaults to the ticket's id.
+ */
+export const accessTable = [];
+for (const fileName of await readdir(ROWS_DIRECTORY)) {
+  const { rows } = await import(new URL(fileName, ROWS_DIRECTORY));
+  accessTable.push(...rows);
+}
+
+/** Builds a valid request for `row` against a new ticket of `actors.assignee`. */
+export async function prepareRequest(row, actors) {
+  const ticket = await createTicket(actors.admin, {
+    assigneeId: actors.assignee.id,
+  });
+  const prepared = (await row.prepare?.({ ...actors, ticket })) ?? {};
+  return { ...prepared, params: { id: ticket.id, ...prepared.params } };
+}
+
+export function sendRequest(caller, row, { params, query, body, headers }) {
+  const [method, pattern] = row.route.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(params[name]),
+  );
+  const search = query ? `?${new URLSearchParams(query)}` : '';
+  return caller.request(method, path + search, body, headers);
+}
