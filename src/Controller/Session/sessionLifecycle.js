@@ -1,0 +1,105 @@
+import { Mutex } from 'async-mutex';
+import { createClient } from '../../API/createClient';
+import { createSignedInClient } from '../../API/createSignedInClient';
+import { serverApi } from '../../API/serverApi';
+import {
+  CACHE_PREFIX,
+  DEVICE_PREFIX,
+  getUserPrefixes,
+} from '../../Core/storageKeys';
+import { deviceSettingsChanged } from '../../Redux/deviceSlice';
+import { recordSlices } from '../../Redux/recordSlices';
+import { selectIsOnline, selectServerUrl } from '../../Redux/selectors';
+import { sessionClosed, sessionOpened } from '../../Redux/sessionActions';
+import { startFailed } from '../../Redux/sessionSlice';
+import { reachabilityChanged } from '../../Redux/syncSlice';
+import { loadDeviceSettings } from '../deviceSettings';
+
+/** Returns a client without credentials, for `serverUrl` or else the stored address. */
+export const createServerClient =
+  serverUrl =>
+  (dispatch, getState, { services }) =>
+    createClient({
+      serverUrl: serverUrl ?? selectServerUrl(getState()),
+      httpAdapter: services.httpAdapter,
+      onReachability(isReachable) {
+        if (isReachable !== selectIsOnline(getState())) {
+          dispatch(reachabilityChanged(isReachable));
+        }
+      },
+    });
+
+async function clearCache(storage, keptPrefix) {
+  const keys = await storage.listKeys(CACHE_PREFIX);
+  await storage.removeRecords(
+    keys.filter(key => !keptPrefix || !key.startsWith(keptPrefix)),
+  );
+}
+
+/** Ends the sign-in on this phone and clears the cache. Unsent work stays in storage. */
+export const closeSession =
+  ({ wasExpired }) =>
+  async (dispatch, _getState, runtime) => {
+    const { session, storage, services } = runtime;
+    if (!session?.isOpen) {
+      return;
+    }
+    session.isOpen = false;
+    session.client.close();
+
+    try {
+      await storage.removeRecords([`${DEVICE_PREFIX}user`]);
+      await services.keychain.clearRefreshToken();
+      await clearCache(storage);
+    } finally {
+      dispatch(sessionClosed({ wasExpired }));
+      dispatch(deviceSettingsChanged({ user: null }));
+      dispatch(serverApi.util.resetApiState());
+    }
+  };
+
+/** Loads the stored records of `user`. It makes no request, so it works offline. */
+export const openSession =
+  (user, accessToken) => async (dispatch, _getState, runtime) => {
+    const { storage, services } = runtime;
+    const prefixes = getUserPrefixes(user.id);
+
+    await clearCache(storage, prefixes.cache);
+    const recordEntries = await Promise.all(
+      recordSlices.map(async ({ name }) => [
+        name,
+        await storage.readRecords(prefixes[name]),
+      ]),
+    );
+
+    runtime.session = {
+      isOpen: true,
+      storage,
+      services,
+      prefixes,
+      client: createSignedInClient(dispatch(createServerClient()), {
+        accessToken,
+        keychain: services.keychain,
+        onExpired: () => dispatch(closeSession({ wasExpired: true })),
+      }),
+      // Held by sends and syncs, so an old response never overwrites a newer one.
+      syncLock: new Mutex(),
+      uploadLock: new Mutex(),
+      queueLock: new Mutex(),
+    };
+    dispatch(sessionOpened(Object.fromEntries(recordEntries)));
+  };
+
+/** Restores the installation's settings and its sign-in, if it has one. */
+export const restoreSession = () => async (dispatch, getState) => {
+  try {
+    await dispatch(loadDeviceSettings());
+    const { user } = getState().device;
+    await dispatch(
+      user ? openSession(user) : sessionClosed({ wasExpired: false }),
+    );
+  } catch (error) {
+    console.error('Failed to read the stored session', error);
+    dispatch(startFailed());
+  }
+};

@@ -1,0 +1,50 @@
+import { invalidateServerData } from '../../API/serverApi';
+import { syncFinished } from '../../Redux/syncSlice';
+import { sendLane } from '../Outbox/sendLane';
+import { pullChanges, pullTicket } from './pullChanges';
+
+/**
+ * Sends the queued changes, then pulls the server's. Never rejects: a failure
+ * is stored in the sync slice, and the scheduler retries.
+ */
+export const synchronize =
+  () =>
+  (dispatch, _getState, { session }) => {
+    // Callers that arrive while a run waits for the lock share that run.
+    session.waitingSync ??= session.syncLock.runExclusive(async () => {
+      session.waitingSync = null;
+      try {
+        await dispatch(sendLane(session, { isUpload: false }));
+        await dispatch(pullChanges(session));
+        dispatch(invalidateServerData());
+        dispatch(syncFinished(null));
+      } catch (error) {
+        dispatch(syncFinished(session.isOpen ? error.message : null));
+      }
+    });
+    return session.waitingSync;
+  };
+
+/** Sends the queued files, without holding up other changes. Never rejects. */
+export const sendUploads =
+  () =>
+  async (dispatch, _getState, { session }) => {
+    try {
+      const attemptCount = await session.uploadLock.runExclusive(() =>
+        dispatch(sendLane(session, { isUpload: true })),
+      );
+      if (attemptCount > 0) {
+        await dispatch(synchronize());
+      }
+    } catch (error) {
+      dispatch(syncFinished(session.isOpen ? error.message : null));
+    }
+  };
+
+/** Fetches one ticket into the cache. Rejects with an ApiError. */
+export const refreshTicket =
+  ticketId =>
+  (dispatch, _getState, { session }) =>
+    session.syncLock.runExclusive(() =>
+      dispatch(pullTicket(session, ticketId)),
+    );

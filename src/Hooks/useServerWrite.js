@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { isRefusal } from '../API/ApiError';
+import { refreshTicket } from '../Controller/Sync/synchronize';
+import { generateId } from '../Core/generateId';
+import { selectIsOnline } from '../Redux/selectors';
+import { syncRequested } from '../Redux/syncSlice';
+import { showErrorToast } from '../Utils/toast';
+
+/**
+ * Returns `write(args)` for a `defineWrite` endpoint. It resolves to the
+ * response, or shows the failure in a toast and resolves to null.
+ *
+ * The idempotency key, and with `createsRecord` the new record's `id`, stay the
+ * same until the server answers, so trying again after a timeout never acts
+ * twice. With `args.ticketId`, that ticket is refreshed before it resolves.
+ */
+const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const pendingIds = useRef(new Map());
+
+  return async (args = {}) => {
+    if (!selectIsOnline(store.getState())) {
+      showErrorToast('Connect to send');
+      dispatch(syncRequested());
+      return null;
+    }
+
+    // An edited create keeps its key, as its first version may have been saved.
+    const attemptKey = createsRecord ? 'create' : JSON.stringify(args);
+    const id = pendingIds.current.get(attemptKey) ?? generateId();
+    pendingIds.current.set(attemptKey, id);
+
+    const { data, error } = await dispatch(
+      endpoint.initiate(
+        { ...(createsRecord && { id }), ...args, idempotencyKey: id },
+        { track: false },
+      ),
+    );
+    if (!error || isRefusal(error)) {
+      pendingIds.current.delete(attemptKey);
+      if (args.ticketId) {
+        // If this fails, the sync that is requested next retries it.
+        await dispatch(refreshTicket(args.ticketId)).catch(() => {});
+      }
+      dispatch(syncRequested());
+    }
+    if (error) {
+      showErrorToast(error.message);
+      return null;
+    }
+    return data;
+  };
+};
+
+export default useServerWrite;
