@@ -1,5 +1,5 @@
 import { createReader } from 'exifreader/core';
-import { heic, jpeg, png, webp } from 'exifreader/formats';
+import { allFormats } from 'exifreader/formats';
 import { Orientation } from 'exifreader/tags/exif';
 
 export const UPRIGHT = { degrees: 0, isMirrored: false };
@@ -15,7 +15,7 @@ const CORRECTIONS_BY_EXIF_VALUE = {
 };
 
 const reader = createReader({
-  formats: [jpeg, png, webp, heic],
+  formats: allFormats,
   tags: [Orientation],
 });
 
@@ -24,6 +24,14 @@ const reader = createReader({
  * `degrees`, then mirror it horizontally if `isMirrored`.
  */
 export const readOrientation = async arrayBuffer => {
-  const tags = await reader.load(arrayBuffer);
-  return CORRECTIONS_BY_EXIF_VALUE[tags.exif?.Orientation?.value] ?? UPRIGHT;
+  try {
+    const tags = await reader.load(arrayBuffer);
+    return CORRECTIONS_BY_EXIF_VALUE[tags.exif?.Orientation?.value] ?? UPRIGHT;
+  } catch (error) {
+    // Android also decodes formats that have no EXIF data, such as BMP.
+    if (error.name === 'UnsupportedFormatError') {
+      return UPRIGHT;
+    }
+    throw error;
+  }
 };

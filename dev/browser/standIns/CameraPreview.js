@@ -1,52 +1,46 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { createPhotoName } from '../../../device/photos/photoFormat';
-import { closeStream, openCameraStream } from './cameraStream';
 import { compressPhoto } from './pickedFiles';
+import { startCameraFeed } from './startCameraFeed';
+
+const CANVAS_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'contain',
+};
 
 const CameraPreview = ({ ref, style, onReady, onError }) => {
-  const videoRef = useRef(null);
-  const reportError = useEffectEvent(error => onError(error));
+  const canvasRef = useRef(null);
+  // hasFlash is true so that the screen shows its flash control, as on a phone.
+  const reportReady = useEffectEvent(() => onReady({ hasFlash: true }));
+  const reportFailure = useEffectEvent(error => onError(error));
 
   useEffect(() => {
-    const video = videoRef.current;
-    const attaching = openCameraStream().then(
-      stream => {
-        video.srcObject = stream;
+    const feedPromise = startCameraFeed(canvasRef.current).then(
+      stopFeed => {
+        reportReady();
+        return stopFeed;
       },
-      error => reportError(error),
+      error => {
+        reportFailure(error);
+      },
     );
     return () => {
-      attaching.then(() => closeStream(video.srcObject));
+      feedPromise.then(stopFeed => stopFeed?.());
     };
   }, []);
 
   useImperativeHandle(ref, () => ({
-    capturePhoto: () => compressPhoto(videoRef.current, createPhotoName()),
+    capturePhoto: () => compressPhoto(canvasRef.current, createPhotoName()),
   }));
 
-  // hasFlash is true so that the screen shows its flash control, as on a phone.
   return (
     <View style={style}>
-      <video
-        ref={videoRef}
-        style={styles.video}
-        autoPlay
-        muted
-        playsInline
-        onLoadedData={() => onReady({ hasFlash: true })}
-      />
+      <canvas ref={canvasRef} style={CANVAS_STYLE} />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  video: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    objectFit: 'contain',
-  },
-});
 
 export default CameraPreview;

@@ -1,10 +1,11 @@
 import CameraPreview from './CameraPreview';
-import { closeStream, openCameraStream } from './cameraStream';
+import { startCameraFeed } from './startCameraFeed';
 
 export const camera = {
   requestPermission: async () => {
     try {
-      closeStream(await openCameraStream());
+      const stopFeed = await startCameraFeed(document.createElement('canvas'));
+      stopFeed();
       return 'granted';
     } catch (error) {
       return error.name === 'NotAllowedError' ? 'blocked' : 'unavailable';

@@ -11,7 +11,7 @@ export const createPickedFile = (blob, fileName) => ({
   sizeBytes: blob.size,
 });
 
-/** Encodes `source`, a Blob or a video or canvas element, as a PickedFile. */
+/** Encodes `source`, a Blob or a canvas, as a PickedFile. */
 export const compressPhoto = async (source, fileName) => {
   // createImageBitmap applies the EXIF orientation, and a canvas keeps no tags.
   const bitmap = await createImageBitmap(source);
