@@ -1,3 +1,4 @@
+import { attachmentSection } from '../attachments/attachmentQueries.js';
 import { noteSection } from '../notes/noteQueries.js';
 import { eventSection } from './ticketEvents.js';
 
@@ -6,4 +7,4 @@ import { eventSection } from './ticketEvents.js';
  * for a table with `id`, `ticket_id` and `created_at`. `computedFields`
  * optionally maps more field names to SQL expressions over the table's row.
  */
-export const ticketSections = [noteSection, eventSection];
+export const ticketSections = [noteSection, attachmentSection, eventSection];

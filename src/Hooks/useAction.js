@@ -6,7 +6,7 @@ import { showErrorToast } from '../Utils/toast';
  * Returns `runAction(thunk)`, which resolves to whether the thunk succeeded and
  * shows a failure's message in a toast.
  */
-const useAction = () => {
+export const useAction = () => {
   const dispatch = useDispatch();
 
   return useCallback(
@@ -22,5 +22,3 @@ const useAction = () => {
     [dispatch],
   );
 };
-
-export default useAction;

@@ -7,7 +7,7 @@ import { saveLastSeen } from '../Controller/lastSeen';
  * Returns `freshData`, or else what this read last gave, even before a restart.
  * A refusal, such as a 404, discards both.
  */
-const useLastSeen = ({ endpoint, args, freshData, error, isCached }) => {
+export const useLastSeen = ({ endpoint, args, freshData, error, isCached }) => {
   const dispatch = useDispatch();
   const key = `${endpoint.name} ${JSON.stringify(args ?? {})}`;
   const lastSeenData = useSelector(state => state.lastSeen[key]);
@@ -23,5 +23,3 @@ const useLastSeen = ({ endpoint, args, freshData, error, isCached }) => {
 
   return isRefused ? undefined : (freshData ?? lastSeenData);
 };
-
-export default useLastSeen;

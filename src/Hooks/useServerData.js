@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import useLastSeen from './useLastSeen';
+import { useLastSeen } from './useLastSeen';
 
 /**
  * Reads a `defineRead` endpoint. `data` is what was last seen, at once, and is
  * refetched when the screen gains focus and after every write or sync.
  * Options are RTK Query's, and `isCached: false` for data that must be current.
  */
-const useServerData = (endpoint, args, options = {}) => {
+export const useServerData = (endpoint, args, options = {}) => {
   const { isCached = true, skip = false, ...queryOptions } = options;
   const isFocused = useIsFocused();
   const { currentData, error, refetch } = endpoint.useQuery(args, {
@@ -28,5 +28,3 @@ const useServerData = (endpoint, args, options = {}) => {
     isLoading: !skip && data === undefined && !error,
   };
 };
-
-export default useServerData;

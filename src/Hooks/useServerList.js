@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import useLastSeen from './useLastSeen';
+import { useLastSeen } from './useLastSeen';
 
 /**
  * Like useServerData, for a `definePagedRead` endpoint. `data` is the items of
  * the pages loaded so far. Only the first page is kept for offline use.
  */
-const useServerList = (endpoint, args, options = {}) => {
+export const useServerList = (endpoint, args, options = {}) => {
   const { isCached = true, skip = false } = options;
   const isFocused = useIsFocused();
   // Reading apart from subscribing keeps the pages, and the scroll position, while unfocused.
@@ -46,5 +46,3 @@ const useServerList = (endpoint, args, options = {}) => {
     isLoadingMore: isFetchingNextPage,
   };
 };
-
-export default useServerList;

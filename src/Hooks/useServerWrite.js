@@ -15,7 +15,7 @@ import { showErrorToast } from '../Utils/toast';
  * same until the server answers, so trying again after a timeout never acts
  * twice. With `args.ticketId`, that ticket is refreshed before it resolves.
  */
-const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
+export const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
   const dispatch = useDispatch();
   const store = useStore();
   const pendingIds = useRef(new Map());
@@ -53,5 +53,3 @@ const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
     return data;
   };
 };
-
-export default useServerWrite;

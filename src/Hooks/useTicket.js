@@ -2,7 +2,5 @@ import { useSelector } from 'react-redux';
 import { selectTicket } from '../Redux/ticketSelectors';
 
 /** A whole ticket with unsent changes laid over it, or undefined if the phone doesn't hold it. */
-const useTicket = ticketId =>
+export const useTicket = ticketId =>
   useSelector(state => selectTicket(state, ticketId));
-
-export default useTicket;

@@ -18,4 +18,8 @@ import { editTicket } from './editTicket';
  * - `rebaseBody(body, ticket)`: the body to send when the user retries.
  * - `releaseItem(item, { services, wasSent })`: cleans up after removal.
  */
-export const operations = { addNote, createTicket, editTicket };
+export const operations = {
+  addNote,
+  createTicket,
+  editTicket,
+};

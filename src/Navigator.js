@@ -1,0 +1,106 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useSelector } from 'react-redux';
+import LaunchScreen from './Component/Launch/LaunchScreen';
+import BottomBar from './Control/BottomBar';
+import { useNavigationTheme } from './Hooks/useNavigationTheme';
+import {
+  selectIsAdmin,
+  selectIsSessionReady,
+  selectSessionStatus,
+} from './Redux/selectors';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+// Each is `{ name, icon, component, isAdminOnly }`.
+const TABS = [
+  // Everyone
+  // Admins
+];
+
+const SIGNED_OUT_SCREENS = {};
+
+const TEMPORARY_PASSWORD_SCREENS = {};
+
+const USER_SCREENS = {
+  // Tickets
+  // Customers
+  // Replies
+  // Attachments
+  // Time
+  // Money
+  // Profile
+  // Notifications and sync
+};
+
+const ADMIN_SCREENS = {
+  // Team and business
+  // Mailbox
+  // Accounts
+};
+
+// FlashList mounts every row unless its screen has a bounded height.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const TAB_OPTIONS = { headerShown: false };
+
+const renderBottomBar = props => <BottomBar {...props} />;
+
+const HomeTabs = () => {
+  const isAdmin = useSelector(selectIsAdmin);
+
+  return (
+    <Tab.Navigator
+      tabBar={renderBottomBar}
+      screenOptions={TAB_OPTIONS}
+      detachInactiveScreens={false}
+    >
+      {TABS.filter(tab => isAdmin || !tab.isAdminOnly).map(tab => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={{ icon: tab.icon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+function getScreens({ status, isSessionReady, isAdmin }) {
+  if (status === 'signedOut') {
+    return SIGNED_OUT_SCREENS;
+  }
+  if (!isSessionReady) {
+    return TEMPORARY_PASSWORD_SCREENS;
+  }
+  return { Home: HomeTabs, ...USER_SCREENS, ...(isAdmin && ADMIN_SCREENS) };
+}
+
+const Navigator = () => {
+  const theme = useNavigationTheme();
+  const status = useSelector(selectSessionStatus);
+  const isSessionReady = useSelector(selectIsSessionReady);
+  const isAdmin = useSelector(selectIsAdmin);
+
+  if (status === 'starting' || status === 'failed') {
+    return <LaunchScreen hasFailed={status === 'failed'} />;
+  }
+
+  const screens = getScreens({ status, isSessionReady, isAdmin });
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        detachInactiveScreens={false}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Navigator;
