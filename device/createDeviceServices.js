@@ -2,6 +2,7 @@ import { getBrand, getModel } from 'react-native-device-info';
 import { serverUrl } from '../app.json';
 import { connectivity } from './connectivity';
 import { createConfig } from './createConfig';
+import DateTimePicker from './DateTimePicker';
 import { documentPicker } from './files/documentPicker';
 import { files } from './files/files';
 import { keychain } from './keychain';
@@ -15,6 +16,7 @@ export const createDeviceServices = () => ({
     serverUrl,
     deviceName: `${getBrand()} ${getModel()}`,
   }),
+  httpAdapter: 'xhr',
   storage,
   keychain,
   connectivity,
@@ -22,4 +24,5 @@ export const createDeviceServices = () => ({
   camera,
   photoLibrary,
   documentPicker,
+  DateTimePicker,
 });

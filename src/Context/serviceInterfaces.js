@@ -10,10 +10,14 @@ const SERVICE_INTERFACES = {
   /** Values: the build's HTTPS `serverUrl` or null, and `deviceName`. */
   config: ['serverUrl', 'deviceName'],
 
+  /** The `adapter` option of axios: an adapter's name, or a function. */
+  httpAdapter: [],
+
   /**
-   * Persistent strings of less than 2 MB each. `getMany(keys)` maps a missing
-   * key to null. `setMany(valuesByKey)` and `removeMany(keys)` are atomic for up
-   * to 999 keys; a larger call is applied in batches, in order.
+   * Persistent strings of any length; calls run in the order they were made.
+   * `getMany(keys)` maps a missing key to null. `setMany(valuesByKey)` and
+   * `removeMany(keys)` are atomic for up to 999 keys, counting a value once per
+   * 250,000 characters. A larger call is applied in batches of whole values.
    */
   storage: ['getAllKeys', 'getMany', 'setMany', 'removeMany'],
 
@@ -76,6 +80,9 @@ const SERVICE_INTERFACES = {
    * be 'csv', resolves to PickedFiles, or to [] when cancelled.
    */
   documentPicker: ['pickFiles'],
+
+  /** The system's picker, as a component. device/DateTimePicker.js has its props. */
+  DateTimePicker: [],
 };
 
 /** Throws an error that names every service or member missing from `services`. */

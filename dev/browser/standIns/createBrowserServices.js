@@ -1,6 +1,7 @@
 import { connectivity } from '../../../device/connectivity';
 import { storage } from '../../../device/storage';
 import { camera } from './camera';
+import DateTimePicker from './DateTimePicker';
 import { files } from './files';
 import { keychain } from './keychain';
 import { documentPicker, photoLibrary } from './pickers';
@@ -8,6 +9,7 @@ import { documentPicker, photoLibrary } from './pickers';
 /** Returns the browser's implementations of src/Context/serviceInterfaces.js. */
 export const createBrowserServices = () => ({
   config: { serverUrl: window.location.origin, deviceName: 'Web browser' },
+  httpAdapter: 'xhr',
   storage,
   keychain,
   connectivity,
@@ -15,4 +17,5 @@ export const createBrowserServices = () => ({
   camera,
   photoLibrary,
   documentPicker,
+  DateTimePicker,
 });
