@@ -7,7 +7,7 @@ import Icon from './Icon';
 
 /** Says why there is nothing to show and what to do next. `action` holds Button props. */
 const EmptyState = ({
-  icon = 'tray',
+  icon = 'inbox-outline',
   tone = 'brand',
   title,
   message,

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { spacing } from '../Themes';
@@ -12,41 +11,35 @@ const SheetContent = ({
   footer,
   closeButton,
   isClosing,
-  onUnmount,
   children,
-}) => {
-  const handleUnmount = useEffectEvent(onUnmount);
-  useEffect(() => () => handleUnmount(), []);
-
-  return (
-    <View
-      aria-hidden={isClosing}
-      style={[styles.content, isClosing && styles.inert]}
-    >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {title}
+}) => (
+  <View
+    aria-hidden={isClosing}
+    style={[styles.content, isClosing && styles.inert]}
+  >
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
           </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" color="muted">
-              {subtitle}
-            </AppText>
-          )}
-        </View>
-        {closeButton}
+        )}
       </View>
-      {Boolean(toolbar) && <View style={styles.bar}>{toolbar}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
-        {children}
-      </ScrollView>
-      {Boolean(footer) && <View style={styles.bar}>{footer}</View>}
+      {closeButton}
     </View>
-  );
-};
+    {Boolean(toolbar) && <View style={styles.bar}>{toolbar}</View>}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
+      {children}
+    </ScrollView>
+    {Boolean(footer) && <View style={styles.bar}>{footer}</View>}
+  </View>
+);
 
 const styles = StyleSheet.create({
   content: { flexShrink: 1, paddingBottom: spacing.sm },

@@ -1,5 +1,5 @@
-import { useEffect, useId, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useId, useRef } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { useStyles } from '../Hooks/useStyles';
 import { radii, spacing } from '../Themes';
@@ -9,6 +9,15 @@ import {
   runAfterSheetsClose,
 } from '../Utils/sheetQueue';
 import SheetContent from './SheetContent';
+
+// UIKit finishes dismissing a modal after React unmounts it, and sends no event by then.
+const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 100 : 0;
+
+const UnmountObserver = ({ onUnmount, children }) => {
+  const handleUnmount = useEffectEvent(onUnmount);
+  useEffect(() => () => handleUnmount(), []);
+  return children;
+};
 
 /** The base of Sheet and ConfirmSheet: an ActionSheet that only `isVisible` opens and closes. */
 const SheetModal = ({
@@ -69,7 +78,13 @@ const SheetModal = ({
       onRequestClose={handleCloseRequest}
       defaultOverlayOpacity={0.5}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
-      ExtraOverlayComponent={overlay}
+      ExtraOverlayComponent={
+        <UnmountObserver
+          onUnmount={() => setTimeout(handleClosed, DISMISSAL_DELAY_MS)}
+        >
+          {overlay}
+        </UnmountObserver>
+      }
       disableElevation
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
@@ -77,7 +92,6 @@ const SheetModal = ({
       <SheetContent
         {...(isVisible ? contentProps : lastContentPropsRef.current)}
         isClosing={!isVisible}
-        onUnmount={handleClosed}
       />
     </ActionSheet>
   );
