@@ -1,0 +1,5 @@
+import { timeEntryRoutes } from './timeEntryRoutes.js';
+
+export const timeFeature = {
+  routes: timeEntryRoutes,
+};

@@ -1,0 +1,83 @@
+import {
+  assertValidEntry,
+  canManageTime,
+  getCorrectionError,
+} from '@kelpie/rules/timeEntry';
+import { errors } from '../errors.js';
+import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
+import { findTicket } from '../tickets/ticketQueries.js';
+import { isEntryApproved } from './approvalQueries.js';
+import { insertCorrection } from './correctionQueries.js';
+import {
+  deleteTimeEntry,
+  findEntryTicketId,
+  insertTimeEntry,
+  lockTimeEntry,
+  updateTimeEntry,
+} from './timeEntryQueries.js';
+
+export function createTimeEntry({ db, user, now }, ticketId, values) {
+  const entry = {
+    billable: ticketId !== null,
+    description: '',
+    ...values,
+    ticketId,
+    userId: user.id,
+    createdAt: now,
+    updatedAt: now,
+  };
+  assertValidEntry(entry);
+  return insertTimeEntry(db, entry);
+}
+
+/** Locks a ticket and one of its entries. */
+export async function getTicketEntry(context, ticketId, entryId) {
+  await getTicketForQueuedWork(context, ticketId);
+  if ((await findEntryTicketId(context.db, entryId)) !== ticketId) {
+    throw errors.notFound('time entry');
+  }
+  return lockTimeEntry(context.db, entryId);
+}
+
+/** Locks an entry of a timesheet that the user may see, even if its ticket is hidden. */
+export async function getTimesheetEntry({ db, user }, entryId) {
+  const ticketId = await findEntryTicketId(db, entryId);
+  if (ticketId) {
+    // Every writer locks a ticket before its records, which prevents deadlocks.
+    await findTicket(db, ticketId);
+  }
+  const entry = await lockTimeEntry(db, entryId);
+  if (!entry || !canManageTime(user, entry.userId)) {
+    throw errors.notFound('time entry');
+  }
+  return entry;
+}
+
+async function assertCorrectable({ db, user }, entry) {
+  const isApproved = await isEntryApproved(db, entry.id);
+  const error = getCorrectionError(user, { ...entry, isApproved });
+  if (error) {
+    throw error;
+  }
+}
+
+export async function correctTimeEntry(context, entry, changes) {
+  await assertCorrectable(context, entry);
+  assertValidEntry({ ...entry, ...changes });
+  if (Object.keys(changes).every(field => changes[field] === entry[field])) {
+    return entry;
+  }
+
+  await insertCorrection(context, entry, { isRemoval: false });
+  return updateTimeEntry(context.db, entry.id, {
+    ...changes,
+    updatedAt: context.now,
+  });
+}
+
+export async function removeTimeEntry(context, entry) {
+  await assertCorrectable(context, entry);
+  await insertCorrection(context, entry, { isRemoval: true });
+  await deleteTimeEntry(context.db, entry.id);
+  return { ...entry, updatedAt: context.now };
+}
