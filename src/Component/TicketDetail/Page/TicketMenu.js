@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import OptionSheet from '../../../Control/OptionSheet';
+import { selectCurrentUser } from '../../../Redux/selectors';
+import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
+import { MENU_ITEMS } from '../menuItems';
+
+const TicketMenu = ({ ticket, isVisible, onClose }) => {
+  const navigation = useNavigation();
+  const user = useSelector(selectCurrentUser);
+
+  const options = MENU_ITEMS.filter(
+    item => item.isOffered?.(ticket, user) ?? true,
+  ).map(({ label, icon, route }) => ({
+    label,
+    icon,
+    onPress: () => navigation.navigate(route, { ticketId: ticket.id }),
+  }));
+
+  return (
+    <OptionSheet
+      isVisible={isVisible}
+      title={formatTicketNumber(ticket.number)}
+      subtitle={ticket.subject}
+      options={options}
+      onClose={onClose}
+    />
+  );
+};
+
+export default TicketMenu;

@@ -1,0 +1,10 @@
+/**
+ * The ticket's overflow menu. An item opens `route` with `{ ticketId }`, and is
+ * listed unless `isOffered(ticket, user)` is false.
+ */
+export const MENU_ITEMS = [
+  // Parts and quotes
+
+  // The ticket itself
+  { label: 'Edit ticket', icon: 'pencil-outline', route: 'EditTicket' },
+];
