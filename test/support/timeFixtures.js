@@ -1,0 +1,16 @@
+import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+
+/** A request body for `minutes` of time, by default from 09:00 in Sydney on Tuesday 5 January 2027. */
+export function buildTimeEntry({
+  start = '2027-01-05T09:00:00+11:00',
+  minutes = 120,
+  ...fields
+} = {}) {
+  return { start, end: addDuration(start, minutes * MINUTE_MS), ...fields };
+}
+
+/** Logs time as `user`, on `ticket` or, if that is null, on no ticket. */
+export function logTime(user, ticket, fields) {
+  const path = ticket ? `/tickets/${ticket.id}/time-entries` : '/time-entries';
+  return user.post(path, buildTimeEntry(fields));
+}
