@@ -3,6 +3,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 import LaunchScreen from './Component/Launch/LaunchScreen';
+import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
+import TicketListScreen from './Component/Tickets/TicketListScreen';
 import BottomBar from './Control/BottomBar';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
 import {
@@ -17,6 +19,11 @@ const Tab = createBottomTabNavigator();
 // Each is `{ name, icon, component, isAdminOnly }`.
 const TABS = [
   // Everyone
+  {
+    name: 'Tickets',
+    icon: 'clipboard-text-outline',
+    component: TicketListScreen,
+  },
   // Admins
 ];
 
@@ -26,6 +33,7 @@ const TEMPORARY_PASSWORD_SCREENS = {};
 
 const USER_SCREENS = {
   // Tickets
+  TicketDetail: TicketDetailScreen,
   // Customers
   // Replies
   // Attachments
