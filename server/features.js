@@ -3,6 +3,7 @@ import { noteFeature } from './notes/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
+import { timeFeature } from './time/index.js';
 
 /**
  * A feature is an object with any of:
@@ -17,6 +18,7 @@ export const features = [
   customerFeature,
   ticketFeature,
   noteFeature,
+  timeFeature,
   syncFeature,
 ];
 

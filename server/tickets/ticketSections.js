@@ -1,5 +1,6 @@
 import { attachmentSection } from '../attachments/attachmentQueries.js';
 import { noteSection } from '../notes/noteQueries.js';
+import { timeEntrySection } from '../time/timeEntryQueries.js';
 import { eventSection } from './ticketEvents.js';
 
 /**
@@ -7,4 +8,9 @@ import { eventSection } from './ticketEvents.js';
  * for a table with `id`, `ticket_id` and `created_at`. `computedFields`
  * optionally maps more field names to SQL expressions over the table's row.
  */
-export const ticketSections = [noteSection, attachmentSection, eventSection];
+export const ticketSections = [
+  noteSection,
+  attachmentSection,
+  timeEntrySection,
+  eventSection,
+];
