@@ -7,7 +7,10 @@ export const DEVICE_PREFIX = 'device/';
 /** Copies of server data, removed at sign-out. */
 export const CACHE_PREFIX = 'cache/';
 
-/** The key prefixes of one user's records. Those under work/ outlive a sign-out. */
+/** The `files` service's directory for copies of server files, removed at sign-out. */
+export const FILE_CACHE_DIRECTORY = 'cache';
+
+/** The prefixes of one user's record keys and file names. Those under work/ outlive a sign-out. */
 export function getUserPrefixes(userId) {
   const cache = `${CACHE_PREFIX}v${CACHE_VERSION}/${userId}/`;
   const work = `work/${userId}/`;
@@ -17,7 +20,9 @@ export function getUserPrefixes(userId) {
     ticket: `${cache}ticket/`,
     list: `${cache}list/`,
     lastSeen: `${cache}lastSeen/`,
+    cachedFile: `${FILE_CACHE_DIRECTORY}/${userId}_`,
     outbox: `${work}outbox/`,
     localRecord: `${work}local/`,
+    uploadDirectory: `${work}uploads`,
   };
 }

@@ -14,6 +14,7 @@ import { sessionClosed, sessionOpened } from '../../Redux/sessionActions';
 import { startFailed } from '../../Redux/sessionSlice';
 import { reachabilityChanged } from '../../Redux/syncSlice';
 import { loadDeviceSettings } from '../deviceSettings';
+import { clearFileCache } from '../Files/fileCache';
 
 /** Returns a client without credentials, for `serverUrl` or else the stored address. */
 export const createServerClient =
@@ -51,6 +52,7 @@ export const closeSession =
       await storage.removeRecords([`${DEVICE_PREFIX}user`]);
       await services.keychain.clearRefreshToken();
       await clearCache(storage);
+      await clearFileCache(services.files);
     } finally {
       dispatch(sessionClosed({ wasExpired }));
       dispatch(deviceSettingsChanged({ user: null }));
@@ -65,6 +67,7 @@ export const openSession =
     const prefixes = getUserPrefixes(user.id);
 
     await clearCache(storage, prefixes.cache);
+    await clearFileCache(services.files, prefixes.cachedFile);
     const recordEntries = await Promise.all(
       recordSlices.map(async ({ name }) => [
         name,
