@@ -1,0 +1,46 @@
+import { listAttachments } from '../attachments/attachmentQueries.js';
+import { getBusiness } from '../business/businessQueries.js';
+import { renderMail } from '../mail/mailLayout.js';
+
+const toMailboxes = addresses => addresses.map(address => ({ address }));
+
+function appendSignature({ bodyHtml, signatureHtml }) {
+  return signatureHtml
+    ? `<div>${bodyHtml}</div><br><div>${signatureHtml}</div>`
+    : bodyHtml;
+}
+
+async function loadAttachments({ db, fileStore }, message) {
+  const { ticketId, attachmentIds, files } = message;
+  const ticketFiles = await listAttachments(db, ticketId, attachmentIds);
+
+  return Promise.all(
+    [...files, ...ticketFiles].map(async file => ({
+      filename: file.fileName,
+      contentType: file.mimeType,
+      contentDisposition: 'attachment',
+      content: await fileStore.readFile(file.storageKey),
+    })),
+  );
+}
+
+/** The nodemailer message for a stored Message. It never loads the ticket, so no note can reach it. */
+export async function buildCustomerMail(services, message) {
+  const { mailFrom } = services.settings;
+  const business = await getBusiness(services.db);
+
+  return {
+    from: {
+      name: message.fromName || business.name || mailFrom.name,
+      address: mailFrom.address,
+    },
+    to: toMailboxes(message.to),
+    cc: toMailboxes(message.cc),
+    subject: message.subject,
+    messageId: message.providerMessageId,
+    inReplyTo: message.threadMessageIds.at(-1),
+    references: message.threadMessageIds,
+    ...renderMail(business, appendSignature(message)),
+    attachments: await loadAttachments(services, message),
+  };
+}

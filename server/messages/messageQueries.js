@@ -1,0 +1,92 @@
+const MESSAGE_FIELDS = [
+  'id',
+  'ticketId',
+  'direction',
+  'kind',
+  'documentId',
+  'authorId',
+  'fromName',
+  'fromEmail',
+  'to',
+  'cc',
+  'subject',
+  'bodyHtml',
+  'signatureHtml',
+  'text',
+  'quotedText',
+  'attachmentIds',
+  'sendState',
+  'failureReason',
+  'providerMessageId',
+  'createdAt',
+];
+
+const DELIVERY_FIELDS = ['files', 'acceptedRecipients', 'threadMessageIds'];
+
+export const messageSection = {
+  name: 'messages',
+  table: 'messages',
+  fields: MESSAGE_FIELDS,
+};
+
+export function insertMessage(db, values) {
+  return db
+    .insertInto('messages')
+    .values(values)
+    .returning(MESSAGE_FIELDS)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateMessage(db, messageId, values) {
+  return db
+    .updateTable('messages')
+    .set(values)
+    .where('id', '=', messageId)
+    .returning(MESSAGE_FIELDS)
+    .executeTakeFirstOrThrow();
+}
+
+function selectOutboundMessages(db) {
+  return db
+    .selectFrom('messages')
+    .select(MESSAGE_FIELDS)
+    .where('direction', '=', 'outbound');
+}
+
+export function findOutboundMessage(db, ticketId, messageId) {
+  return selectOutboundMessages(db)
+    .where('ticketId', '=', ticketId)
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+}
+
+/** The outbound message whose columns equal `filter`, with the fields that only sending needs. */
+export function findDelivery(db, filter) {
+  return selectOutboundMessages(db)
+    .select(DELIVERY_FIELDS)
+    .where(({ and }) => and(filter))
+    .executeTakeFirst();
+}
+
+/** The Message-IDs of a ticket's conversation, oldest first. */
+export async function listThreadMessageIds(db, ticketId) {
+  const messages = await db
+    .selectFrom('messages')
+    .select('providerMessageId')
+    .where('ticketId', '=', ticketId)
+    .where('providerMessageId', 'is not', null)
+    .where('kind', '!=', 'auto_reply')
+    .where('sendState', '!=', 'failed')
+    .orderBy('createdAt')
+    .execute();
+  return messages.map(message => message.providerMessageId);
+}
+
+export async function getCustomerEmail(db, customerId) {
+  const { email } = await db
+    .selectFrom('customers')
+    .select('email')
+    .where('id', '=', customerId)
+    .executeTakeFirstOrThrow();
+  return email;
+}
