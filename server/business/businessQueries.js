@@ -17,3 +17,11 @@ export function getBusiness(db) {
     .select(BUSINESS_FIELDS)
     .executeTakeFirstOrThrow();
 }
+
+export function updateBusiness(db, changes) {
+  return db
+    .updateTable('business')
+    .set(changes)
+    .returning(BUSINESS_FIELDS)
+    .executeTakeFirstOrThrow();
+}

@@ -36,3 +36,16 @@ export async function listActiveUserIds(db, { role } = {}) {
     .execute();
   return users.map(user => user.id);
 }
+
+/** The user with the address `email`, with the password columns that no response may hold. */
+export function findAccount(db, email) {
+  return db
+    .selectFrom('users')
+    .select([...USER_FIELDS, 'passwordHash', 'temporaryPasswordExpiresAt'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+export async function updateUser(db, userId, changes) {
+  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
