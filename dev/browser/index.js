@@ -1,0 +1,4 @@
+import { renderApp } from './renderApp';
+import { createBrowserServices } from './standIns/createBrowserServices';
+
+renderApp(createBrowserServices());

@@ -1,0 +1,51 @@
+import { launchChromium } from './launchChromium.js';
+
+const ACTION_TIMEOUT_MS = 60_000;
+const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-AU',
+  timezoneId: 'Australia/Sydney',
+};
+
+/** Starts Chromium. Each phone is a browser context, with storage of its own. */
+export async function startPhones(appUrl) {
+  const browser = await launchChromium();
+  const pageErrors = [];
+
+  async function openPhone({ signIn, ...contextOptions }) {
+    const context = await browser.newContext({
+      ...PHONE_OPTIONS,
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+
+    // Only the first load is signed in this way, so a reload is an app restart.
+    const pendingSignIns = [signIn];
+    await context.exposeFunction('takeInitialSignIn', () =>
+      pendingSignIns.pop(),
+    );
+
+    const page = await context.newPage();
+    page.on('pageerror', error => {
+      pageErrors.push(error);
+      // Fails the test's pending action now, and not at its timeout.
+      page.close({ reason: `Uncaught error in the app: ${error.stack}` });
+    });
+    await page.goto(appUrl);
+    return page;
+  }
+
+  async function closePhones() {
+    await Promise.all(browser.contexts().map(context => context.close()));
+    const [firstError] = pageErrors.splice(0);
+    if (firstError) {
+      throw firstError;
+    }
+  }
+
+  return {
+    openPhone,
+    closePhones,
+    close: () => closePhones().finally(() => browser.close()),
+  };
+}
