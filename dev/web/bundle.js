@@ -13,19 +13,18 @@ const loadMetroConfig = () =>
     config: path.join(PROJECT_ROOT, 'dev/metro.config.cjs'),
   });
 
-/** Writes the browser bundle of `entry` (relative to the project root) to `outputFile`. */
-export const buildWebBundle = async ({
-  entry = DEFAULT_ENTRY,
-  outputFile,
-  isRelease = false,
-}) => {
+/**
+ * Writes a release bundle of `entry` (relative to the project root) to
+ * `outputFile`. It is not minified, so that stack traces stay readable.
+ */
+export const buildWebBundle = async ({ entry, outputFile }) => {
   const config = { ...(await loadMetroConfig()), reporter: SILENT_REPORTER };
   await mkdir(path.dirname(outputFile), { recursive: true });
   await Metro.runBuild(config, {
     entry,
     platform: 'web',
-    dev: !isRelease,
-    minify: isRelease,
+    dev: false,
+    minify: false,
     bundleOut: outputFile,
   });
 };

@@ -44,7 +44,7 @@ export async function createTestEnvironment() {
 }
 
 /** Inserts a user and signs them in with an access token that outlasts any clock move. */
-async function createSignedInUser({ url, services }, fields) {
+export async function createSignedInUser({ url, services }, fields) {
   const { db, clock } = services;
   const user = await db
     .insertInto('users')
