@@ -1,3 +1,5 @@
+import { authFeature } from './auth/index.js';
+import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
 import { noteFeature } from './notes/index.js';
 import { syncFeature } from './sync/index.js';
@@ -15,6 +17,8 @@ import { timeFeature } from './time/index.js';
  */
 export const features = [
   systemFeature,
+  authFeature,
+  businessFeature,
   customerFeature,
   ticketFeature,
   noteFeature,
