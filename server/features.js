@@ -1,6 +1,7 @@
 import { authFeature } from './auth/index.js';
 import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
+import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
@@ -21,6 +22,7 @@ export const features = [
   businessFeature,
   customerFeature,
   ticketFeature,
+  messageFeature,
   noteFeature,
   timeFeature,
   syncFeature,

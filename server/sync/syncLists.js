@@ -1,4 +1,5 @@
 import { getBusiness } from '../business/businessQueries.js';
+import { listSavedReplies } from '../messages/savedReplyQueries.js';
 import { findUser, listColleagues } from '../users/userQueries.js';
 import { listListRevisions } from './syncQueries.js';
 
@@ -10,6 +11,7 @@ const LIST_LOADERS = {
   profile: ({ db, user }) => findUser(db, user.id),
   colleagues: ({ db }) => listColleagues(db),
   business: ({ db }) => getBusiness(db),
+  savedReplies: ({ db }) => listSavedReplies(db),
 };
 
 /** `{ name: { revision, value } }` for each list whose revision is not in `knownLists`. */

@@ -1,4 +1,5 @@
 import { attachmentSection } from '../attachments/attachmentQueries.js';
+import { messageSection } from '../messages/messageQueries.js';
 import { noteSection } from '../notes/noteQueries.js';
 import { timeEntrySection } from '../time/timeEntryQueries.js';
 import { eventSection } from './ticketEvents.js';
@@ -9,6 +10,7 @@ import { eventSection } from './ticketEvents.js';
  * optionally maps more field names to SQL expressions over the table's row.
  */
 export const ticketSections = [
+  messageSection,
   noteSection,
   attachmentSection,
   timeEntrySection,
