@@ -1,17 +1,10 @@
 import { RuleError } from './RuleError.js';
-import { HOUR_MS, MINUTE_MS } from './duration.js';
+import { HOUR_MS } from './duration.js';
+import { countMinutes, getDurationMs } from './period.js';
 import { isAdmin } from './permissions.js';
 
 export const MAX_ENTRY_HOURS = 16;
 export const MAX_ENTRY_MS = MAX_ENTRY_HOURS * HOUR_MS;
-
-export function getDurationMs({ start, end }) {
-  return Date.parse(end) - Date.parse(start);
-}
-
-export function countMinutes(period) {
-  return Math.round(getDurationMs(period) / MINUTE_MS);
-}
 
 /** Why `{ start, end }` can't be a time entry, or null if it can. */
 export function getPeriodError(period) {
@@ -25,10 +18,6 @@ export function getPeriodError(period) {
   return countMinutes(period) === 0
     ? 'An entry must be at least 1 minute long'
     : null;
-}
-
-export function hasOverlap(period, otherPeriod) {
-  return period.start < otherPeriod.end && otherPeriod.start < period.end;
 }
 
 /** Whether `user` may see and correct the time of the user `userId`. */

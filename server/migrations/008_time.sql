@@ -53,3 +53,6 @@ create table timesheet_approvals (
 );
 
 create index on timesheet_approvals using gin (entry_ids);
+
+create index tickets_visit_end on tickets (assignee_id, coalesce(scheduled_end, scheduled_start))
+  where scheduled_start is not null;

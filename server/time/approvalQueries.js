@@ -1,10 +1,47 @@
 import { sql } from 'kysely';
 
+/** Whether an approval locks the row of `time_entries`. */
+export const IS_APPROVED = sql`exists (
+  select from timesheet_approvals where entry_ids @> array[time_entries.id]
+)`;
+
 export async function isEntryApproved(db, entryId) {
-  const approval = await db
+  const { isApproved } = await db
+    .selectFrom('timeEntries')
+    .select(IS_APPROVED.as('isApproved'))
+    .where('id', '=', entryId)
+    .executeTakeFirstOrThrow();
+  return isApproved;
+}
+
+export function listApprovals(db, weekStart) {
+  return db
     .selectFrom('timesheetApprovals')
-    .select('weekStart')
-    .where('entryIds', '@>', sql`array[${entryId}::uuid]`)
-    .executeTakeFirst();
-  return approval !== undefined;
+    .select(['userId', 'approvedBy', 'approvedAt'])
+    .where('weekStart', '=', weekStart)
+    .execute();
+}
+
+export async function saveApprovals(db, approvals) {
+  await db
+    .insertInto('timesheetApprovals')
+    .values(approvals)
+    .onConflict(conflict =>
+      conflict.columns(['weekStart', 'userId']).doUpdateSet(({ ref }) => ({
+        entryIds: ref('excluded.entryIds'),
+        approvedBy: ref('excluded.approvedBy'),
+        approvedAt: ref('excluded.approvedAt'),
+      })),
+    )
+    .execute();
+}
+
+/** Resolves to whether there was an approval to delete. */
+export async function deleteApproval(db, userId, weekStart) {
+  const { numDeletedRows } = await db
+    .deleteFrom('timesheetApprovals')
+    .where('userId', '=', userId)
+    .where('weekStart', '=', weekStart)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }

@@ -1,5 +1,6 @@
 import { timeEntryRoutes } from './timeEntryRoutes.js';
+import { timesheetRoutes } from './timesheetRoutes.js';
 
 export const timeFeature = {
-  routes: timeEntryRoutes,
+  routes: [...timeEntryRoutes, ...timesheetRoutes],
 };

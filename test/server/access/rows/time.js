@@ -1,7 +1,8 @@
 import { buildTimeEntry, logTime } from '../../../support/timeFixtures.js';
-import { SIGNED_IN, TICKET_VIEWERS } from '../expectations.js';
+import { ADMINS, SIGNED_IN, TICKET_VIEWERS } from '../expectations.js';
 
 const CORRECTION = { description: 'Replace element' };
+const EMPTY_WEEK = '2026-06-01';
 
 const prepareNewEntry = () => ({ body: buildTimeEntry() });
 
@@ -41,5 +42,39 @@ export const rows = [
     route: 'DELETE /time-entries/:id',
     expected: TICKET_VIEWERS,
     prepare: async actors => ({ params: { id: await createEntryId(actors) } }),
+  },
+  {
+    route: 'GET /timesheets',
+    expected: { ...ADMINS, assignee: 200 },
+    prepare: ({ assignee }) => ({
+      query: { weekOf: EMPTY_WEEK, userId: assignee.id },
+    }),
+  },
+  {
+    route: 'GET /timesheets/team',
+    expected: ADMINS,
+    prepare: () => ({ query: { weekOf: EMPTY_WEEK } }),
+  },
+  {
+    route: 'GET /timesheets/export',
+    expected: ADMINS,
+    prepare: () => ({ query: { weekOf: EMPTY_WEEK } }),
+  },
+  {
+    route: 'POST /timesheets/approve',
+    expected: ADMINS,
+    prepare: ({ assignee }) => ({
+      body: {
+        weekOf: EMPTY_WEEK,
+        timesheets: [{ userId: assignee.id, totalMinutes: 0 }],
+      },
+    }),
+  },
+  {
+    route: 'POST /timesheets/reopen',
+    expected: ADMINS,
+    prepare: ({ assignee }) => ({
+      body: { weekOf: EMPTY_WEEK, userId: assignee.id },
+    }),
   },
 ];
