@@ -3,6 +3,7 @@ import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
 import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
+import { scheduleFeature } from './schedule/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
@@ -25,6 +26,7 @@ export const features = [
   messageFeature,
   noteFeature,
   timeFeature,
+  scheduleFeature,
   syncFeature,
 ];
 
