@@ -39,8 +39,8 @@ export function formatCents(cents) {
 }
 
 /** Unsigned decimal text as an integer count of hundredths, or null if invalid or ambiguous. */
-export function parseHundredths(text) {
-  const [, whole, fraction = ''] = DECIMAL_PATTERN.exec(text.trim()) ?? [];
+function parseHundredths(text) {
+  const [, whole, fraction = ''] = DECIMAL_PATTERN.exec(text) ?? [];
   if (!whole && !fraction) {
     return null;
   }

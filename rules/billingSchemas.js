@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { createTextSchema, dateSchema, idSchema } from './fields.js';
+import { MAX_LINE_COUNT, linesSchema } from './lineItems.js';
+import { positiveCentsSchema, signedCentsSchema } from './money.js';
+
+export const reasonSchema = z.object({
+  reason: createTextSchema(500, 'Enter the reason'),
+});
+
+export const draftInvoiceSchema = z.object({
+  id: idSchema.optional(),
+  timeEntryIds: z
+    .array(idSchema)
+    .max(MAX_LINE_COUNT, `Choose ${MAX_LINE_COUNT} time entries or fewer`)
+    .default([]),
+  lines: linesSchema.default([]),
+});
+
+export const adjustmentNoteSchema = reasonSchema.extend({
+  id: idSchema.optional(),
+  subtotalCents: signedCentsSchema.refine(
+    cents => cents !== 0,
+    'Enter the change in price',
+  ),
+});
+
+export const refundSchema = reasonSchema.extend({
+  id: idSchema.optional(),
+  amountCents: positiveCentsSchema,
+});
+
+const paymentFields = {
+  id: idSchema.optional(),
+  invoiceId: idSchema.nullish(),
+  amountCents: positiveCentsSchema,
+  paidOn: dateSchema.optional(),
+  emailReceipt: z.boolean().optional(),
+};
+
+/** Adds to `schema` the rule that `receivedCents` covers `amountCents`. */
+export function requireEnoughCash(schema) {
+  return schema.refine(cash => cash.receivedCents >= cash.amountCents, {
+    message: 'Cash received must be at least the amount',
+    path: ['receivedCents'],
+  });
+}
+
+const cashPaymentSchema = requireEnoughCash(
+  z.object({
+    ...paymentFields,
+    method: z.literal('cash'),
+    receivedCents: positiveCentsSchema,
+  }),
+);
+
+export const bankPaymentSchema = z.object({
+  ...paymentFields,
+  method: z.enum(['bank_transfer', 'eftpos']),
+  reference: createTextSchema(100).optional(),
+});
+
+export const paymentSchema = z.discriminatedUnion(
+  'method',
+  [cashPaymentSchema, bankPaymentSchema],
+  'Choose how the customer paid',
+);
