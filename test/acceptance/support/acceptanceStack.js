@@ -1,5 +1,6 @@
 import { SAMPLE_BUSINESS } from '../../../dev/sampleData/business.js';
 import { startStack } from '../../../dev/startStack.js';
+import { hashPassword } from '../../../server/auth/passwords.js';
 import { startSession } from '../../../server/auth/sessions.js';
 import { createLogger } from '../../../server/logger.js';
 import { USER_FIELDS } from '../../../server/users/userQueries.js';
@@ -20,7 +21,11 @@ async function createSignIn({ db, clock }, userId) {
     .select(USER_FIELDS)
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const { refreshToken } = await startSession({ db, now: clock.now() }, userId);
+  const { refreshToken } = await startSession(
+    { db, now: clock.now() },
+    userId,
+    'Web browser',
+  );
   return { user, refreshToken };
 }
 
@@ -30,6 +35,7 @@ async function createSignIn({ db, clock }, userId) {
  */
 export async function startAcceptanceStack() {
   const bundleFile = await ensureBundle();
+  const passwordHash = await hashPassword(PASSWORD);
   const environment = await createTestEnvironment();
   const stack = await startStack({
     variables: { ...environment.variables, TRUST_PROXY: undefined },
@@ -51,7 +57,7 @@ export async function startAcceptanceStack() {
 
     /** Resolves to the user, with their `password` and a signed-in API client's methods. */
     createUser: async fields => ({
-      ...(await createSignedInUser(stack, fields)),
+      ...(await createSignedInUser(stack, { passwordHash, ...fields })),
       password: PASSWORD,
     }),
 
