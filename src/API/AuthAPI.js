@@ -1,5 +1,13 @@
 const LOGOUT_TIMEOUT_MS = 3000;
 
+export function fetchHealth(client) {
+  return client.request({ url: '/health' });
+}
+
+export function fetchUser(client, userId) {
+  return client.request({ url: `/users/${userId}` });
+}
+
 export function postLogin(client, credentials) {
   return client.request({
     method: 'POST',

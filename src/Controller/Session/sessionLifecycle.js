@@ -62,7 +62,8 @@ export const closeSession =
 
 /** Loads the stored records of `user`. It makes no request, so it works offline. */
 export const openSession =
-  (user, accessToken) => async (dispatch, _getState, runtime) => {
+  (user, accessToken, temporaryPassword = null) =>
+  async (dispatch, _getState, runtime) => {
     const { storage, services } = runtime;
     const prefixes = getUserPrefixes(user.id);
 
@@ -80,6 +81,7 @@ export const openSession =
       storage,
       services,
       prefixes,
+      temporaryPassword,
       client: createSignedInClient(dispatch(createServerClient()), {
         accessToken,
         keychain: services.keychain,

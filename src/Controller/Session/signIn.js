@@ -1,10 +1,5 @@
-import {
-  postLogin,
-  postLogout,
-  postPasswordChange,
-  postVerification,
-} from '../../API/AuthAPI';
-import { selectCurrentUser, selectIsOnline } from '../../Redux/selectors';
+import { postLogin, postLogout, postVerification } from '../../API/AuthAPI';
+import { selectIsOnline } from '../../Redux/selectors';
 import { saveDeviceSettings } from '../deviceSettings';
 import {
   closeSession,
@@ -13,35 +8,39 @@ import {
 } from './sessionLifecycle';
 
 /** Checks `{ email, password }`, has a code emailed, and resolves to the challenge's id. */
-export const requestSignInCode = credentials => async dispatch => {
-  const client = dispatch(createServerClient());
-  const { challengeId } = await postLogin(client, credentials);
-  return challengeId;
+export const requestSignInCode =
+  credentials => async (dispatch, _getState, runtime) => {
+    const client = dispatch(createServerClient());
+    const { challengeId } = await postLogin(client, credentials);
+    // Kept out of Redux, storage and route params, and only until sign-in ends.
+    runtime.credentials = credentials;
+    return challengeId;
+  };
+
+/** Has another code emailed, and resolves to the new challenge's id. */
+export const requestNewSignInCode =
+  () =>
+  (dispatch, _getState, { credentials }) =>
+    dispatch(requestSignInCode(credentials));
+
+export const forgetCredentials = () => (_dispatch, _getState, runtime) => {
+  runtime.credentials = null;
 };
 
 export const verifySignInCode =
   ({ challengeId, code }) =>
-  async (dispatch, _getState, { services }) => {
+  async (dispatch, _getState, { services, credentials }) => {
     const { accessToken, refreshToken, user } = await postVerification(
       dispatch(createServerClient()),
       { challengeId, code, deviceName: services.config.deviceName },
     );
+    const temporaryPassword = user.mustChangePassword
+      ? credentials.password
+      : null;
 
     await services.keychain.setRefreshToken(refreshToken);
-    await dispatch(saveDeviceSettings({ user }));
-    await dispatch(openSession(user, accessToken));
-  };
-
-/** Takes `{ currentPassword, newPassword }`. This sign-in goes on. */
-export const changePassword =
-  passwords =>
-  async (dispatch, getState, { session }) => {
-    await postPasswordChange(session.client, passwords);
-    const user = {
-      ...selectCurrentUser(getState()),
-      mustChangePassword: false,
-    };
-    await dispatch(saveDeviceSettings({ user }));
+    await dispatch(saveDeviceSettings({ user, lastEmail: user.email }));
+    await dispatch(openSession(user, accessToken, temporaryPassword));
   };
 
 export const signOut =
