@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, emailOrEmptySchema } from './fields.js';
+import { createTextSchema, emailOrEmptySchema, idSchema } from './fields.js';
 import { getPhoneDigits } from './phone.js';
 
 // The shortest Australian numbers are the six-digit 13 numbers.
@@ -35,3 +35,5 @@ export const newCustomerSchema = customerSchema.refine(hasContactDetails, {
 });
 
 export const customerEditSchema = customerSchema.partial();
+
+export const customerMergeSchema = z.object({ mergedCustomerId: idSchema });

@@ -2,6 +2,11 @@ import { getPhoneDigits } from './phone.js';
 
 const MIN_PHONE_DIGIT_COUNT = 6;
 
+// An iPhone keyboard types a curly apostrophe, and most others a straight one.
+function listSpellings(text) {
+  return [...new Set([text, text.replace(/’/g, "'"), text.replace(/'/g, '’')])];
+}
+
 /** Splits what was typed into the terms that tickets and customers are searched by. */
 export function parseSearchQuery(query) {
   const text = query.trim().replace(/\s+/g, ' ').toLowerCase();
@@ -11,6 +16,7 @@ export function parseSearchQuery(query) {
 
   return {
     text,
+    spellings: listSpellings(text),
     ticketNumber: ticketNumber ? Number(ticketNumber) : null,
     phoneDigits:
       phoneDigits.length >= MIN_PHONE_DIGIT_COUNT ? phoneDigits : null,
@@ -21,7 +27,8 @@ export function parseSearchQuery(query) {
 }
 
 function includesText(value, terms) {
-  return value.toLowerCase().includes(terms.text);
+  const text = value.toLowerCase();
+  return terms.spellings.some(spelling => text.includes(spelling));
 }
 
 export function matchesCustomer(customer, terms) {

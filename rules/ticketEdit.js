@@ -102,6 +102,7 @@ export function buildNewTicket(input, customer, now) {
     suburb: site.suburb ?? '',
     scheduledStart: null,
     scheduledEnd: null,
+    duplicateOfId: null,
     deleted: false,
     createdAt: now,
     updatedAt: now,

@@ -10,6 +10,11 @@ export const MAX_SEARCH_LENGTH = 200;
 const MAX_ENQUIRY_LENGTH = 20_000;
 const MAX_BULK_TICKET_COUNT = 500;
 
+const ONE_CUSTOMER_ISSUE = {
+  message: 'Choose a customer or enter a new one',
+  path: ['customer'],
+};
+
 const subjectSchema = createTextSchema(MAX_SUBJECT_LENGTH, 'Enter a subject');
 
 export const newTicketSchema = z
@@ -23,10 +28,10 @@ export const newTicketSchema = z
     customer: newCustomerSchema.optional(),
     ...siteFields,
   })
-  .refine(ticket => Boolean(ticket.customerId) !== Boolean(ticket.customer), {
-    message: 'Choose a customer or enter a new one',
-    path: ['customer'],
-  });
+  .refine(
+    ticket => Boolean(ticket.customerId) !== Boolean(ticket.customer),
+    ONE_CUSTOMER_ISSUE,
+  );
 
 export const ticketEditSchema = z
   .object({
@@ -39,6 +44,7 @@ export const ticketEditSchema = z
     scheduledStart: instantSchema.nullable(),
     scheduledEnd: instantSchema.nullable(),
     customerId: idSchema,
+    customer: newCustomerSchema,
     ...siteFields,
   })
   .partial()
@@ -46,7 +52,10 @@ export const ticketEditSchema = z
     message:
       'A status change needs fromStatus, the status that it started from',
     path: ['fromStatus'],
-  });
+  })
+  .refine(edit => !(edit.customerId && edit.customer), ONE_CUSTOMER_ISSUE);
+
+export const duplicateSchema = z.object({ duplicateOfId: idSchema });
 
 export const ticketListQuerySchema = z
   .object({

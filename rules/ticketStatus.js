@@ -18,6 +18,10 @@ function hasInvoiceWithStatus(invoices, status) {
   return invoices.some(invoice => invoice.status === status);
 }
 
+export function hasUnpaidInvoice(invoices) {
+  return hasInvoiceWithStatus(invoices, 'sent');
+}
+
 /** Whether a user may choose `status` for a ticket that is in another status. */
 export function canMoveToStatus(ticket, status) {
   switch (status) {
@@ -30,10 +34,7 @@ export function canMoveToStatus(ticket, status) {
     case 'resolved':
       return isActiveStatus(ticket.status);
     case 'closed':
-      return (
-        ticket.status === 'resolved' &&
-        !hasInvoiceWithStatus(ticket.invoices, 'sent')
-      );
+      return ticket.status === 'resolved' && !hasUnpaidInvoice(ticket.invoices);
     default:
       return false;
   }
@@ -77,6 +78,6 @@ export function getStatusAfterSettlement(status, invoices) {
   const shouldClose =
     status === 'resolved' &&
     hasInvoiceWithStatus(invoices, 'paid') &&
-    !hasInvoiceWithStatus(invoices, 'sent');
+    !hasUnpaidInvoice(invoices);
   return shouldClose ? 'closed' : status;
 }

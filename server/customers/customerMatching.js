@@ -1,3 +1,4 @@
+import { getMissingDetails } from '@kelpie/rules/customerDetails';
 import { canSeeAllCustomers } from '@kelpie/rules/permissions';
 import { getPhoneDigits } from '@kelpie/rules/phone';
 import { sql } from 'kysely';
@@ -5,6 +6,7 @@ import { acquireTransactionLock } from '../database/expressions.js';
 import {
   CUSTOMER_FIELDS,
   insertCustomer,
+  selectSurvivorId,
   updateCustomer,
 } from './customerQueries.js';
 
@@ -17,8 +19,7 @@ function findMatchingCustomer(db, { name, email, phone }) {
   return db
     .selectFrom('customers')
     .select(CUSTOMER_FIELDS)
-    .where(filter)
-    .orderBy('createdAt')
+    .where('id', '=', selectSurvivorId(db, filter))
     .executeTakeFirst();
 }
 
@@ -41,9 +42,5 @@ export async function findOrCreateCustomer(context, details) {
   if (!customer) {
     return insertCustomer(context, details);
   }
-
-  const missingEntries = Object.entries(details).filter(
-    ([field, value]) => value && !customer[field],
-  );
-  return updateCustomer(db, customer, Object.fromEntries(missingEntries));
+  return updateCustomer(db, customer, getMissingDetails(customer, details));
 }

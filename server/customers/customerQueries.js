@@ -21,7 +21,10 @@ export const CUSTOMER_FIELDS = [
 const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
 
 function selectVisibleCustomers(db, user) {
-  const query = db.selectFrom('customers').select(CUSTOMER_FIELDS);
+  const query = db
+    .selectFrom('customers')
+    .select(CUSTOMER_FIELDS)
+    .where('mergedIntoId', 'is', null);
   return canSeeAllCustomers(user)
     ? query
     : query.where(
@@ -32,9 +35,23 @@ function selectVisibleCustomers(db, user) {
       );
 }
 
+/**
+ * The id of the oldest customer that matches `filter` or, after a merge, of its
+ * survivor. In a transaction, a merge of that customer waits until it ends.
+ */
+export function selectSurvivorId(db, filter) {
+  return db
+    .selectFrom('customers')
+    .select(sql`coalesce(merged_into_id, id)`.as('id'))
+    .where(filter)
+    .orderBy('createdAt')
+    .limit(sql.lit(1))
+    .$if(db.isTransaction, query => query.forKeyShare());
+}
+
 export async function getVisibleCustomer({ db, user }, customerId) {
   const customer = await selectVisibleCustomers(db, user)
-    .where('id', '=', customerId)
+    .where('id', '=', selectSurvivorId(db, sql`id = ${customerId}`))
     .executeTakeFirst();
   if (!customer) {
     throw errors.notFound('customer');
@@ -42,9 +59,9 @@ export async function getVisibleCustomer({ db, user }, customerId) {
   return customer;
 }
 
-export function buildCustomerSearchFilter({ text, phoneDigits }) {
+export function buildCustomerSearchFilter({ text, spellings, phoneDigits }) {
   const filters = [
-    sql`customers.name ilike ${toContainsPattern(text)}`,
+    sql`customers.name ilike any(${spellings.map(toContainsPattern)})`,
     sql`customers.email = ${text}`,
   ];
   if (phoneDigits) {

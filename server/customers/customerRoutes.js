@@ -1,6 +1,7 @@
 import {
   CONTACT_REQUIRED_MESSAGE,
   customerEditSchema,
+  customerMergeSchema,
   hasContactDetails,
 } from '@kelpie/rules/customerSchemas';
 import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
@@ -15,6 +16,7 @@ import {
   searchCustomers,
   updateCustomer,
 } from './customerQueries.js';
+import { mergeCustomers } from './mergeCustomers.js';
 
 // A ticket that the user may not see shows only its number, date and status.
 function toHistoryEntry(user, ticket) {
@@ -73,6 +75,22 @@ export const customerRoutes = [
         throw errors.invalidInput(CONTACT_REQUIRED_MESSAGE);
       }
       return addTicketHistory(context, updatedCustomer);
+    },
+  },
+  {
+    method: 'POST',
+    url: '/customers/:id/merge',
+    summary: 'Merge another customer into this one',
+    access: 'admin',
+    schema: { params: idParamsSchema, body: customerMergeSchema },
+    async handler(context) {
+      const { params, body } = context;
+      const customer = await mergeCustomers(
+        context,
+        params.id,
+        body.mergedCustomerId,
+      );
+      return addTicketHistory(context, customer);
     },
   },
 ];

@@ -7,10 +7,13 @@ create table customers (
   phone_digits text not null default '',
   site_address text not null default '',
   suburb text not null default '',
+  -- A merged customer's row stays, so that their id, email and phone lead to the survivor.
+  merged_into_id uuid references customers check (merged_into_id <> id),
   created_at timestamptz(3) not null
 );
 
 create index on customers (email);
 create index on customers (name, id);
+create index on customers (merged_into_id) where merged_into_id is not null;
 create index on customers using gin (name gin_trgm_ops);
 create index on customers using gin (phone_digits gin_trgm_ops);

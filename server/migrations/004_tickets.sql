@@ -14,13 +14,15 @@ create table tickets (
   suburb text not null,
   scheduled_start timestamptz(3),
   scheduled_end timestamptz(3),
+  duplicate_of_id uuid references tickets,
   deleted boolean not null default false,
   created_at timestamptz(3) not null,
   updated_at timestamptz(3) not null,
   last_activity_at timestamptz(3) not null,
   revision uuid not null default gen_random_uuid(),
   check (scheduled_end is null or (scheduled_start < scheduled_end) is true),
-  check (status <> 'scheduled' or scheduled_start is not null)
+  check (status <> 'scheduled' or scheduled_start is not null),
+  check (duplicate_of_id is null or (duplicate_of_id <> id and status = 'closed'))
 );
 
 create index tickets_unclosed_order on tickets (is_urgent, last_activity_at, id)
@@ -32,6 +34,7 @@ create index tickets_closed_order on tickets (is_urgent, last_activity_at, id)
 create index tickets_closed_assignee_order on tickets (assignee_id, is_urgent, last_activity_at, id)
   where not deleted and status = 'closed';
 create index on tickets (customer_id);
+create index on tickets (duplicate_of_id) where duplicate_of_id is not null;
 create index on tickets (assignee_id, scheduled_start) where scheduled_start is not null;
 create index on tickets using gin (subject gin_trgm_ops, suburb gin_trgm_ops);
 
@@ -57,6 +60,17 @@ end $$;
 
 create trigger set_revision before update on tickets
 for each row execute function set_ticket_revision();
+
+-- A duplicate and its original each list the other, unless it is deleted.
+create function revise_linked_tickets() returns trigger language plpgsql as $$
+begin
+  update tickets set revision = default
+  where id in (old.duplicate_of_id, new.duplicate_of_id) or duplicate_of_id = new.id;
+  return null;
+end $$;
+
+create trigger revise_linked_tickets after update of duplicate_of_id, deleted on tickets
+for each row execute function revise_linked_tickets();
 
 create function revise_customer_tickets() returns trigger language plpgsql as $$
 begin

@@ -4,9 +4,9 @@ import {
   getTicketChanges,
 } from '@kelpie/rules/ticketEdit';
 import { isActiveStatus } from '@kelpie/rules/ticketStatus';
-import { getVisibleCustomer } from '../customers/customerQueries.js';
 import { assertAssignable } from './assignee.js';
 import { assertTicketVisible, wasRecentlyVisible } from './ticketAccess.js';
+import { recordOtherPhone, resolveCustomer } from './ticketCustomer.js';
 import { findTicket, listInvoiceStatuses } from './ticketQueries.js';
 import { updateTicket } from './updateTicket.js';
 
@@ -20,7 +20,8 @@ async function wasTakenByAnotherUser(context, ticket, edit) {
   );
 }
 
-export async function editTicket(context, ticketId, edit) {
+export async function editTicket(context, ticketId, input) {
+  const { customer: enteredCustomer, ...edit } = input;
   const { db, user } = context;
 
   const ticket = await findTicket(db, ticketId);
@@ -36,8 +37,9 @@ export async function editTicket(context, ticketId, edit) {
   if (changes.assigneeId && changes.assigneeId !== ticket.assigneeId) {
     await assertAssignable(db, changes.assigneeId);
   }
-  if (changes.customerId) {
-    const customer = await getVisibleCustomer(context, changes.customerId);
+  if (edit.customerId || enteredCustomer) {
+    const customer = await resolveCustomer(context, input);
+    await recordOtherPhone(context, ticket, customer, enteredCustomer);
     changes.customerId = customer.id;
   }
   return updateTicket(context, ticket, changes);

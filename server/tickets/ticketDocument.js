@@ -32,12 +32,22 @@ const CUSTOMER_SQL = `(
   from customers where customers.id = tickets.customer_id
 )`;
 
+// The reader may not be allowed to see a linked ticket, so only its id and number are given.
+const LINKED_TICKETS_SQL = `array(
+  select json_build_object('id', linked.id, 'number', linked.number)
+  from tickets linked
+  where (linked.id = tickets.duplicate_of_id or linked.duplicate_of_id = tickets.id)
+    and not linked.deleted
+  order by linked.number
+)`;
+
 // One statement reads one snapshot, so a document always matches its revision.
 const DOCUMENT_SQL = `select ${buildObjectSql({
   table: 'tickets',
   fields: TICKET_FIELDS,
   computedFields: {
     customer: CUSTOMER_SQL,
+    linkedTickets: LINKED_TICKETS_SQL,
     ...Object.fromEntries(
       ticketSections.map(section => [section.name, buildSectionSql(section)]),
     ),

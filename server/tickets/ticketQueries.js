@@ -11,6 +11,7 @@ export const TICKET_FIELDS = [
   'suburb',
   'scheduledStart',
   'scheduledEnd',
+  'duplicateOfId',
   'deleted',
   'createdAt',
   'updatedAt',
@@ -53,5 +54,13 @@ export function listInvoiceStatuses(db, ticketId) {
     .selectFrom('invoices')
     .select('status')
     .where('ticketId', '=', ticketId)
+    .execute();
+}
+
+export async function moveDuplicates(db, fromTicketId, toTicketId) {
+  await db
+    .updateTable('tickets')
+    .set({ duplicateOfId: toTicketId })
+    .where('duplicateOfId', '=', fromTicketId)
     .execute();
 }

@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@kelpie/rules/fields';
 import { isAdmin } from '@kelpie/rules/permissions';
 import {
+  duplicateSchema,
   newTicketSchema,
   ticketEditSchema,
   ticketIdsSchema,
@@ -8,6 +9,7 @@ import {
 } from '@kelpie/rules/ticketSchemas';
 import { errors } from '../errors.js';
 import { createTicketFromInput } from './createTicket.js';
+import { closeAsDuplicate } from './duplicateTickets.js';
 import { editTicket } from './editTicket.js';
 import { assertTicketVisible } from './ticketAccess.js';
 import { setTicketsDeleted } from './ticketDeletion.js';
@@ -58,6 +60,15 @@ export const ticketRoutes = [
     access: 'user',
     schema: { params: idParamsSchema, body: ticketEditSchema },
     handler: context => editTicket(context, context.params.id, context.body),
+  },
+  {
+    method: 'POST',
+    url: '/tickets/:id/close-as-duplicate',
+    summary: 'Close a ticket as a duplicate of another',
+    access: 'user',
+    schema: { params: idParamsSchema, body: duplicateSchema },
+    handler: context =>
+      closeAsDuplicate(context, context.params.id, context.body.duplicateOfId),
   },
   {
     method: 'POST',

@@ -17,8 +17,11 @@ export async function updateTicket(context, ticket, changes) {
     return ticket;
   }
 
+  const isReopened =
+    ticket.duplicateOfId && { ...ticket, ...changes }.status !== 'closed';
   const updatedTicket = await updateTicketRow(context.db, ticket.id, {
     ...Object.fromEntries(changedEntries),
+    ...(isReopened && { duplicateOfId: null }),
     updatedAt: context.now,
     lastActivityAt: context.now,
   });

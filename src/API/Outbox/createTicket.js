@@ -1,13 +1,6 @@
 import { buildNewTicket } from '@kelpie/rules/ticketEdit';
+import { getItemCustomer } from './itemCustomer';
 import { sendItemBody } from './recordOperation';
-
-const EMPTY_CUSTOMER = {
-  id: null,
-  email: '',
-  phone: '',
-  siteAddress: '',
-  suburb: '',
-};
 
 const EMPTY_SECTIONS = {
   messages: [],
@@ -17,12 +10,8 @@ const EMPTY_SECTIONS = {
   invoices: [],
   payments: [],
   events: [],
+  linkedTickets: [],
 };
-
-// For an existing customer the body has only an id, and `meta.customer` has the rest.
-function getCustomer({ body, meta }) {
-  return { ...EMPTY_CUSTOMER, ...(body.customer ?? meta.customer) };
-}
 
 export const createTicket = {
   createsTicket: true,
@@ -33,7 +22,7 @@ export const createTicket = {
     if (ticket) {
       return ticket;
     }
-    const customer = getCustomer(item);
+    const customer = getItemCustomer(item);
     return {
       ...buildNewTicket(item.body, customer, item.createdAt),
       ...EMPTY_SECTIONS,
@@ -46,7 +35,7 @@ export const createTicket = {
   applyResponse: (ticket, response) => ticket ?? response,
 
   describeItem(item) {
-    const { name, phone, email } = getCustomer(item);
+    const { name, phone, email } = getItemCustomer(item);
     return {
       icon: 'clipboard-plus-outline',
       title: 'New ticket',

@@ -2,6 +2,7 @@ import { getTicketChanges } from '@kelpie/rules/ticketEdit';
 import { PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
 import { STATUS_LABELS } from '@kelpie/rules/ticketStatus';
 import { formatDayAndTime } from '../../Utils/formatDate';
+import { getItemCustomer } from './itemCustomer';
 import { sendItemBody } from './recordOperation';
 
 // `meta` holds what the body names only by id: `assigneeName` and `customer`.
@@ -10,6 +11,7 @@ const FIELD_DESCRIPTIONS = {
   priority: priority => `Priority: ${PRIORITY_LABELS[priority]}`,
   assigneeId: (_id, meta) => `Assignee: ${meta.assigneeName ?? 'Unassigned'}`,
   customerId: (_id, meta) => `Customer: ${meta.customer.name}`,
+  customer: customer => `Customer: ${customer.name}`,
   subject: subject => `Subject: ${subject}`,
   siteAddress: siteAddress => `Site address: ${siteAddress}`,
   suburb: suburb => `Suburb: ${suburb}`,
@@ -17,8 +19,12 @@ const FIELD_DESCRIPTIONS = {
     start ? `Visit: ${formatDayAndTime(start, timeZone)}` : 'Visit cancelled',
 };
 
-function applyChanges(ticket, changes, { meta }) {
-  return { ...ticket, ...changes, customer: meta.customer ?? ticket.customer };
+function applyChanges(ticket, changes, item) {
+  return {
+    ...ticket,
+    ...changes,
+    customer: getItemCustomer(item) ?? ticket.customer,
+  };
 }
 
 export const editTicket = {

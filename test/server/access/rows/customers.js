@@ -1,4 +1,5 @@
-import { SIGNED_IN } from '../expectations.js';
+import { createTicket } from '../../../support/fixtures.js';
+import { ADMINS, SIGNED_IN } from '../expectations.js';
 
 const STAFF = { ...SIGNED_IN, contractor: 404 };
 
@@ -15,6 +16,14 @@ export const rows = [
     prepare: ({ ticket }) => ({
       params: { id: ticket.customerId },
       body: { suburb: 'Rozelle' },
+    }),
+  },
+  {
+    route: 'POST /customers/:id/merge',
+    expected: ADMINS,
+    prepare: async ({ admin, ticket }) => ({
+      params: { id: ticket.customerId },
+      body: { mergedCustomerId: (await createTicket(admin)).customerId },
     }),
   },
 ];

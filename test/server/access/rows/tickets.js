@@ -1,3 +1,4 @@
+import { createTicket } from '../../../support/fixtures.js';
 import {
   ADMINS,
   EVERYONE,
@@ -27,6 +28,13 @@ export const rows = [
     route: 'PATCH /tickets/:id',
     expected: TICKET_VIEWERS,
     prepare: () => ({ body: { priority: 'high' } }),
+  },
+  {
+    route: 'POST /tickets/:id/close-as-duplicate',
+    expected: TICKET_VIEWERS,
+    prepare: async ({ admin }) => ({
+      body: { duplicateOfId: (await createTicket(admin)).id },
+    }),
   },
   {
     route: 'POST /tickets/delete',
