@@ -3,6 +3,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 import LaunchScreen from './Component/Launch/LaunchScreen';
+import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
+import ProfileScreen from './Component/Profile/ProfileScreen';
+import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
+import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
+import SignInScreen from './Component/SignIn/SignInScreen';
 import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
 import TicketListScreen from './Component/Tickets/TicketListScreen';
 import BottomBar from './Control/BottomBar';
@@ -25,11 +30,16 @@ const TABS = [
     component: TicketListScreen,
   },
   // Admins
+  // Settings
+  { name: 'Profile', icon: 'account-circle-outline', component: ProfileScreen },
 ];
 
-const SIGNED_OUT_SCREENS = {};
+const SIGNED_OUT_SCREENS = {
+  SignIn: SignInScreen,
+  SignInCode: SignInCodeScreen,
+};
 
-const TEMPORARY_PASSWORD_SCREENS = {};
+const TEMPORARY_PASSWORD_SCREENS = { ChoosePassword: ChoosePasswordScreen };
 
 const USER_SCREENS = {
   // Tickets
@@ -40,6 +50,7 @@ const USER_SCREENS = {
   // Time
   // Money
   // Profile
+  ChangePassword: ChangePasswordScreen,
   // Notifications and sync
 };
 
