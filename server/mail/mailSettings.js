@@ -1,6 +1,7 @@
 import { isEmailAddress } from '@kelpie/rules/fields';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
+import { parseMailServerUrl } from './mailServerUrl.js';
 
 function parseMailbox(text) {
   const [mailbox] = parseAddresses(text, { flatten: true });
@@ -10,11 +11,29 @@ function parseMailbox(text) {
   };
 }
 
+function isMailServerUrl(url) {
+  try {
+    return parseMailServerUrl(url).host !== '';
+  } catch {
+    return false;
+  }
+}
+
+function createServerUrlSchema(scheme) {
+  return z
+    .url({
+      protocol: new RegExp(`^${scheme}s?$`),
+      error: `must be an ${scheme}:// or ${scheme}s:// URL`,
+      abort: true,
+    })
+    .refine(
+      isMailServerUrl,
+      'must name a host, and percent-encode its user and password',
+    );
+}
+
 export const mailSettingFields = {
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be an smtp:// or smtps:// URL',
-  }),
+  SMTP_URL: createServerUrlSchema('smtp'),
   MAIL_FROM: z
     .string()
     .transform(parseMailbox)
@@ -22,13 +41,34 @@ export const mailSettingFields = {
       ({ address }) => isEmailAddress(address),
       'must be an email address',
     ),
+  IMAP_URL: createServerUrlSchema('imap').optional(),
   INBOUND_MAIL_TOKEN: z.string().optional(),
+  MAIL_OAUTH_TOKEN_URL: z
+    .url({ protocol: /^https$/, error: 'must be an https:// URL' })
+    .optional(),
+  MAIL_OAUTH_CLIENT_ID: z.string().optional(),
+  MAIL_OAUTH_CLIENT_SECRET: z.string().optional(),
+  MAIL_OAUTH_REFRESH_TOKEN: z.string().optional(),
 };
+
+export const REQUIRED_MAIL_OAUTH_SETTINGS = [
+  'MAIL_OAUTH_TOKEN_URL',
+  'MAIL_OAUTH_CLIENT_ID',
+  'MAIL_OAUTH_REFRESH_TOKEN',
+];
 
 export function readMailSettings(values) {
   return {
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
+    imapUrl: values.IMAP_URL,
     inboundMailToken: values.INBOUND_MAIL_TOKEN,
+    // These are the options of nodemailer's OAuth 2 client.
+    mailOAuth: values.MAIL_OAUTH_TOKEN_URL && {
+      accessUrl: values.MAIL_OAUTH_TOKEN_URL,
+      clientId: values.MAIL_OAUTH_CLIENT_ID,
+      clientSecret: values.MAIL_OAUTH_CLIENT_SECRET,
+      refreshToken: values.MAIL_OAUTH_REFRESH_TOKEN,
+    },
   };
 }

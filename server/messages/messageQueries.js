@@ -68,6 +68,15 @@ export function findDelivery(db, filter) {
     .executeTakeFirst();
 }
 
+export function findEnquiryMessage(db, ticketId) {
+  return db
+    .selectFrom('messages')
+    .select('fromEmail')
+    .where('ticketId', '=', ticketId)
+    .where('kind', '=', 'enquiry')
+    .executeTakeFirst();
+}
+
 /** The Message-IDs of a ticket's conversation, oldest first. */
 export async function listThreadMessageIds(db, ticketId) {
   const messages = await db

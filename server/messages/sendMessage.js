@@ -64,6 +64,11 @@ async function attemptDelivery(services, message, isLastAttempt) {
   );
 
   await writeToTicket(services, message.ticketId, async (context, ticket) => {
+    // A bounce can arrive before this transaction starts.
+    const { sendState } = await findDelivery(context.db, { id: message.id });
+    if (sendState !== 'queued') {
+      return;
+    }
     await updateMessage(context.db, message.id, {
       acceptedRecipients: recipients.filter(address =>
         rejections.every(({ recipient }) => recipient !== address),

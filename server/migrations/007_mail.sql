@@ -51,14 +51,16 @@ create table saved_replies (
   body_html text not null
 );
 
+call track_list('savedReplies', 'saved_replies');
+
 -- Every distinct mail that arrived, with the key of its raw file.
 create table inbound_mails (
   id uuid primary key default gen_random_uuid(),
   content_hash text not null unique,
-  storage_key text not null,
+  storage_key text not null unique,
   size_bytes bigint not null,
-  sender_email text not null,
-  subject text not null,
+  sender_email text not null default '',
+  subject text not null default '',
   outcome text not null check (outcome in ('created', 'appended', 'auto-reply', 'bounce', 'set-aside')),
   ticket_id uuid references tickets,
   message_id uuid references messages,
@@ -82,8 +84,8 @@ create table mailbox (
   source text,
   uid_validity bigint,
   last_uid bigint,
-  -- Mail that arrived before this instant predates Kelpie and is never read.
-  started_at timestamptz(3),
+  -- When UIDVALIDITY changes, mail that arrived after this instant is read again.
+  rescan_after timestamptz(3),
   last_read_at timestamptz(3),
   last_error text,
   failing_since timestamptz(3),

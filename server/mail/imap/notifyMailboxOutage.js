@@ -1,0 +1,26 @@
+import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { createNotifications } from '../../notifications/createNotifications.js';
+import { listActiveUserIds } from '../../users/userQueries.js';
+import { claimOutageNotice } from './mailboxQueries.js';
+
+const OUTAGE_NOTICE_MINUTES = 15;
+
+export async function notifyMailboxOutage(services) {
+  if (!services.settings.imapUrl) {
+    return;
+  }
+  const now = services.clock.now();
+  const cutoff = addDuration(now, -OUTAGE_NOTICE_MINUTES * MINUTE_MS);
+
+  await services.db.transaction().execute(async db => {
+    const mailbox = await claimOutageNotice(db, cutoff);
+    if (mailbox) {
+      const adminIds = await listActiveUserIds(db, { role: 'admin' });
+      await createNotifications({ ...services, db, now }, adminIds, {
+        type: 'mailbox',
+        title: `Customer email hasn’t been read for ${OUTAGE_NOTICE_MINUTES} minutes`,
+        body: mailbox.lastError,
+      });
+    }
+  });
+}
