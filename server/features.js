@@ -1,6 +1,7 @@
 import { authFeature } from './auth/index.js';
 import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
+import { mailFeature } from './mail/index.js';
 import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
 import { scheduleFeature } from './schedule/index.js';
@@ -23,6 +24,7 @@ export const features = [
   businessFeature,
   customerFeature,
   ticketFeature,
+  mailFeature,
   messageFeature,
   noteFeature,
   timeFeature,

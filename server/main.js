@@ -13,7 +13,7 @@ await runCommand(async () => {
     settings,
     logger,
     clock: systemClock,
-    mailer: createSmtpMailer(settings.smtpUrl),
+    mailer: createSmtpMailer(settings.smtpUrl, { oauth: settings.mailOAuth }),
   });
   await server.startJobWorker();
 

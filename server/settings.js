@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { mailSettingFields, readMailSettings } from './mail/mailSettings.js';
+import {
+  REQUIRED_MAIL_OAUTH_SETTINGS,
+  mailSettingFields,
+  readMailSettings,
+} from './mail/mailSettings.js';
 
 const httpsUrlSchema = z
   .url({ protocol: /^https$/, error: 'must be an https:// URL' })
@@ -50,6 +54,7 @@ const serverFields = {
 const SETTINGS_REQUIRED_TOGETHER = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
   ['CARD_PROCESSOR_URL', 'CARD_PROCESSOR_KEY', 'CARD_WEBHOOK_SECRET'],
+  REQUIRED_MAIL_OAUTH_SETTINGS,
 ];
 
 export class SettingsError extends Error {}
