@@ -71,7 +71,7 @@ export async function changePassword(
       await recordAuditEvent(
         transactionContext,
         'account',
-        'changed their password',
+        'Changed their password',
       );
     },
   );
@@ -85,6 +85,6 @@ export async function resetPassword(context, user) {
   await revokeAccess(context, user);
   await clearFailures(context.db, user.email);
   await updateUser(context.db, user.id, passwordColumns);
-  await recordAuditEvent(context, 'account', `reset ${user.name}’s password`);
+  await recordAuditEvent(context, 'account', `Reset ${user.name}’s password`);
   return temporaryPassword;
 }

@@ -42,7 +42,7 @@ export const deviceRoutes = [
       await recordAuditEvent(
         context,
         'sign_in',
-        `signed ${owner.name} out on ${getDeviceLabel(session)}`,
+        `Signed ${owner.name} out on ${getDeviceLabel(session)}`,
       );
     },
   },

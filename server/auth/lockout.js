@@ -5,6 +5,7 @@ import { listActiveUserIds } from '../users/userQueries.js';
 import { authErrors } from './authErrors.js';
 import {
   acquireCredentialsLock,
+  clearFailures,
   findLockoutEnd,
   incrementFailureCount,
   startLockout,
@@ -20,7 +21,7 @@ async function reportLockout(context, account, lockCount) {
   await recordAuditEvent(
     context,
     'sign_in',
-    `locked ${account.name}’s account after ${MAX_FAILURE_COUNT} failed attempts`,
+    `Locked ${account.name}’s account after ${MAX_FAILURE_COUNT} failed attempts`,
   );
   if (lockCount % LOCKS_BETWEEN_NOTIFICATIONS === FIRST_NOTIFIED_LOCK_COUNT) {
     const adminIds = await listActiveUserIds(context.db, { role: 'admin' });
@@ -40,7 +41,7 @@ async function recordFailure(context, { email, account, factorName, error }) {
     await recordAuditEvent(
       context,
       'sign_in',
-      `refused a wrong ${factorName} for ${account.name}`,
+      `Refused a wrong ${factorName} for ${account.name}`,
     );
   }
   if (failureCount < MAX_FAILURE_COUNT) {
@@ -88,4 +89,9 @@ export async function runLimitedAttempt(context, attempt, onCorrect) {
     throw error;
   }
   return result;
+}
+
+export async function liftLockout(context, user) {
+  await clearFailures(context.db, user.email);
+  await recordAuditEvent(context, 'account', `Unlocked ${user.name}’s account`);
 }

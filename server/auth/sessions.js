@@ -46,7 +46,7 @@ async function exchangeRefreshToken(context, refreshToken) {
     await recordAuditEvent(
       context,
       'sign_in',
-      `signed out one of ${token.userName}’s devices, because its sign-in may have been copied`,
+      `Signed out one of ${token.userName}’s devices, because its sign-in may have been copied`,
     );
     return null;
   }

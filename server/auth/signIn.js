@@ -34,7 +34,7 @@ async function admitUser(context, account, deviceName) {
   await recordAuditEvent(
     { ...context, user },
     'sign_in',
-    `signed in on ${getDeviceLabel({ deviceName })}`,
+    `Signed in on ${getDeviceLabel({ deviceName })}`,
   );
   return { ...(await startSession(context, user.id, deviceName)), user };
 }

@@ -29,7 +29,7 @@ async function editBusiness(context, edit) {
   await recordAuditEvent(
     context,
     'account',
-    `changed the business’s ${listFormat.format(changedLabels)}`,
+    `Changed the business’s ${listFormat.format(changedLabels)}`,
   );
   return updateBusiness(context.db, edit);
 }

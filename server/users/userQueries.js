@@ -49,3 +49,23 @@ export function findAccount(db, email) {
 export async function updateUser(db, userId, changes) {
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
+
+export function insertUser(db, values) {
+  return db
+    .insertInto('users')
+    .values(values)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export function moveUnclosedTickets({ db, now }, fromUserId, assigneeId) {
+  return db
+    .updateTable('tickets')
+    .set({ assigneeId, updatedAt: now, lastActivityAt: now })
+    .where('assigneeId', '=', fromUserId)
+    .where('assigneeId', 'is distinct from', assigneeId)
+    .where('status', '<>', 'closed')
+    .where('deleted', '=', false)
+    .returning(['id', 'assigneeId'])
+    .execute();
+}

@@ -1,0 +1,27 @@
+import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/auditCategories';
+import { z } from 'zod';
+import { buildPage, decodeCursor } from '../database/pagination.js';
+import { listAuditEvents } from './auditQueries.js';
+
+const auditQuerySchema = z.object({
+  category: z.enum(Object.keys(AUDIT_CATEGORY_LABELS)).optional(),
+  cursor: z.string().max(100).optional(),
+});
+
+export const auditFeature = {
+  routes: [
+    {
+      method: 'GET',
+      url: '/audit-events',
+      summary:
+        'List sign-ins, account changes, deletions and money corrections',
+      access: 'admin',
+      schema: { querystring: auditQuerySchema },
+      async handler({ db, query: { category, cursor } }) {
+        const beforeId = cursor && decodeCursor(cursor, z.int().positive());
+        const events = await listAuditEvents(db, { category, beforeId });
+        return buildPage(events, event => event.id);
+      },
+    },
+  ],
+};
