@@ -1,0 +1,8 @@
+import { toLocalDate } from '@kelpie/rules/businessTime';
+import { getBusiness } from '../business/businessQueries.js';
+
+/** The date of `now` in the business's time zone. */
+export async function getBusinessDate({ db, now }) {
+  const { timeZone } = await getBusiness(db);
+  return toLocalDate(now, timeZone);
+}

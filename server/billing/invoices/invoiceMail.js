@@ -1,0 +1,49 @@
+import { RuleError } from '@kelpie/rules/RuleError';
+import {
+  formatLongDate,
+  listInvoiceTotalRows,
+} from '@kelpie/rules/documentText';
+import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/invoice';
+import { formatCents } from '@kelpie/rules/money';
+import { queueBillingMail, toMailDetails } from '../billingMail.js';
+import { renderInvoicePdf } from './invoicePdf.js';
+import { buildPaymentInstructions } from './paymentInstructions.js';
+
+export function buildInvoiceMailContent(invoice) {
+  const heading = `Tax invoice ${invoice.number}`;
+  const introduction = `Your tax invoice for job ${invoice.reference} is attached.`;
+  const details = toMailDetails(listInvoiceTotalRows(invoice));
+
+  if (invoice.status === 'paid') {
+    const paragraphs = [introduction, 'It is paid in full. Thank you.'];
+    return { heading, paragraphs, details };
+  }
+  const instructions = buildPaymentInstructions(invoice);
+  return {
+    heading,
+    paragraphs: [
+      introduction,
+      `${formatCents(invoice.balanceCents)} is due by ${formatLongDate(invoice.dueDate)}. ${instructions.text}`,
+    ],
+    details: [...details, ...instructions.details],
+  };
+}
+
+/** Queues the invoice's email with its PDF, and resolves to the Message. */
+export async function queueInvoiceMail(context, ticket, invoice) {
+  if (!isLiveInvoice(invoice)) {
+    throw new RuleError(
+      'invoice_not_issued',
+      'A draft or void invoice can’t be emailed',
+      409,
+    );
+  }
+  return queueBillingMail(context, ticket, {
+    kind: 'invoice',
+    documentId: invoice.id,
+    address: getBuyerEmail(ticket, invoice),
+    subject: `Tax invoice ${invoice.number} from ${invoice.seller.name}`,
+    content: buildInvoiceMailContent(invoice),
+    files: [await renderInvoicePdf(invoice)],
+  });
+}

@@ -1,0 +1,88 @@
+import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { isAnyOf } from '../../database/expressions.js';
+
+const DRAFT_RETENTION_MS = 7 * DAY_MS;
+
+const INVOICE_FIELDS = [
+  'id',
+  'ticketId',
+  'number',
+  'status',
+  'lines',
+  'subtotalCents',
+  'gstCents',
+  'totalCents',
+  'adjustedCents',
+  'paidCents',
+  'balanceCents',
+  'seller',
+  'buyer',
+  'reference',
+  'issueDate',
+  'dueDate',
+  'sentAt',
+  'sentBy',
+  'voidedAt',
+  'voidedBy',
+  'voidReason',
+  'createdAt',
+];
+
+export const invoiceSection = {
+  name: 'invoices',
+  table: 'invoices',
+  fields: INVOICE_FIELDS,
+};
+
+/** Inserts a draft, or replaces the same ticket's draft of that id. Undefined if another invoice has the id. */
+export function upsertDraftInvoice(db, { id, lines, ...values }) {
+  const row = { ...values, lines: JSON.stringify(lines), status: 'draft' };
+  return db
+    .insertInto('invoices')
+    .values({ id, ...row })
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet(row)
+        .where('invoices.status', '=', 'draft')
+        .where('invoices.ticketId', '=', row.ticketId),
+    )
+    .returning(INVOICE_FIELDS)
+    .executeTakeFirst();
+}
+
+export async function isInvoiceOnTicket(db, invoiceId, ticketId) {
+  const invoice = await db
+    .selectFrom('invoices')
+    .select('ticketId')
+    .where('id', '=', invoiceId)
+    .executeTakeFirst();
+  return invoice?.ticketId === ticketId;
+}
+
+export function updateInvoice(db, invoiceId, values) {
+  return db
+    .updateTable('invoices')
+    .set(values)
+    .where('id', '=', invoiceId)
+    .returning(INVOICE_FIELDS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Links the time entries of `lines` to `invoiceId`, or releases them when it is null. */
+export async function setTimeEntriesInvoice(db, lines, invoiceId) {
+  const entryIds = lines.flatMap(line => line.timeEntryId ?? []);
+  await db
+    .updateTable('timeEntries')
+    .set({ invoiceId })
+    .where(isAnyOf('id', entryIds))
+    .execute();
+}
+
+export async function deleteAbandonedDrafts({ db, clock }) {
+  await db
+    .deleteFrom('invoices')
+    .where('status', '=', 'draft')
+    .where('createdAt', '<', addDuration(clock.now(), -DRAFT_RETENTION_MS))
+    .execute();
+}

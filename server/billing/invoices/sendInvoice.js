@@ -1,0 +1,65 @@
+import { RuleError } from '@kelpie/rules/RuleError';
+import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
+import { assertBusinessSetUp } from '@kelpie/rules/invoice';
+import { getBusiness } from '../../business/businessQueries.js';
+import { getRecord } from '../account/accountAccess.js';
+import { settleTicket } from '../account/settleTicket.js';
+import { canEmailAddress } from '../billingMail.js';
+import { takeDocumentNumber } from '../documentNumbers.js';
+import { buildParties } from '../parties.js';
+import { queueInvoiceMail } from './invoiceMail.js';
+import { setTimeEntriesInvoice, updateInvoice } from './invoiceQueries.js';
+import { getInvoiceableEntry } from './saveDraftInvoice.js';
+
+/** The fields that an invoice would be given if it were issued at `now`. */
+export function buildIssueFields(business, ticket, now) {
+  const issueDate = toLocalDate(now, business.timeZone);
+  return {
+    ...buildParties(business, ticket),
+    issueDate,
+    dueDate: addDays(issueDate, business.paymentTermsDays),
+  };
+}
+
+function assertTimeUnchanged(ticket, draft) {
+  for (const { timeEntryId, minutes } of draft.lines) {
+    if (
+      timeEntryId &&
+      getInvoiceableEntry(ticket, timeEntryId).minutes !== minutes
+    ) {
+      throw new RuleError(
+        'time_changed',
+        'The logged time has changed. Check the invoice and send it again',
+        409,
+      );
+    }
+  }
+}
+
+/** Issues a draft, and emails it if the customer has an address. An issued invoice is returned unchanged. */
+export async function sendInvoice(context, ticket, invoice) {
+  if (invoice.status !== 'draft') {
+    return invoice;
+  }
+  const { db, user, now } = context;
+  const business = await getBusiness(db);
+  assertBusinessSetUp(business, invoice.lines);
+  assertTimeUnchanged(ticket, invoice);
+
+  const issueFields = buildIssueFields(business, ticket, now);
+  await setTimeEntriesInvoice(db, invoice.lines, invoice.id);
+  await updateInvoice(db, invoice.id, {
+    ...issueFields,
+    number: await takeDocumentNumber(db, 'INV', issueFields.issueDate),
+    status: 'sent',
+    sentAt: now,
+    sentBy: user.id,
+  });
+
+  const settledTicket = await settleTicket(context, ticket.id);
+  const sentInvoice = getRecord(settledTicket.invoices, invoice.id, 'invoice');
+  if (canEmailAddress(context, sentInvoice.buyer.email)) {
+    await queueInvoiceMail(context, settledTicket, sentInvoice);
+  }
+  return sentInvoice;
+}

@@ -1,0 +1,33 @@
+import { RuleError } from '@kelpie/rules/RuleError';
+import { canVoidInvoice } from '@kelpie/rules/invoice';
+import { formatCents } from '@kelpie/rules/money';
+import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { settleTicket } from '../account/settleTicket.js';
+import { setTimeEntriesInvoice, updateInvoice } from './invoiceQueries.js';
+
+export async function voidInvoice(context, ticket, invoice, reason) {
+  const { db, user, now } = context;
+  if (!canVoidInvoice(ticket, invoice)) {
+    throw new RuleError(
+      'invoice_not_voidable',
+      'Only an unpaid invoice can be voided. An admin corrects a paid or adjusted one with an adjustment note',
+      409,
+    );
+  }
+
+  const voidedInvoice = await updateInvoice(db, invoice.id, {
+    status: 'void',
+    paidCents: 0,
+    voidedAt: now,
+    voidedBy: user.id,
+    voidReason: reason,
+  });
+  await setTimeEntriesInvoice(db, invoice.lines, null);
+  await settleTicket(context, ticket.id);
+  await recordAuditEvent(
+    context,
+    'money',
+    `Voided ${invoice.number} for ${formatCents(invoice.totalCents)} on #${ticket.number}: ${reason}`,
+  );
+  return voidedInvoice;
+}

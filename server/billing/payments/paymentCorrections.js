@@ -1,0 +1,63 @@
+import { RuleError } from '@kelpie/rules/RuleError';
+import { formatCents } from '@kelpie/rules/money';
+import {
+  PAYMENT_METHOD_LABELS,
+  getRefundError,
+  getReversalError,
+} from '@kelpie/rules/payment';
+import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { settleTicket } from '../account/settleTicket.js';
+import { getBusinessDate } from '../businessDate.js';
+import { insertRefund, updatePayment } from './paymentQueries.js';
+
+function describePayment(ticket, { method, amountCents }) {
+  return `a payment of ${formatCents(amountCents)} (${PAYMENT_METHOD_LABELS[method]}) on #${ticket.number}`;
+}
+
+/** Marks a mistyped payment as never received. The row stays. */
+export async function reversePayment(context, ticket, payment, reason) {
+  const { db, user, now } = context;
+  const error = getReversalError(user, ticket, payment);
+  if (error) {
+    throw error;
+  }
+
+  const reversedPayment = await updatePayment(db, payment.id, {
+    reversedAt: now,
+    reversedBy: user.id,
+    reversalReason: reason,
+  });
+  await settleTicket(context, ticket.id);
+  await recordAuditEvent(
+    context,
+    'money',
+    `Reversed ${describePayment(ticket, payment)}: ${reason}`,
+  );
+  return reversedPayment;
+}
+
+/** Records money returned to the customer. A card refund is pending until the processor confirms it. */
+export async function refundPayment(context, ticket, payment, input) {
+  const { db, user, now } = context;
+  const errorMessage = getRefundError(ticket, payment, input.amountCents);
+  if (errorMessage) {
+    throw new RuleError('invalid_refund', errorMessage);
+  }
+
+  const refund = await insertRefund(db, {
+    ...input,
+    ticketId: ticket.id,
+    paymentId: payment.id,
+    status: payment.method === 'card' ? 'pending' : 'succeeded',
+    refundedOn: await getBusinessDate(context),
+    recordedBy: user.id,
+    createdAt: now,
+  });
+  await settleTicket(context, ticket.id);
+  await recordAuditEvent(
+    context,
+    'money',
+    `Refunded ${formatCents(refund.amountCents)} of ${describePayment(ticket, payment)}: ${refund.reason}`,
+  );
+  return refund;
+}

@@ -1,0 +1,54 @@
+import { RuleError } from '@kelpie/rules/RuleError';
+import { getPayerEmail } from '@kelpie/rules/payment';
+import { errors } from '../../errors.js';
+import { settleTicket } from '../account/settleTicket.js';
+import { canEmailAddress } from '../billingMail.js';
+import { getBusinessDate } from '../businessDate.js';
+import { isInvoiceOnTicket } from '../invoices/invoiceQueries.js';
+import { insertPayment } from './paymentQueries.js';
+import { queueReceiptMail } from './receiptMail.js';
+
+// A cash payment's date comes from the phone's clock, which must not get money refused.
+function getPaymentDate({ method, paidOn }, today) {
+  if (paidOn > today && method !== 'cash') {
+    throw new RuleError(
+      'future_payment',
+      'The payment date can’t be in the future',
+    );
+  }
+  return paidOn && paidOn < today ? paidOn : today;
+}
+
+/**
+ * Records cash, a bank transfer or EFTPOS on a locked ticket. The money was
+ * really taken, so it is accepted whatever the state of its invoice.
+ */
+export async function recordPayment(context, ticketId, input) {
+  const { db, user, now } = context;
+  const { emailReceipt, ...fields } = input;
+  if (
+    input.invoiceId &&
+    !(await isInvoiceOnTicket(db, input.invoiceId, ticketId))
+  ) {
+    throw errors.notFound('invoice');
+  }
+
+  const payment = await insertPayment(db, {
+    ...fields,
+    ticketId,
+    status: 'succeeded',
+    paidOn: getPaymentDate(input, await getBusinessDate(context)),
+    recordedBy: user.id,
+    createdAt: now,
+  });
+
+  const ticket = await settleTicket(context, ticketId);
+  if (
+    emailReceipt &&
+    !ticket.deleted &&
+    canEmailAddress(context, getPayerEmail(ticket, payment))
+  ) {
+    await queueReceiptMail(context, ticket, payment);
+  }
+  return payment;
+}
