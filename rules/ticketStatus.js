@@ -73,8 +73,14 @@ export function getStatusAfterInboundMessage(status) {
     : status;
 }
 
-/** A resolved ticket closes once it has sent invoices and all of them are paid. */
+/**
+ * A resolved ticket closes once it has sent invoices and all of them are paid.
+ * A closed one returns to resolved when money is owed again.
+ */
 export function getStatusAfterSettlement(status, invoices) {
+  if (status === 'closed' && hasInvoiceWithStatus(invoices, 'sent')) {
+    return 'resolved';
+  }
   const shouldClose =
     status === 'resolved' &&
     hasInvoiceWithStatus(invoices, 'paid') &&

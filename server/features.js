@@ -1,4 +1,5 @@
 import { authFeature } from './auth/index.js';
+import { billingFeature } from './billing/index.js';
 import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
 import { mailFeature } from './mail/index.js';
@@ -29,6 +30,7 @@ export const features = [
   noteFeature,
   timeFeature,
   scheduleFeature,
+  billingFeature,
   syncFeature,
 ];
 

@@ -1,3 +1,4 @@
+import { formatAbn } from '@kelpie/rules/businessText';
 import escapeHtml from 'escape-html';
 import { convertHtmlToText } from './parsing/convertHtmlToText.js';
 
@@ -68,7 +69,7 @@ export function renderMail(business, bodyHtml) {
     : '';
   const footerText = [
     business.name,
-    business.abn && `ABN ${business.abn}`,
+    business.abn && `ABN ${formatAbn(business.abn)}`,
     business.phone,
   ]
     .filter(Boolean)

@@ -1,4 +1,5 @@
 import { attachmentSection } from '../attachments/attachmentQueries.js';
+import { accountSections } from '../billing/account/accountQueries.js';
 import { messageSection } from '../messages/messageQueries.js';
 import { noteSection } from '../notes/noteQueries.js';
 import { timeEntrySection } from '../time/timeEntryQueries.js';
@@ -14,5 +15,6 @@ export const ticketSections = [
   noteSection,
   attachmentSection,
   timeEntrySection,
+  ...accountSections,
   eventSection,
 ];

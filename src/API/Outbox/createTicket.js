@@ -8,7 +8,10 @@ const EMPTY_SECTIONS = {
   attachments: [],
   timeEntries: [],
   invoices: [],
+  adjustmentNotes: [],
   payments: [],
+  refunds: [],
+  allocations: [],
   events: [],
   linkedTickets: [],
 };

@@ -1,3 +1,4 @@
+import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../../Control/Card';
@@ -5,7 +6,6 @@ import Divider from '../../../Control/Divider';
 import ListRow from '../../../Control/ListRow';
 import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
 import {
-  formatSiteAddress,
   openDialler,
   openMailApp,
   openMaps,
