@@ -1,3 +1,4 @@
+import { auditFeature } from './audit/index.js';
 import { authFeature } from './auth/index.js';
 import { billingFeature } from './billing/index.js';
 import { businessFeature } from './business/index.js';
@@ -10,6 +11,7 @@ import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
 import { timeFeature } from './time/index.js';
+import { userFeature } from './users/index.js';
 
 /**
  * A feature is an object with any of:
@@ -22,7 +24,9 @@ import { timeFeature } from './time/index.js';
 export const features = [
   systemFeature,
   authFeature,
+  userFeature,
   businessFeature,
+  auditFeature,
   customerFeature,
   ticketFeature,
   mailFeature,

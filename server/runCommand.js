@@ -1,8 +1,9 @@
+import { RuleError } from '@kelpie/rules/RuleError';
 import { isConnectionError } from './database/databaseErrors.js';
 import { SettingsError } from './settings.js';
 
 function describeFailure(error) {
-  if (error instanceof SettingsError) {
+  if (error instanceof SettingsError || error instanceof RuleError) {
     return error.message;
   }
   if (isConnectionError(error)) {
