@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isAnyOf } from '../../database/expressions.js';
-import { findTicket } from '../../tickets/ticketQueries.js';
+import { findSurvivingTicket } from '../../tickets/duplicateTickets.js';
 import { findTicketNumbers } from '../subjectTag.js';
 
 /** A condition on `tickets`: `email` is its customer, or wrote or was sent mail on it. */
@@ -8,7 +8,8 @@ function buildParticipantFilter(email) {
   return sql`(
     exists (
       select from customers
-      where customers.id = tickets.customer_id and customers.email = ${email}
+      where customers.email = ${email}
+        and tickets.customer_id in (customers.id, customers.merged_into_id)
     ) or exists (
       select from messages
       where messages.ticket_id = tickets.id and messages.kind <> 'auto_reply'
@@ -44,14 +45,6 @@ function findByNumbers(db, ticketNumbers, email) {
     .executeTakeFirst();
 }
 
-async function findSurvivingTicket(db, ticketId) {
-  const ticket = await findTicket(db, ticketId);
-  if (ticket.duplicateOfId) {
-    return findSurvivingTicket(db, ticket.duplicateOfId);
-  }
-  return ticket.deleted ? undefined : ticket;
-}
-
 /** The locked ticket that `mail` continues, if there is one. */
 export async function findThreadTicket(db, mail) {
   const email = mail.sender?.email ?? null;
@@ -63,5 +56,7 @@ export async function findThreadTicket(db, mail) {
       (await findByReferences(db, messageIds, email))) ||
     (ticketNumbers.length > 0 &&
       (await findByNumbers(db, ticketNumbers, email)));
-  return match ? findSurvivingTicket(db, match.id) : undefined;
+  const ticket = match && (await findSurvivingTicket(db, match.id));
+  // The ticket may have been deleted while its lock was awaited.
+  return ticket && !ticket.deleted ? ticket : undefined;
 }
