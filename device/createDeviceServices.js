@@ -8,6 +8,7 @@ import { files } from './files/files';
 import { keychain } from './keychain';
 import { camera } from './photos/camera';
 import { photoLibrary } from './photos/photoLibrary';
+import RichEditor from './RichEditor';
 import { storage } from './storage';
 
 /** Returns the phone's implementations of src/Context/serviceInterfaces.js. */
@@ -25,4 +26,5 @@ export const createDeviceServices = () => ({
   photoLibrary,
   documentPicker,
   DateTimePicker,
+  RichEditor,
 });

@@ -83,6 +83,12 @@ const SERVICE_INTERFACES = {
 
   /** The system's picker, as a component. device/DateTimePicker.js has its props. */
   DateTimePicker: [],
+
+  /**
+   * A component with the props and ref methods of react-native-pell-rich-editor
+   * that Control/RichTextEditor.js and Hooks/useRichTextEditor.js use.
+   */
+  RichEditor: [],
 };
 
 /** Throws an error that names every service or member missing from `services`. */

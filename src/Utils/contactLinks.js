@@ -4,7 +4,10 @@ import { showErrorToast } from './toast';
 
 const MAPS_URL_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
 
-async function openLink(url, failureMessage) {
+export async function openLink(
+  url,
+  failureMessage = 'This device can’t open that link',
+) {
   try {
     await Linking.openURL(url);
   } catch {

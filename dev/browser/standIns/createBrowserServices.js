@@ -5,6 +5,7 @@ import DateTimePicker from './DateTimePicker';
 import { files } from './files';
 import { keychain } from './keychain';
 import { documentPicker, photoLibrary } from './pickers';
+import RichEditor from './RichEditor';
 
 /** Returns the browser's implementations of src/Context/serviceInterfaces.js. */
 export const createBrowserServices = () => ({
@@ -18,4 +19,5 @@ export const createBrowserServices = () => ({
   photoLibrary,
   documentPicker,
   DateTimePicker,
+  RichEditor,
 });
