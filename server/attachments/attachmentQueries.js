@@ -7,6 +7,7 @@ const ATTACHMENT_FIELDS = [
   'mimeType',
   'sizeBytes',
   'storageKey',
+  'uploadState',
   'uploadedBy',
   'createdAt',
 ];
@@ -34,4 +35,15 @@ export function listAttachments(db, ticketId, attachmentIds) {
     .where(isAnyOf('id', attachmentIds))
     .orderBy('createdAt')
     .execute();
+}
+
+export function findIdenticalUpload(
+  db,
+  { id, ticketId, uploadedBy, contentHash },
+) {
+  return db
+    .selectFrom('attachments')
+    .select(ATTACHMENT_FIELDS)
+    .where(({ and }) => and({ id, ticketId, uploadedBy, contentHash }))
+    .executeTakeFirst();
 }

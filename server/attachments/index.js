@@ -1,0 +1,54 @@
+import {
+  attachmentParamsSchema,
+  uploadQuerySchema,
+} from '@kelpie/rules/attachments';
+import { MINUTE_MS } from '@kelpie/rules/duration';
+import { downloadAttachment, downloadThumbnail } from './downloadAttachment.js';
+import { uploadAttachment } from './uploadAttachment.js';
+
+const ATTACHMENT_URL = '/tickets/:id/attachments/:attachmentId';
+const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+// A phone that loses signal never closes its socket, which would hold a file open.
+async function setIdleTimeout(request) {
+  request.raw.setTimeout(IDLE_TIMEOUT_MS);
+}
+
+export const attachmentFeature = {
+  routes: [
+    {
+      method: 'PUT',
+      url: ATTACHMENT_URL,
+      summary: 'Attach the request body to a ticket as a file',
+      access: 'user',
+      schema: {
+        params: attachmentParamsSchema,
+        querystring: uploadQuerySchema,
+      },
+      streamsBody: true,
+      managesTransaction: true,
+      requestsPerMinute: 600,
+      fastifyOptions: { preHandler: setIdleTimeout },
+      handler: uploadAttachment,
+    },
+    {
+      method: 'GET',
+      url: ATTACHMENT_URL,
+      summary: 'Download an attachment',
+      access: 'user',
+      schema: { params: attachmentParamsSchema },
+      requestsPerMinute: 600,
+      fastifyOptions: { preHandler: setIdleTimeout },
+      handler: downloadAttachment,
+    },
+    {
+      method: 'GET',
+      url: `${ATTACHMENT_URL}/thumbnail`,
+      summary: 'Download the thumbnail of an image attachment',
+      access: 'user',
+      schema: { params: attachmentParamsSchema },
+      requestsPerMinute: 1200,
+      handler: downloadThumbnail,
+    },
+  ],
+};
