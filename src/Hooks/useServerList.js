@@ -42,6 +42,7 @@ export const useServerList = (endpoint, args, options = {}) => {
     error,
     refetch,
     loadMore,
+    hasMore: hasNextPage,
     isLoading: !skip && data === undefined && !error,
     isLoadingMore: isFetchingNextPage,
   };
