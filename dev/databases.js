@@ -3,6 +3,8 @@ import { getConnectionOptions } from '../server/database/createPool.js';
 import { SettingsError } from '../server/settings.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost/postgres';
+const DATABASE_URL_HINT =
+  'set DATABASE_URL=postgres://user:password@host/postgres for a role that can create databases';
 
 const adminUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
@@ -20,7 +22,7 @@ export async function withAdminClient(action) {
     await client.connect();
   } catch (error) {
     throw new SettingsError(
-      `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or set DATABASE_URL=postgres://user:password@host/postgres for a role that can create databases.`,
+      `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or ${DATABASE_URL_HINT}.`,
     );
   }
   try {
@@ -30,20 +32,31 @@ export async function withAdminClient(action) {
   }
 }
 
-/** Creates the database `name` unless it exists, and resolves to its URL. */
-export function ensureDatabase(name) {
-  return withAdminClient(async client => {
-    const { rowCount } = await client.query(
-      'select from pg_database where datname = $1',
-      [name],
+export async function hasDatabase(name) {
+  const { rowCount } = await withAdminClient(client =>
+    client.query('select from pg_database where datname = $1', [name]),
+  );
+  return rowCount > 0;
+}
+
+async function createDatabase(client, name) {
+  try {
+    await client.query(
+      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
     );
-    if (rowCount === 0) {
-      await client.query(
-        `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
-      );
-    }
-    return getDatabaseUrl(name);
-  });
+  } catch (error) {
+    throw new SettingsError(
+      `Cannot create the database ${name} (${error.message}): ${DATABASE_URL_HINT}.`,
+    );
+  }
+}
+
+/** Creates the database `name` unless it exists, and resolves to its URL. */
+export async function ensureDatabase(name) {
+  if (!(await hasDatabase(name))) {
+    await withAdminClient(client => createDatabase(client, name));
+  }
+  return getDatabaseUrl(name);
 }
 
 export function dropDatabase(name) {

@@ -56,6 +56,7 @@ export async function startStack({ variables, directory, logger, clock, web }) {
     url,
     services: server.services,
     smtp,
+    warmUpBundle: webServer.warmUpBundle,
     sendRawMail,
     sendCustomerMail: async fields =>
       sendRawMail(await buildCustomerMail(settings.mailFrom, fields)),

@@ -2,12 +2,16 @@ import MailComposer from 'nodemailer/lib/mail-composer';
 
 const REPLY_PREFIX_PATTERN = /^re:\s*/i;
 
+export function getReplySubject(mail) {
+  return `Re: ${mail.subject.replace(REPLY_PREFIX_PATTERN, '')}`;
+}
+
 /** The fields that a mail client fills in when replying to the parsed `mail`. */
 function getReplyFields(mail) {
   return {
     from: mail.to.value[0],
     to: (mail.replyTo ?? mail.from).value,
-    subject: `Re: ${mail.subject.replace(REPLY_PREFIX_PATTERN, '')}`,
+    subject: getReplySubject(mail),
     inReplyTo: mail.messageId,
     references: [mail.references ?? [], mail.messageId].flat(),
   };
@@ -22,6 +26,8 @@ export function buildCustomerMail(businessAddress, { parentMail, ...fields }) {
     to: businessAddress,
     ...(parentMail && getReplyFields(parentMail)),
     ...fields,
+    disableFileAccess: true,
+    disableUrlAccess: true,
   })
     .compile()
     .build();

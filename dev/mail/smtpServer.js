@@ -66,12 +66,22 @@ export async function startSmtpServer(certificate) {
     return sentMails.find(predicate);
   }
 
+  function waitForNextMail(recipient) {
+    const firstIndex = sentMails.length;
+    return waitForMail(
+      (mail, index) =>
+        index >= firstIndex && mail.recipients.includes(recipient),
+    );
+  }
+
   await start();
   return {
     url: `smtps://${HOST}:${port}`,
     sentMails,
     /** Resolves to the first mail, past or future, for which `predicate(mail, index)` is true. */
     waitForMail,
+    /** Resolves to the first mail to the address `recipient` that arrives after this call. */
+    waitForNextMail,
     onMail: listener => events.on('mail', listener),
     /** A 5xx `responseCode` is a permanent failure, and a 4xx a temporary one. */
     refuseRecipient(address, responseCode = MAILBOX_UNAVAILABLE) {

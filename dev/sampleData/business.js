@@ -7,6 +7,21 @@ export const SAMPLE_BUSINESS = {
   hourlyRateCents: 10_000,
   paymentTermsDays: 14,
   bankAccountName: 'Inner West Trade Services',
-  bankBsb: '000-000',
+  bankBsb: '000000',
   bankAccountNumber: '12345678',
 };
+
+export const SAMPLE_MAIL_FROM = `${SAMPLE_BUSINESS.name} <jobs@innerwest.example>`;
+
+export const SAVED_REPLIES = [
+  {
+    title: 'On my way',
+    bodyHtml:
+      '<p>I’m on my way, and should be with you in about <b>30 minutes</b>.</p>',
+  },
+  {
+    title: 'Ask for photos',
+    bodyHtml:
+      '<p>So that I bring the right parts, could you send a photo of:</p><ul><li>the fault</li><li>the label with the model number</li></ul>',
+  },
+];

@@ -5,20 +5,30 @@ import Metro from 'metro';
 import { PROJECT_ROOT } from './projectRoot.js';
 
 const DEFAULT_ENTRY = 'dev/browser/index.js';
-const SILENT_REPORTER = { update: () => {} };
 
-const loadMetroConfig = () =>
-  Metro.loadConfig({
+// Metro's default reporter prints a logo and progress bars.
+const ERROR_REPORTER = {
+  update(event) {
+    if (event.type === 'bundling_error') {
+      console.error(event.error.message);
+    }
+  },
+};
+
+const loadMetroConfig = async () => ({
+  ...(await Metro.loadConfig({
     cwd: PROJECT_ROOT,
     config: path.join(PROJECT_ROOT, 'dev/metro.config.cjs'),
-  });
+  })),
+  reporter: ERROR_REPORTER,
+});
 
 /**
  * Writes a release bundle of `entry` (relative to the project root) to
  * `outputFile`. It is not minified, so that stack traces stay readable.
  */
 export const buildWebBundle = async ({ entry, outputFile }) => {
-  const config = { ...(await loadMetroConfig()), reporter: SILENT_REPORTER };
+  const config = await loadMetroConfig();
   await mkdir(path.dirname(outputFile), { recursive: true });
   await Metro.runBuild(config, {
     entry,

@@ -24,7 +24,8 @@ export const startWebServer = async ({
   const app = Fastify({ forceCloseConnections: true });
   const tls = { ca: apiCertificate, rejectUnauthorized: true };
 
-  registerAppPage(app, await registerBundle(app, bundle));
+  const scriptUrl = await registerBundle(app, bundle);
+  registerAppPage(app, scriptUrl);
   // Metro addresses an image by its path from the project root.
   await app.register(fastifyStatic, {
     root: PROJECT_ROOT,
@@ -51,5 +52,11 @@ export const startWebServer = async ({
   });
 
   const url = await app.listen({ host: '127.0.0.1', port });
-  return { url, close: () => app.close() };
+  return {
+    url,
+    /** Requests the bundle once, so that the first page load need not wait for Metro. */
+    warmUpBundle: () =>
+      fetch(url + scriptUrl).then(response => response.blob()),
+    close: () => app.close(),
+  };
 };

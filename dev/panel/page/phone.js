@@ -1,0 +1,22 @@
+const phone = document.getElementById('phone');
+
+/** The app under loopback's other name: another origin, so it has its own storage. */
+export function getSecondPhoneUrl() {
+  const url = new URL(phone.src);
+  url.hostname = url.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
+  return url.href;
+}
+
+/** The app's field whose `autocomplete` attribute is `purpose`, or null. */
+export function findField(purpose) {
+  return phone.contentDocument.querySelector(
+    `input[autocomplete="${purpose}"]`,
+  );
+}
+
+export function fillField(field, text) {
+  field.focus();
+  field.select();
+  // Unlike setting `value`, this fires the input event that React listens for.
+  field.ownerDocument.execCommand('insertText', false, text);
+}
