@@ -42,7 +42,12 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['dev/browser/**', 'test/acceptance/**', 'bench/app/**'],
+    files: [
+      'dev/browser/**',
+      'dev/panel/page/**',
+      'test/acceptance/**',
+      'bench/app/**',
+    ],
     languageOptions: { globals: globals.browser },
   },
   forbidImports(['index.js', 'device/**'], ['server', ...UNSHIPPED]),
