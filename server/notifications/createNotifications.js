@@ -1,14 +1,17 @@
-/** Notifies `userIds`, apart from the user who acted. `ticketId` is optional. */
-export async function createNotifications(
-  { db, user, now },
-  userIds,
-  { type, ticketId, title, body },
-) {
-  const rows = userIds
-    .filter(userId => userId !== user?.id)
-    .map(userId => ({ userId, type, ticketId, title, body, createdAt: now }));
+import { isAnyOf } from '../database/expressions.js';
+import { queueEmailNotices } from './emailNotice.js';
+import { insertNotifications } from './notificationQueries.js';
 
-  if (rows.length > 0) {
-    await db.insertInto('notifications').values(rows).execute();
-  }
+/**
+ * Notifies the active users that match `userFilter`, a condition on `users`,
+ * apart from the user who acted and those who turned the type off.
+ * `content` is `{ type, title, body }` and an optional `ticketId`.
+ */
+export async function notifyMatchingUsers(context, userFilter, content) {
+  const ids = await insertNotifications(context, userFilter, content);
+  await queueEmailNotices(context.db, content.type, ids);
+}
+
+export function createNotifications(context, userIds, content) {
+  return notifyMatchingUsers(context, isAnyOf('users.id', userIds), content);
 }

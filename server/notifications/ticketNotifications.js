@@ -1,8 +1,15 @@
-import { listActiveUserIds } from '../users/userQueries.js';
-import { createNotifications } from './createNotifications.js';
+import { sql } from 'kysely';
+import { notifyMatchingUsers } from './createNotifications.js';
 
-function notifyAboutTicket(context, userIds, ticket, type, title) {
-  return createNotifications(context, userIds, {
+const ALL_USERS = sql`true`;
+const ADMINS = sql`users.role = 'admin'`;
+
+function buildAssigneeFilter(ticket) {
+  return sql`users.id = ${ticket.assigneeId}`;
+}
+
+function notifyAboutTicket(context, userFilter, ticket, type, title) {
+  return notifyMatchingUsers(context, userFilter, {
     type,
     title,
     ticketId: ticket.id,
@@ -12,28 +19,25 @@ function notifyAboutTicket(context, userIds, ticket, type, title) {
 
 export function notifyAssignment(context, ticket) {
   const title = `#${ticket.number} is assigned to you`;
-  const userIds = [ticket.assigneeId];
-  return notifyAboutTicket(context, userIds, ticket, 'assignment', title);
+  const userFilter = buildAssigneeFilter(ticket);
+  return notifyAboutTicket(context, userFilter, ticket, 'assignment', title);
 }
 
 export function notifyBooking(context, ticket) {
   const title = ticket.scheduledStart
     ? `A visit is booked for #${ticket.number}`
     : `The visit for #${ticket.number} is cancelled`;
-  const userIds = [ticket.assigneeId];
-  return notifyAboutTicket(context, userIds, ticket, 'booking', title);
+  const userFilter = buildAssigneeFilter(ticket);
+  return notifyAboutTicket(context, userFilter, ticket, 'booking', title);
 }
 
-export async function notifyUnassignedTicket(context, ticket) {
+export function notifyUnassignedTicket(context, ticket) {
   const title = `New ticket #${ticket.number}`;
-  const userIds = await listActiveUserIds(context.db);
-  await notifyAboutTicket(context, userIds, ticket, 'new_ticket', title);
+  return notifyAboutTicket(context, ALL_USERS, ticket, 'new_ticket', title);
 }
 
-export async function notifyCustomerReply(context, ticket) {
+export function notifyCustomerReply(context, ticket) {
   const title = `The customer replied on #${ticket.number}`;
-  const userIds = ticket.assigneeId
-    ? [ticket.assigneeId]
-    : await listActiveUserIds(context.db, { role: 'admin' });
-  await notifyAboutTicket(context, userIds, ticket, 'reply', title);
+  const userFilter = ticket.assigneeId ? buildAssigneeFilter(ticket) : ADMINS;
+  return notifyAboutTicket(context, userFilter, ticket, 'reply', title);
 }

@@ -1,0 +1,91 @@
+import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications';
+
+const CONNECT_TIMEOUT_MS = 20_000;
+const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 15_000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Keeps a socket to the server open until `close()`, reconnecting with backoff.
+ * `openSocket()` resolves to a new WebSocket. `onMessage` receives each parsed
+ * message, and `{ type: 'disconnected' }` when an attempt or a connection ends.
+ */
+export const connectPushSocket = ({ openSocket, onMessage }) => {
+  let attempt = null;
+  let timer;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  function setTimer(callback, delayMs) {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function close() {
+    const socket = attempt?.socket;
+    attempt = null;
+    clearTimeout(timer);
+    if (socket) {
+      socket.onmessage = null;
+      socket.onclose = null;
+      socket.close();
+    }
+    onMessage({ type: 'disconnected' });
+  }
+
+  function scheduleRetry() {
+    close();
+    // The jitter spreads the reconnections that follow a server restart.
+    setTimer(connect, retryDelayMs * (0.5 + Math.random() / 2));
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function handleMessage({ data }) {
+    const message = JSON.parse(data);
+    attempt.lastMessageAtMs = Date.now();
+    setTimer(scheduleRetry, IDLE_TIMEOUT_MS);
+    if (message.type === 'connected') {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+    }
+    onMessage(message);
+  }
+
+  async function connect() {
+    const ownAttempt = { socket: null, lastMessageAtMs: Date.now() };
+    attempt = ownAttempt;
+    clearTimeout(timer);
+
+    const socket = await openSocket().catch(() => null);
+    if (attempt !== ownAttempt) {
+      socket?.close();
+    } else if (socket) {
+      attempt.socket = socket;
+      socket.onmessage = handleMessage;
+      socket.onclose = scheduleRetry;
+      setTimer(scheduleRetry, CONNECT_TIMEOUT_MS);
+    } else {
+      scheduleRetry();
+    }
+  }
+
+  connect();
+
+  return {
+    close,
+
+    /** Connects now if waiting to retry, or if the socket fell silent while timers were paused. */
+    reconnect() {
+      if (!attempt || Date.now() - attempt.lastMessageAtMs > IDLE_TIMEOUT_MS) {
+        close();
+        connect();
+      }
+    },
+
+    /** Drops `message` unless the socket is open. */
+    send(message) {
+      const socket = attempt?.socket;
+      if (socket && socket.readyState === socket.OPEN) {
+        socket.send(JSON.stringify(message));
+      }
+    },
+  };
+};

@@ -1,0 +1,16 @@
+import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { sendEmailNotice } from './emailNotice.js';
+import { deleteNotificationsBefore } from './notificationQueries.js';
+import { notificationRoutes } from './notificationRoutes.js';
+
+const RETENTION_MS = 30 * DAY_MS;
+
+export const notificationFeature = {
+  routes: notificationRoutes,
+  jobs: {
+    send_email_notice: sendEmailNotice,
+    delete_old_notifications: ({ db, clock }) =>
+      deleteNotificationsBefore(db, addDuration(clock.now(), -RETENTION_MS)),
+  },
+  cronItems: [{ task: 'delete_old_notifications', match: '20 16 * * *' }],
+};

@@ -1,0 +1,20 @@
+import { definePagedRead, defineRead, defineWrite } from './serverApi';
+
+export const notificationList = definePagedRead('/notifications');
+export const notificationToggles = defineRead('/notifications/toggles');
+export const updateToggles = defineWrite('PATCH', '/notifications/toggles');
+export const sendTestNotification = defineWrite('POST', '/notifications/test');
+
+export function fetchUnread(client) {
+  return client.request({ url: '/notifications/unread' });
+}
+
+/** Marks `ids`, or else every notification, and resolves to the list of those still unread. */
+export function postRead(client, ids, idempotencyKey) {
+  return client.request({
+    method: 'POST',
+    url: '/notifications/read',
+    data: { ids },
+    idempotencyKey,
+  });
+}
