@@ -9,6 +9,8 @@ import { keychain } from './keychain';
 import { camera } from './photos/camera';
 import { photoLibrary } from './photos/photoLibrary';
 import RichEditor from './RichEditor';
+import { notifier } from './push/notifier';
+import { push } from './push/push';
 import { storage } from './storage';
 
 /** Returns the phone's implementations of src/Context/serviceInterfaces.js. */
@@ -21,6 +23,8 @@ export const createDeviceServices = () => ({
   storage,
   keychain,
   connectivity,
+  push,
+  notifier,
   files,
   camera,
   photoLibrary,

@@ -7,6 +7,8 @@ import { mailFeature } from './mail/index.js';
 import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
 import { scheduleFeature } from './schedule/index.js';
+import { notificationFeature } from './notifications/index.js';
+import { pushFeature } from './push/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
@@ -36,6 +38,8 @@ export const features = [
   scheduleFeature,
   billingFeature,
   syncFeature,
+  notificationFeature,
+  pushFeature,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

@@ -8,6 +8,7 @@ import ProfileScreen from './Component/Profile/ProfileScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
+import NotificationOpener from './Component/Notifications/NotificationOpener';
 import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
 import TicketListScreen from './Component/Tickets/TicketListScreen';
 import BottomBar from './Control/BottomBar';
@@ -118,6 +119,7 @@ const Navigator = () => {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <NotificationOpener />
     </NavigationContainer>
   );
 };

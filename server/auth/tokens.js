@@ -8,6 +8,10 @@ export function hashToken(token) {
   return hash('sha256', token, 'base64url');
 }
 
-export function getBearerToken(request) {
-  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+/** A browser's WebSocket can't set a header, so it offers the subprotocol `bearer.<token>`. */
+export function getBearerToken({ headers }) {
+  const match =
+    /^Bearer (\S+)$/i.exec(headers.authorization ?? '') ??
+    /^bearer\.(\S+)$/.exec(headers['sec-websocket-protocol'] ?? '');
+  return match?.[1];
 }

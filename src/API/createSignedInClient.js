@@ -96,6 +96,9 @@ export function createSignedInClient(client, options) {
         client.send(() => transfer({ url: client.serverUrl + path, headers })),
       ),
 
+    /** The token that the latest request used. It is not checked for expiry. */
+    getAccessToken: () => accessToken,
+
     close() {
       isClosed = true;
     },

@@ -32,6 +32,23 @@ const SERVICE_INTERFACES = {
   connectivity: ['subscribe'],
 
   /**
+   * The PushService. Its methods are synchronous.
+   * - `register(token, { serverUrl, getAccessToken })` shows the notifications
+   *   of the installation `token`, each once, and returns
+   *   `{ reconnect, unregister }`. `reconnect()` skips a pending retry delay.
+   * - `onMessage(handler)` reports `{ type: 'notification', notification }`,
+   *   `{ type: 'nudge', ticketIds }`, which has no `ticketIds` when anything may
+   *   have changed, `{ type: 'connected' }` and `{ type: 'disconnected' }`.
+   * - `onOpen(handler)` reports a tapped notification's `{ id, type, ticketId }`,
+   *   including the one that started the app.
+   * Both return an unsubscribe function.
+   */
+  push: ['register', 'onMessage', 'onOpen'],
+
+  /** Whether the system lets the app show notifications, and its screen to change that. */
+  notifier: ['hasPermission', 'openSettings'],
+
+  /**
    * The app's private files, by `relativeName`, such as `uploads/<id>`.
    * - `importFile(sourcePath, relativeName)` copies in a PickedFile's `path`.
    * - `getUri(relativeName)` resolves to a URI for <Image>.

@@ -6,6 +6,7 @@ import {
 import { serverApi } from '../API/serverApi';
 import { createRecordStorage } from '../Core/recordStorage';
 import { deviceSlice } from './deviceSlice';
+import { pushSlice } from './pushSlice';
 import { recordSlices } from './recordSlices';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
@@ -14,6 +15,7 @@ const reducer = combineSlices(
   deviceSlice,
   sessionSlice,
   syncSlice,
+  pushSlice,
   serverApi,
   ...recordSlices,
 );

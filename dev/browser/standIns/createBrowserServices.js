@@ -4,7 +4,9 @@ import { camera } from './camera';
 import DateTimePicker from './DateTimePicker';
 import { files } from './files';
 import { keychain } from './keychain';
+import { notifier } from './notifier';
 import { documentPicker, photoLibrary } from './pickers';
+import { push } from './push';
 import RichEditor from './RichEditor';
 
 /** Returns the browser's implementations of src/Context/serviceInterfaces.js. */
@@ -14,6 +16,8 @@ export const createBrowserServices = () => ({
   storage,
   keychain,
   connectivity,
+  push,
+  notifier,
   files,
   camera,
   photoLibrary,
