@@ -51,6 +51,13 @@ export function getCorrectionError(user, entry) {
   return null;
 }
 
+export function assertCorrectable(user, entry) {
+  const error = getCorrectionError(user, entry);
+  if (error) {
+    throw error;
+  }
+}
+
 export function assertValidEntry(entry) {
   const periodError = getPeriodError(entry);
   if (periodError) {

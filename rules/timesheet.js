@@ -1,5 +1,11 @@
 import { listWeekDates } from './businessTime.js';
-import { countMinutes, getDayPeriod, hasOverlap } from './period.js';
+import { MINUTE_MS } from './duration.js';
+import {
+  countMinutes,
+  getDayPeriod,
+  getDurationMs,
+  hasOverlap,
+} from './period.js';
 
 function clipEntry(entry, period) {
   const start = entry.start > period.start ? entry.start : period.start;
@@ -19,8 +25,17 @@ export function clipEntries(entries, period) {
     .filter(part => part.minutes > 0);
 }
 
-function sumMinutes(entries) {
-  return entries.reduce((total, entry) => total + entry.minutes, 0);
+export function sumMinutes(rows, field = 'minutes') {
+  return rows.reduce((total, row) => total + row[field], 0);
+}
+
+/** Another of `entries` that overlaps `entry` by a minute or more. A timer's odd seconds are no overlap. */
+export function findOverlap(entry, entries) {
+  return entries.find(
+    other =>
+      other.id !== entry.id &&
+      getDurationMs(clipEntry(other, entry)) >= MINUTE_MS,
+  );
 }
 
 export function getTotals(entries, period) {
@@ -42,4 +57,8 @@ export function listDayTotals(entries, weekOf, timeZone) {
     );
     return { date, billableMinutes, nonBillableMinutes };
   });
+}
+
+export function needsApproval({ approval, lateMinutes }) {
+  return approval === null || lateMinutes > 0;
 }

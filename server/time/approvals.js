@@ -48,7 +48,7 @@ export async function approveTimesheets(context, week, timesheets) {
   await recordAuditEvent(
     context,
     'money',
-    `approved the hours of ${names.join(', ')} for ${formatWeek(week.weekStart)}`,
+    `Approved the hours of ${names.join(', ')} for ${formatWeek(week.weekStart)}`,
   );
   return approvals;
 }
@@ -58,7 +58,7 @@ export async function reopenTimesheet(context, week, owner) {
     await recordAuditEvent(
       context,
       'money',
-      `reopened the hours of ${owner.name} for ${formatWeek(week.weekStart)}`,
+      `Reopened the hours of ${owner.name} for ${formatWeek(week.weekStart)}`,
     );
   }
 }

@@ -1,7 +1,7 @@
 import {
+  assertCorrectable,
   assertValidEntry,
   canManageTime,
-  getCorrectionError,
 } from '@kelpie/rules/timeEntry';
 import { errors } from '../errors.js';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
@@ -53,16 +53,13 @@ export async function getTimesheetEntry({ db, user }, entryId) {
   return entry;
 }
 
-async function assertCorrectable({ db, user }, entry) {
+async function assertUnlocked({ db, user }, entry) {
   const isApproved = await isEntryApproved(db, entry.id);
-  const error = getCorrectionError(user, { ...entry, isApproved });
-  if (error) {
-    throw error;
-  }
+  assertCorrectable(user, { ...entry, isApproved });
 }
 
 export async function correctTimeEntry(context, entry, changes) {
-  await assertCorrectable(context, entry);
+  await assertUnlocked(context, entry);
   assertValidEntry({ ...entry, ...changes });
   if (Object.keys(changes).every(field => changes[field] === entry[field])) {
     return entry;
@@ -76,7 +73,7 @@ export async function correctTimeEntry(context, entry, changes) {
 }
 
 export async function removeTimeEntry(context, entry) {
-  await assertCorrectable(context, entry);
+  await assertUnlocked(context, entry);
   await insertCorrection(context, entry, { isRemoval: true });
   await deleteTimeEntry(context.db, entry.id);
   return { ...entry, updatedAt: context.now };

@@ -1,0 +1,3 @@
+import { defineRead } from './serverApi';
+
+export const getSchedule = defineRead('/schedule');

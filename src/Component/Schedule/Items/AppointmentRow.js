@@ -1,0 +1,100 @@
+import { toLocalDate } from '@kelpie/rules/businessTime';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../Control/AppText';
+import Card from '../../../Control/Card';
+import IconButton from '../../../Control/IconButton';
+import StatusChip from '../../../Control/StatusChip';
+import { selectTimeZone } from '../../../Redux/selectors';
+import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
+import {
+  formatSiteAddress,
+  openDialler,
+  openMaps,
+} from '../../../Utils/contactLinks';
+import { formatDayAndTime, formatTime } from '../../../Utils/formatDate';
+import SyncMark from '../../TicketDetail/Control/SyncMark';
+
+const TIME_COLUMN_WIDTH = 72;
+const MAX_TIME_COLUMN_SCALE = 1.3;
+
+/** A visit on the agenda of `date`. */
+const AppointmentRow = ({ appointment, date }) => {
+  const navigation = useNavigation();
+  const timeZone = useSelector(selectTimeZone);
+  const { fontScale } = useWindowDimensions();
+  const { scheduledStart, scheduledEnd, customerName, customerPhone } =
+    appointment;
+  const address = formatSiteAddress(appointment);
+  const timeWidth =
+    TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
+
+  const formatBound = instant =>
+    toLocalDate(instant, timeZone) === date
+      ? formatTime(instant, timeZone)
+      : formatDayAndTime(instant, timeZone);
+
+  const openTicket = () =>
+    navigation.navigate('TicketDetail', { ticketId: appointment.id });
+
+  // The buttons lie over the card, as a screen reader can't reach one nested in it.
+  return (
+    <View style={styles.row}>
+      <View style={[styles.times, { width: timeWidth }]}>
+        <AppText variant="captionStrong">{formatBound(scheduledStart)}</AppText>
+        {scheduledEnd && (
+          <AppText variant="caption" color="muted">
+            {formatBound(scheduledEnd)}
+          </AppText>
+        )}
+      </View>
+      <Card onPress={openTicket} style={styles.card}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {customerName}
+        </AppText>
+        <AppText numberOfLines={2}>{appointment.subject}</AppText>
+        {Boolean(address) && (
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {address}
+          </AppText>
+        )}
+        {appointment.hasUnsentChanges && <SyncMark syncState="waiting" />}
+        <View style={styles.status}>
+          <StatusChip status={appointment.status} />
+        </View>
+      </Card>
+      <View style={styles.actions}>
+        {Boolean(customerPhone) && (
+          <IconButton
+            icon="phone-outline"
+            label={`Call ${customerName}`}
+            color="link"
+            onPress={() => openDialler(customerPhone)}
+          />
+        )}
+        {Boolean(address) && (
+          <IconButton
+            icon="navigation-variant-outline"
+            label={`Navigate to ${address}`}
+            color="link"
+            onPress={() => openMaps(appointment)}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  times: { paddingTop: spacing.md },
+  card: { flex: 1 },
+  status: {
+    marginTop: spacing.xs,
+    marginRight: 2 * MIN_TARGET_SIZE - spacing.md,
+  },
+  actions: { position: 'absolute', right: 0, bottom: 0, flexDirection: 'row' },
+});
+
+export default AppointmentRow;

@@ -1,0 +1,73 @@
+import { toInstant } from '@kelpie/rules/businessTime';
+import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { roundDownInstant } from '@kelpie/rules/timeEntryForm';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../Control/Button';
+import Screen from '../../Control/Screen';
+import {
+  getTicketFields,
+  queueTimeEntry,
+} from '../../Controller/Time/timeEntries';
+import { useTicket } from '../../Hooks/useTicket';
+import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
+import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
+import { getToday } from '../../Utils/formatDate';
+import { formatEntryTicket } from '../../Utils/formatTimeEntry';
+import { showTimeSavedToast } from '../../Utils/showTimeSavedToast';
+import TimerBar from './Control/TimerBar';
+import TimeEntryFields from './Page/TimeEntryFields';
+
+// The hour that has just passed or, on another `date`, the start of a working day.
+function getDefaultPeriod(date, timeZone) {
+  const end =
+    date && date !== getToday(timeZone)
+      ? toInstant(date, '08:00', timeZone)
+      : roundDownInstant(new Date().toISOString(), 5 * MINUTE_MS);
+  return { start: addDuration(end, -HOUR_MS), end };
+}
+
+/** Logs time on the ticket `ticketId` or, without that param, on no ticket. */
+const TimeLogScreen = ({ route }) => {
+  const { ticketId = null, date } = route.params;
+  const dispatch = useDispatch();
+  const user = useSelector(selectCurrentUser);
+  const timeZone = useSelector(selectTimeZone);
+  const heldTicket = useTicket(ticketId);
+  // Time is still accepted for a ticket that leaves the phone while this is open.
+  const [initialTicket] = useState(heldTicket);
+  const ticket = heldTicket ?? initialTicket;
+  const [entry] = useState(() => ({
+    ...getDefaultPeriod(date, timeZone),
+    ticketId,
+    userId: user.id,
+    billable: ticketId !== null,
+    description: '',
+  }));
+  const form = useTimeEntryForm(entry, { countsBackFromEnd: true });
+
+  const saveEntry = async values => {
+    await dispatch(queueTimeEntry(ticketId, values));
+    showTimeSavedToast(values);
+  };
+
+  return (
+    <Screen
+      title="Log time"
+      subtitle={formatEntryTicket(getTicketFields(ticket))}
+      leading="close"
+      banner={
+        <TimerBar
+          ticket={ticket}
+          details={form.changedDetails}
+          onDone={form.closeScreen}
+        />
+      }
+      footer={<Button title="Save time" {...form.getSubmitProps(saveEntry)} />}
+    >
+      <TimeEntryFields form={form} entry={entry} />
+    </Screen>
+  );
+};
+
+export default TimeLogScreen;

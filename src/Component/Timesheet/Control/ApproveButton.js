@@ -1,0 +1,38 @@
+import { formatDuration } from '@kelpie/rules/formatDuration';
+import { formatWeek } from '@kelpie/rules/formatWeek';
+import { sumMinutes } from '@kelpie/rules/timesheet';
+import { approveTimesheets } from '../../../API/TimesheetAPI';
+import Button from '../../../Control/Button';
+import { useConfirm } from '../../../Hooks/useConfirm';
+import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { formatCount } from '../../../Utils/formatCount';
+import { showSuccessToast } from '../../../Utils/toast';
+
+/** Approves `timesheets`, each `{ userId, totalMinutes }`. Other props go to Button. */
+const ApproveButton = ({ weekStart, timesheets, ...buttonProps }) => {
+  const confirm = useConfirm();
+  const approve = useServerWrite(approveTimesheets);
+
+  const handlePress = async () => {
+    const minutes = sumMinutes(timesheets, 'totalMinutes');
+    const isConfirmed = await confirm({
+      title: `Approve ${formatCount(timesheets.length, 'timesheet')}?`,
+      message: `${formatDuration(minutes)} for ${formatWeek(weekStart)}. Approved time can’t be changed unless you reopen the week.`,
+      confirmLabel: 'Approve and lock',
+    });
+    const request = {
+      weekOf: weekStart,
+      timesheets: timesheets.map(({ userId, totalMinutes }) => ({
+        userId,
+        totalMinutes,
+      })),
+    };
+    if (isConfirmed && (await approve(request))) {
+      showSuccessToast('Week approved');
+    }
+  };
+
+  return <Button onPress={handlePress} {...buttonProps} />;
+};
+
+export default ApproveButton;

@@ -1,0 +1,35 @@
+import { formatDuration } from '@kelpie/rules/formatDuration';
+import { sumMinutes } from '@kelpie/rules/timesheet';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../Control/AppText';
+import Card from '../../../Control/Card';
+import Icon from '../../../Control/Icon';
+import { spacing } from '../../../Themes';
+import { SERIES } from '../series';
+
+/** The billable and non-billable time of `rows`, summed. It is also the bars' legend. */
+const TotalCards = ({ rows }) => (
+  <View style={styles.cards}>
+    {SERIES.map(({ field, label, color }) => (
+      <Card key={field} accessible style={styles.card}>
+        <View style={styles.legend}>
+          <Icon name="square-rounded" size={14} color={color} />
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+        </View>
+        <AppText variant="title">
+          {formatDuration(sumMinutes(rows, field))}
+        </AppText>
+      </Card>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, minWidth: '47%' },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
+
+export default TotalCards;

@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+import Banner from '../../../Control/Banner';
+import QueryState from '../../../Control/QueryState';
+import { selectCurrentUser } from '../../../Redux/selectors';
+
+/** Renders `children` for a useTimesheet result. A user's own week never waits for the server. */
+const TimesheetState = ({ timesheet, userId, children }) => {
+  const user = useSelector(selectCurrentUser);
+
+  if (userId !== user.id) {
+    return (
+      <QueryState query={timesheet} errorTitle="Couldn’t load this timesheet">
+        {() => children}
+      </QueryState>
+    );
+  }
+
+  return (
+    <>
+      {children}
+      {!timesheet.data && (
+        <Banner
+          isInline
+          icon="cloud-sync-outline"
+          message={
+            timesheet.error
+              ? 'Only the time on this phone is shown. Connect to see the whole week.'
+              : 'Loading the rest of the week…'
+          }
+        />
+      )}
+    </>
+  );
+};
+
+export default TimesheetState;
