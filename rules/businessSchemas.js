@@ -1,7 +1,12 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
+import { formatAbn, formatBsb } from './businessText.js';
 import { createTextSchema } from './fields.js';
-import { createAmountTextSchema, signedCentsSchema } from './money.js';
+import {
+  createAmountTextSchema,
+  formatDecimal,
+  signedCentsSchema,
+} from './money.js';
 
 const ABN_WEIGHTS = [10, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19];
 const ABN_MODULUS = 89;
@@ -68,3 +73,20 @@ export const businessFormSchema = businessSchema.extend({
     .transform(text => parseInt(text, 10))
     .pipe(businessSchema.shape.paymentTermsDays),
 });
+
+export function toBusinessFormValues(business) {
+  return {
+    ...business,
+    abn: formatAbn(business.abn),
+    bankBsb: formatBsb(business.bankBsb),
+    hourlyRateCents: isBusinessSetUp(business)
+      ? formatDecimal(business.hourlyRateCents)
+      : '',
+    paymentTermsDays: String(business.paymentTermsDays),
+  };
+}
+
+/** False until an admin first saves the settings, which requires a name. */
+export function isBusinessSetUp(business) {
+  return business.name !== '';
+}

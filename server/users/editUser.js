@@ -1,5 +1,6 @@
 import { RuleError } from '@kelpie/rules/RuleError';
 import { isAdmin } from '@kelpie/rules/permissions';
+import { hasVisibleText } from '@kelpie/rules/richText';
 import { ROLE_LABELS } from '@kelpie/rules/userLabels';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { deleteUserChallenges } from '../auth/challengeQueries.js';
@@ -33,9 +34,14 @@ function assertFieldsEditable(editor, edit) {
   }
 }
 
+function cleanSignature(html) {
+  const safeHtml = sanitizeRichText(html);
+  return hasVisibleText(safeHtml) ? safeHtml : '';
+}
+
 function getChanges(user, edit) {
   const values = edit.signatureHtml
-    ? { ...edit, signatureHtml: sanitizeRichText(edit.signatureHtml) }
+    ? { ...edit, signatureHtml: cleanSignature(edit.signatureHtml) }
     : edit;
   return Object.fromEntries(
     Object.entries(values).filter(([field, value]) => user[field] !== value),

@@ -37,12 +37,7 @@ const ProfileScreen = () => {
     <Screen title="Profile" banner={<SyncBanner />}>
       <UserCard user={user} />
       {sections.map(({ title, links }) => (
-        <LinkSection
-          key={title}
-          title={title}
-          links={links}
-          params={{ userId: user.id }}
-        />
+        <LinkSection key={title} title={title} links={links} />
       ))}
       <SectionTitle>Theme</SectionTitle>
       <Card>

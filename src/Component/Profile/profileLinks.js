@@ -1,8 +1,15 @@
+/** The links that an admin also has for every other user. */
+export const ACCOUNT_LINKS = [
+  { icon: 'draw-pen', title: 'Email signature', route: 'Signature' },
+  { icon: 'cellphone-lock', title: 'Signed-in devices', route: 'Devices' },
+];
+
 /** Profile's links, by section. A link is `{ icon, title, route }`. */
 export const PROFILE_SECTIONS = [
   {
     title: 'Your account',
     links: [
+      ...ACCOUNT_LINKS,
       {
         icon: 'lock-outline',
         title: 'Change password',
@@ -22,6 +29,9 @@ export const PROFILE_SECTIONS = [
     isAdminOnly: true,
     links: [
       // Team and business
+      { icon: 'account-group-outline', title: 'Users', route: 'Users' },
+      { icon: 'domain', title: 'Business settings', route: 'Business' },
+      { icon: 'history', title: 'Activity log', route: 'AuditLog' },
       // Mail
       // Prices
       // Import

@@ -1,0 +1,3 @@
+import { definePagedRead } from './serverApi';
+
+export const listAuditEvents = definePagedRead('/audit-events');

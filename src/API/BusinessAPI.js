@@ -1,0 +1,3 @@
+import { defineWrite } from './serverApi';
+
+export const editBusiness = defineWrite('PATCH', '/business');
