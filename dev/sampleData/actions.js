@@ -2,9 +2,9 @@
 // `{ stack, job, now, office, technician }`: the last two are API clients,
 // and `job` gains `ticketPath`, `lastMail` and `invoice` as its actions run.
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
-import sharp from 'sharp';
 
 /** Runs `request`, then waits for its mail, so that the customer can reply to it. */
 async function runAndAwaitMail({ stack, job }, request) {
@@ -81,17 +81,14 @@ export const sendReply = (bodyHtml, options) => context => {
   );
 };
 
-/** Attaches the drawing photos/`name`.svg as a JPEG. */
 export const attachPhoto =
-  name =>
-  async ({ job, technician }) => {
-    const svgFile = path.join(import.meta.dirname, 'photos', `${name}.svg`);
-    await technician.put(
-      `${job.ticketPath}/attachments/${randomUUID()}?fileName=${name}.jpg`,
-      await sharp(svgFile).jpeg().toBuffer(),
+  fileName =>
+  async ({ job, technician }) =>
+    technician.put(
+      `${job.ticketPath}/attachments/${randomUUID()}?fileName=${fileName}`,
+      await readFile(path.join(import.meta.dirname, 'photos', fileName)),
       { 'content-type': 'image/jpeg' },
     );
-  };
 
 /** Logs the `minuteCount` minutes that end at the action's time. */
 export const logTime =

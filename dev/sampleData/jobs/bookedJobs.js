@@ -39,7 +39,7 @@ export const BOOKED_JOBS = [
         receiveReply('Done. Park behind the building and use the side door.'),
       ],
       [getMinutesAgo(58), changeStatus('in_progress')],
-      [getMinutesAgo(25), attachPhoto('hot-water-tank')],
+      [getMinutesAgo(25), attachPhoto('hot-water-tank.jpg')],
       [getMinutesAgo(12), logTime(45, 'Find the fault and drain the tank')],
       [getMinutesAgo(4), addNote('Element has failed. Spare is in the van.')],
     ],
@@ -117,7 +117,7 @@ export const BOOKED_JOBS = [
       [getWorkdayTime(-2, '15:15'), assignTicket('high')],
       [getWorkdayTime(-2, '16:20'), bookVisit(getWholeHour(-1), 3)],
       [getMinutesAgo(55), changeStatus('in_progress')],
-      [getMinutesAgo(38), attachPhoto('switchboard')],
+      [getMinutesAgo(38), attachPhoto('switchboard.jpg')],
       [
         getMinutesAgo(35),
         addNote('The oven shares a circuit with the bench. Splitting them.'),

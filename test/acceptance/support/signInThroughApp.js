@@ -11,8 +11,9 @@ export async function requestCodeThroughApp(stack, page, { email, password }) {
   return findSignInCode(codeMail);
 }
 
-/** Signs `user` in with their password and the emailed code, whose last digit submits it. */
+/** Signs `user` in with their password and the emailed code. */
 export async function signInThroughApp(stack, page, user) {
   const code = await requestCodeThroughApp(stack, page, user);
   await page.getByLabel('Code', { exact: true }).fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
 }
