@@ -1,4 +1,5 @@
 import { RuleError } from './RuleError.js';
+import { VISIT_ORDER_MESSAGE } from './booking.js';
 import { canAssignTicket } from './permissions.js';
 import {
   STATUS_LABELS,
@@ -22,10 +23,7 @@ function hasConflict(currentValue, fromValue, requestedValue) {
 
 function assertValidBooking({ scheduledStart, scheduledEnd }) {
   if (scheduledEnd && !(scheduledStart && scheduledStart < scheduledEnd)) {
-    throw new RuleError(
-      'invalid_booking',
-      'The visit must end after it starts',
-    );
+    throw new RuleError('invalid_booking', VISIT_ORDER_MESSAGE);
   }
 }
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { isAnyOf } from '../database/expressions.js';
 import { buildChangeEvents, insertEvents } from './ticketEvents.js';
@@ -27,4 +28,15 @@ export async function setTicketsDeleted(context, ticketIds, deleted) {
     );
   }
   return { ids: tickets.map(ticket => ticket.id) };
+}
+
+/** Whether any of the tickets has hours or money, which a deletion leaves in the books. */
+export async function previewDeletion(db, ticketIds) {
+  const isOnTickets = isAnyOf('ticketId', ticketIds);
+  const { rows } = await sql`select
+    exists (select from time_entries where ${isOnTickets}) as has_time,
+    exists (select from invoices where ${isOnTickets} and status <> 'draft')
+      or exists (select from payments where ${isOnTickets} and status = 'succeeded') as has_money
+  `.execute(db);
+  return rows[0];
 }

@@ -12,7 +12,7 @@ import { createTicketFromInput } from './createTicket.js';
 import { closeAsDuplicate } from './duplicateTickets.js';
 import { editTicket } from './editTicket.js';
 import { assertTicketVisible } from './ticketAccess.js';
-import { setTicketsDeleted } from './ticketDeletion.js';
+import { previewDeletion, setTicketsDeleted } from './ticketDeletion.js';
 import { findTicketDocument } from './ticketDocument.js';
 import { listTicketCards } from './ticketListQueries.js';
 
@@ -77,6 +77,15 @@ export const ticketRoutes = [
     access: 'admin',
     schema: { body: ticketIdsSchema },
     handler: context => setTicketsDeleted(context, context.body.ids, true),
+  },
+  {
+    method: 'POST',
+    url: '/tickets/delete/preview',
+    summary: 'Check whether tickets have hours or money, changing nothing',
+    access: 'admin',
+    managesTransaction: true,
+    schema: { body: ticketIdsSchema },
+    handler: ({ db, body }) => previewDeletion(db, body.ids),
   },
   {
     method: 'POST',

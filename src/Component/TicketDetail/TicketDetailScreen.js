@@ -5,6 +5,7 @@ import SyncBanner from '../../Control/SyncBanner';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatTicketNumber } from '../../Utils/formatTicketNumber';
 import MissingTicketScreen from './MissingTicketScreen';
+import BookingSheet from './Page/BookingSheet';
 import TicketFooter from './Page/TicketFooter';
 import TicketMenu from './Page/TicketMenu';
 import TicketSummary from './Page/TicketSummary';
@@ -13,7 +14,10 @@ import Timeline from './Page/Timeline';
 const TicketDetailScreen = ({ route }) => {
   const { ticketId } = route.params;
   const ticket = useTicket(ticketId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
+
+  const closeSheet = () => setOpenSheet(null);
+  const editVisit = () => setOpenSheet('visit');
 
   if (!ticket) {
     return <MissingTicketScreen key={ticketId} ticketId={ticketId} />;
@@ -28,7 +32,7 @@ const TicketDetailScreen = ({ route }) => {
         {
           icon: 'dots-vertical',
           label: 'More actions',
-          onPress: () => setIsMenuOpen(true),
+          onPress: () => setOpenSheet('menu'),
         },
       ]}
       banner={<SyncBanner />}
@@ -36,11 +40,27 @@ const TicketDetailScreen = ({ route }) => {
       footer={<TicketFooter ticket={ticket} />}
       footerStyle={styles.footer}
     >
-      <Timeline ticket={ticket} header={<TicketSummary ticket={ticket} />} />
+      <Timeline
+        ticket={ticket}
+        header={
+          <TicketSummary
+            ticket={ticket}
+            onSchedule={() => setOpenSheet('schedule')}
+            onEditVisit={editVisit}
+          />
+        }
+      />
       <TicketMenu
         ticket={ticket}
-        isVisible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
+        isVisible={openSheet === 'menu'}
+        onEditVisit={editVisit}
+        onClose={closeSheet}
+      />
+      <BookingSheet
+        ticket={ticket}
+        isVisible={openSheet === 'visit' || openSheet === 'schedule'}
+        setsStatus={openSheet === 'schedule'}
+        onClose={closeSheet}
       />
     </Screen>
   );

@@ -14,6 +14,13 @@ export function changeStatus(ticket, status) {
   return queueTicketEdit(ticket, { status, fromStatus: ticket.status });
 }
 
+export function bookVisit(ticket, visit, { setsStatus }) {
+  return queueTicketEdit(ticket, {
+    ...visit,
+    ...(setsStatus && { status: 'scheduled', fromStatus: ticket.status }),
+  });
+}
+
 /** Assigning an unassigned ticket is refused if another user took it first. */
 export const assignTicket = (ticket, assigneeId) => (dispatch, getState) => {
   const assignee = selectColleagues(getState()).find(

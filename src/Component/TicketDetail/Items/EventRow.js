@@ -6,6 +6,7 @@ import { describeEvent } from '../../../Controller/Tickets/describeEvent';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 import { formatTimestamp } from '../../../Utils/formatDate';
+import { memoByRecord } from '../Control/memoByRecord';
 
 const FIELD_ICONS = {
   status: 'swap-horizontal',
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default EventRow;
+export default memoByRecord(EventRow);

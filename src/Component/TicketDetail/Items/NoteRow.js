@@ -1,6 +1,7 @@
 import AppText from '../../../Control/AppText';
 import { useTheme } from '../../../Hooks/useTheme';
 import TimelineCard from '../Control/TimelineCard';
+import { memoByRecord } from '../Control/memoByRecord';
 
 const NoteRow = ({ record }) => {
   const { palette } = useTheme();
@@ -18,4 +19,4 @@ const NoteRow = ({ record }) => {
   );
 };
 
-export default NoteRow;
+export default memoByRecord(NoteRow);

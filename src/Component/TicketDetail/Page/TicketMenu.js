@@ -1,3 +1,4 @@
+import { isActiveStatus } from '@kelpie/rules/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';
@@ -5,11 +6,16 @@ import { selectCurrentUser } from '../../../Redux/selectors';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
 import { MENU_ITEMS } from '../menuItems';
 
-const TicketMenu = ({ ticket, isVisible, onClose }) => {
+const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
   const navigation = useNavigation();
   const user = useSelector(selectCurrentUser);
 
-  const options = MENU_ITEMS.filter(
+  const visitOption = {
+    label: ticket.scheduledStart ? 'Change the visit' : 'Book a visit',
+    icon: 'calendar-clock-outline',
+    onPress: onEditVisit,
+  };
+  const routeOptions = MENU_ITEMS.filter(
     item => item.isOffered?.(ticket, user) ?? true,
   ).map(({ label, icon, route }) => ({
     label,
@@ -22,7 +28,11 @@ const TicketMenu = ({ ticket, isVisible, onClose }) => {
       isVisible={isVisible}
       title={formatTicketNumber(ticket.number)}
       subtitle={ticket.subject}
-      options={options}
+      options={
+        isActiveStatus(ticket.status)
+          ? [visitOption, ...routeOptions]
+          : routeOptions
+      }
       onClose={onClose}
     />
   );

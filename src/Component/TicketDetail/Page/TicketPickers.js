@@ -1,6 +1,6 @@
-import { canAssignTicket } from '@kelpie/rules/permissions';
-import { PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
+import { canAssignTicket, canSeeTicket } from '@kelpie/rules/permissions';
 import { STATUS_LABELS, getStatusOptions } from '@kelpie/rules/ticketStatus';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import PickerField from '../../../Control/PickerField';
@@ -9,22 +9,50 @@ import {
   changeStatus,
   queueTicketEdit,
 } from '../../../Controller/Tickets/ticketEdits';
+import {
+  PRIORITY_OPTIONS,
+  selectAssigneeOptions,
+} from '../../../Controller/Tickets/ticketOptions';
 import { useAction } from '../../../Hooks/useAction';
-import { selectColleagues, selectCurrentUser } from '../../../Redux/selectors';
+import { useConfirm } from '../../../Hooks/useConfirm';
+import { selectCurrentUser, selectUserName } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
+import { showSuccessToast } from '../../../Utils/toast';
 
-const TicketPickers = ({ ticket }) => {
+const TicketPickers = ({ ticket, onSchedule }) => {
+  const navigation = useNavigation();
   const runAction = useAction();
+  const confirm = useConfirm();
   const user = useSelector(selectCurrentUser);
-  const colleagues = useSelector(selectColleagues);
+  const assigneeOptions = useSelector(selectAssigneeOptions);
+  const assigneeName = useSelector(state =>
+    selectUserName(state, ticket.assigneeId),
+  );
 
-  const assigneeOptions = [
-    { value: null, label: 'Unassigned' },
-    ...colleagues.map(({ id, name }) => ({
-      value: id,
-      label: id === user.id ? 'You' : name,
-    })),
-  ].filter(({ value }) => canAssignTicket(user, ticket, value));
+  const chooseStatus = status =>
+    status === 'scheduled'
+      ? onSchedule()
+      : runAction(changeStatus(ticket, status));
+
+  const handOverTicket = async assigneeId => {
+    const { label } = assigneeOptions.find(({ value }) => value === assigneeId);
+    const isConfirmed = await confirm({
+      title: `Assign this ticket to ${label}?`,
+      message: 'You won’t be able to see it afterwards.',
+      confirmLabel: 'Assign',
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      if (await runAction(assignTicket(ticket, assigneeId))) {
+        showSuccessToast(`Assigned to ${label}`);
+      }
+    }
+  };
+
+  const chooseAssignee = assigneeId =>
+    canSeeTicket(user, { ...ticket, assigneeId })
+      ? runAction(assignTicket(ticket, assigneeId))
+      : handOverTicket(assigneeId);
 
   return (
     <View style={styles.row}>
@@ -35,24 +63,24 @@ const TicketPickers = ({ ticket }) => {
           label: STATUS_LABELS[value],
         }))}
         value={ticket.status}
-        onChange={status => runAction(changeStatus(ticket, status))}
+        onChange={chooseStatus}
         style={styles.picker}
       />
       <PickerField
         label="Priority"
-        options={Object.entries(PRIORITY_LABELS).map(([value, label]) => ({
-          value,
-          label,
-        }))}
+        options={PRIORITY_OPTIONS}
         value={ticket.priority}
         onChange={priority => runAction(queueTicketEdit(ticket, { priority }))}
         style={styles.picker}
       />
       <PickerField
         label="Assignee"
-        options={assigneeOptions}
+        options={assigneeOptions.filter(({ value }) =>
+          canAssignTicket(user, ticket, value),
+        )}
         value={ticket.assigneeId}
-        onChange={assigneeId => runAction(assignTicket(ticket, assigneeId))}
+        placeholder={assigneeName}
+        onChange={chooseAssignee}
         style={styles.picker}
       />
     </View>

@@ -1,27 +1,56 @@
+import { isActiveStatus } from '@kelpie/rules/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../../Control/AppText';
+import { useSelector } from 'react-redux';
+import Button from '../../../Control/Button';
+import Card from '../../../Control/Card';
+import ListRow from '../../../Control/ListRow';
+import { assignTicket } from '../../../Controller/Tickets/ticketEdits';
+import { useAction } from '../../../Hooks/useAction';
+import { selectCurrentUser, selectTimeZone } from '../../../Redux/selectors';
+import { formatVisit } from '../../../Utils/formatVisit';
 import ContactCard from '../../Customers/Control/ContactCard';
-import TimelineCard from '../Control/TimelineCard';
+import EnquiryCard from './EnquiryCard';
+import LinkedTickets from './LinkedTickets';
 import TicketPickers from './TicketPickers';
 
 /** Everything above the timeline. */
-const TicketSummary = ({ ticket }) => {
+const TicketSummary = ({ ticket, onSchedule, onEditVisit }) => {
   const navigation = useNavigation();
-  const { customerId } = ticket;
+  const runAction = useAction();
+  const user = useSelector(selectCurrentUser);
+  const timeZone = useSelector(selectTimeZone);
+  const customerId = ticket.customer.id;
 
   const openCustomer = () => navigation.navigate('Customer', { customerId });
 
   return (
     <>
+      <LinkedTickets ticket={ticket} />
       <ContactCard
         customer={ticket.customer}
         site={ticket}
         onNamePress={customerId ? openCustomer : undefined}
       />
-      <TicketPickers ticket={ticket} />
-      <TimelineCard record={ticket} icon="email-outline" title="Enquiry">
-        <AppText selectable>{ticket.enquiry}</AppText>
-      </TimelineCard>
+      <TicketPickers ticket={ticket} onSchedule={onSchedule} />
+      {!ticket.assigneeId && isActiveStatus(ticket.status) && (
+        <Button
+          title="Take this ticket"
+          icon="account-check-outline"
+          onPress={() => runAction(assignTicket(ticket, user.id))}
+        />
+      )}
+      {ticket.scheduledStart && (
+        <Card isList>
+          <ListRow
+            aria-label={`Visit, ${formatVisit(ticket, timeZone)}`}
+            icon="calendar-clock-outline"
+            title={formatVisit(ticket, timeZone)}
+            titleVariant="bodyMedium"
+            onPress={onEditVisit}
+          />
+        </Card>
+      )}
+      <EnquiryCard ticket={ticket} />
     </>
   );
 };

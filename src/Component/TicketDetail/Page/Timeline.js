@@ -1,18 +1,39 @@
-import { useMemo } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import DataList from '../../../Control/DataList';
+import IconButton from '../../../Control/IconButton';
 import { synchronize } from '../../../Controller/Sync/synchronize';
 import { buildTimeline } from '../../../Controller/Tickets/buildTimeline';
+import { useOnEntryAdded } from '../../../Hooks/useOnEntryAdded';
+import { radii, shadows, spacing } from '../../../Themes';
 import { TIMELINE_ROWS } from '../timelineRows';
+
+// With more entries than this below the screen, a button jumps to the last.
+const MAX_ENTRIES_BELOW = 4;
 
 const getItemType = entry => entry.section;
 
 const Timeline = ({ ticket, header }) => {
   const dispatch = useDispatch();
+  const listRef = useRef(null);
   const entries = useMemo(
     () => buildTimeline(ticket, Object.keys(TIMELINE_ROWS)),
     [ticket],
   );
+  const [isFarFromEnd, setIsFarFromEnd] = useState(
+    entries.length > MAX_ENTRIES_BELOW,
+  );
+
+  const scrollToEnd = () => {
+    listRef.current?.scrollToEnd({ animated: !isFarFromEnd });
+  };
+  useOnEntryAdded(entries, scrollToEnd);
+
+  const handleViewableItems = ({ viewableItems }) => {
+    const lastIndex = Math.max(-1, ...viewableItems.map(({ index }) => index));
+    setIsFarFromEnd(entries.length - 1 - lastIndex > MAX_ENTRIES_BELOW);
+  };
 
   const renderEntry = ({ item: { section, record } }) => {
     const Row = TIMELINE_ROWS[section];
@@ -20,14 +41,38 @@ const Timeline = ({ ticket, header }) => {
   };
 
   return (
-    <DataList
-      data={entries}
-      header={header}
-      getItemType={getItemType}
-      renderItem={renderEntry}
-      onRefresh={() => dispatch(synchronize())}
-    />
+    <>
+      <DataList
+        ref={listRef}
+        data={entries}
+        header={header}
+        getItemType={getItemType}
+        renderItem={renderEntry}
+        onViewableItemsChanged={handleViewableItems}
+        onRefresh={() => dispatch(synchronize())}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          isOutlined
+          icon="chevron-double-down"
+          label="Jump to latest"
+          color="link"
+          onPress={scrollToEnd}
+          style={styles.jumpButton}
+        />
+      )}
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  jumpButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
+  },
+});
 
 export default Timeline;

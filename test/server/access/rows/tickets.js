@@ -42,6 +42,11 @@ export const rows = [
     prepare: prepareTicketIds,
   },
   {
+    route: 'POST /tickets/delete/preview',
+    expected: ADMINS,
+    prepare: prepareTicketIds,
+  },
+  {
     route: 'POST /tickets/restore',
     expected: ADMINS,
     prepare: prepareTicketIds,

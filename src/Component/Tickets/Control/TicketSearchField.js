@@ -1,0 +1,13 @@
+import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
+import SearchField from '../../../Control/SearchField';
+
+const TicketSearchField = props => (
+  <SearchField
+    label="Search tickets"
+    placeholder="Customer, subject or number"
+    maxLength={MAX_SEARCH_LENGTH}
+    {...props}
+  />
+);
+
+export default TicketSearchField;
