@@ -1,8 +1,10 @@
+import { attachmentFeature } from './attachments/index.js';
 import { auditFeature } from './audit/index.js';
 import { authFeature } from './auth/index.js';
 import { billingFeature } from './billing/index.js';
 import { businessFeature } from './business/index.js';
 import { customerFeature } from './customers/index.js';
+import { fileFeature } from './files/index.js';
 import { mailFeature } from './mail/index.js';
 import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
@@ -34,6 +36,8 @@ export const features = [
   mailFeature,
   messageFeature,
   noteFeature,
+  fileFeature,
+  attachmentFeature,
   timeFeature,
   scheduleFeature,
   billingFeature,

@@ -1,35 +1,12 @@
-import path from 'node:path';
-import libmime from 'libmime';
-import { cleanLine } from './cleanText.js';
+import { cleanFileMetadata } from '../../files/fileMetadata.js';
 
-// At three UTF-8 bytes a code unit, a name fits the usual limit of 255 bytes.
-const MAX_STEM_LENGTH = 75;
-const MAX_EXTENSION_LENGTH = 10;
-
-const MIME_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,100}$/;
-// Bidirectional controls can make "gpj.exe" display as "exe.jpg".
-const UNSAFE_CHARACTERS = /[<>:"|?*\p{Bidi_Control}]/gu;
-
-function cleanFileName(fileName) {
-  const { name, ext } = path.posix.parse(
-    fileName.replaceAll('\\', '/').replace(UNSAFE_CHARACTERS, '_'),
-  );
-  const shortName =
-    ext.length <= MAX_EXTENSION_LENGTH
-      ? cleanLine(name, MAX_STEM_LENGTH) + cleanLine(ext, MAX_EXTENSION_LENGTH)
-      : cleanLine(name + ext, MAX_STEM_LENGTH);
-  return shortName.replace(/^[. ]+|[. ]+$/g, '');
-}
-
-/** Gives each mailparser attachment a valid type and a name that is safe to save. */
+/** Converts mailparser's attachments to `{ fileName, mimeType, content }`. */
 export function readAttachments(parts) {
-  return parts.map((part, index) => {
-    const mimeType = MIME_TYPE.test(part.contentType)
-      ? part.contentType
-      : 'application/octet-stream';
-    const fileName =
-      cleanFileName(part.filename ?? '') ||
-      `attachment-${index + 1}.${libmime.detectExtension(mimeType)}`;
-    return { fileName, mimeType, content: part.content };
-  });
+  return parts.map((part, index) => ({
+    ...cleanFileMetadata(
+      { fileName: part.filename, mimeType: part.contentType },
+      `attachment-${index + 1}`,
+    ),
+    content: part.content,
+  }));
 }
