@@ -2,14 +2,21 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
+import CustomerScreen from './Component/Customers/CustomerScreen';
+import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
+import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
+import NoteScreen from './Component/Notes/NoteScreen';
+import NotificationOpener from './Component/Notifications/NotificationOpener';
 import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
-import NotificationOpener from './Component/Notifications/NotificationOpener';
 import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
+import EditTicketScreen from './Component/TicketForm/EditTicketScreen';
+import NewTicketScreen from './Component/TicketForm/NewTicketScreen';
+import DuplicateTicketScreen from './Component/Tickets/DuplicateTicketScreen';
 import TicketListScreen from './Component/Tickets/TicketListScreen';
 import BottomBar from './Control/BottomBar';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
@@ -45,7 +52,13 @@ const TEMPORARY_PASSWORD_SCREENS = { ChoosePassword: ChoosePasswordScreen };
 const USER_SCREENS = {
   // Tickets
   TicketDetail: TicketDetailScreen,
+  NewTicket: NewTicketScreen,
+  EditTicket: EditTicketScreen,
+  DuplicateTicket: DuplicateTicketScreen,
+  Note: NoteScreen,
   // Customers
+  Customer: CustomerScreen,
+  EditCustomer: EditCustomerScreen,
   // Replies
   // Attachments
   // Time
@@ -56,6 +69,8 @@ const USER_SCREENS = {
 };
 
 const ADMIN_SCREENS = {
+  // Customers
+  MergeCustomer: MergeCustomerScreen,
   // Team and business
   // Mailbox
   // Accounts

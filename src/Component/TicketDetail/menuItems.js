@@ -7,4 +7,10 @@ export const MENU_ITEMS = [
 
   // The ticket itself
   { label: 'Edit ticket', icon: 'pencil-outline', route: 'EditTicket' },
+  {
+    label: 'Close as duplicate',
+    icon: 'content-duplicate',
+    route: 'DuplicateTicket',
+    isOffered: ticket => ticket.number !== null && ticket.status !== 'closed',
+  },
 ];
