@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
+import AuditLogScreen from './Component/Audit/AuditLogScreen';
+import BusinessScreen from './Component/Business/BusinessScreen';
 import CustomerScreen from './Component/Customers/CustomerScreen';
 import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
 import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
@@ -9,7 +11,9 @@ import LaunchScreen from './Component/Launch/LaunchScreen';
 import NoteScreen from './Component/Notes/NoteScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
 import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
+import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
+import SignatureScreen from './Component/Profile/SignatureScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
@@ -18,7 +22,12 @@ import EditTicketScreen from './Component/TicketForm/EditTicketScreen';
 import NewTicketScreen from './Component/TicketForm/NewTicketScreen';
 import DuplicateTicketScreen from './Component/Tickets/DuplicateTicketScreen';
 import TicketListScreen from './Component/Tickets/TicketListScreen';
+import EditUserScreen from './Component/Users/EditUserScreen';
+import NewUserScreen from './Component/Users/NewUserScreen';
+import UserListScreen from './Component/Users/UserListScreen';
+import UserScreen from './Component/Users/UserScreen';
 import BottomBar from './Control/BottomBar';
+import { useBusinessSetup } from './Hooks/useBusinessSetup';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
 import {
   selectIsAdmin,
@@ -64,6 +73,8 @@ const USER_SCREENS = {
   // Time
   // Money
   // Profile
+  Signature: SignatureScreen,
+  Devices: DevicesScreen,
   ChangePassword: ChangePasswordScreen,
   // Notifications and sync
 };
@@ -72,6 +83,12 @@ const ADMIN_SCREENS = {
   // Customers
   MergeCustomer: MergeCustomerScreen,
   // Team and business
+  Users: UserListScreen,
+  User: UserScreen,
+  NewUser: NewUserScreen,
+  EditUser: EditUserScreen,
+  Business: BusinessScreen,
+  AuditLog: AuditLogScreen,
   // Mailbox
   // Accounts
 };
@@ -84,6 +101,7 @@ const renderBottomBar = props => <BottomBar {...props} />;
 
 const HomeTabs = () => {
   const isAdmin = useSelector(selectIsAdmin);
+  useBusinessSetup();
 
   return (
     <Tab.Navigator

@@ -7,15 +7,21 @@ import { selectIsOnline } from '../Redux/selectors';
 import { syncRequested } from '../Redux/syncSlice';
 import { showErrorToast } from '../Utils/toast';
 
+const showFailure = error => showErrorToast(error.message);
+
 /**
  * Returns `write(args)` for a `defineWrite` endpoint. It resolves to the
- * response, or shows the failure in a toast and resolves to null.
+ * response, or to null after a failure, which `onError(error)` shows, by
+ * default in a toast.
  *
  * The idempotency key, and with `createsRecord` the new record's `id`, stay the
  * same until the server answers, so trying again after a timeout never acts
  * twice. With `args.ticketId`, that ticket is refreshed before it resolves.
  */
-export const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
+export const useServerWrite = (
+  endpoint,
+  { createsRecord = false, onError = showFailure } = {},
+) => {
   const dispatch = useDispatch();
   const store = useStore();
   const pendingIds = useRef(new Map());
@@ -47,7 +53,7 @@ export const useServerWrite = (endpoint, { createsRecord = false } = {}) => {
       dispatch(syncRequested());
     }
     if (error) {
-      showErrorToast(error.message);
+      onError(error);
       return null;
     }
     return data;
