@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, emailSchema, idSchema } from './fields.js';
+import { emailSchema, idSchema } from './fields.js';
 import { hasVisibleText, richTextSchema } from './richText.js';
 
 export const MAX_RECIPIENT_COUNT = 20;
@@ -11,13 +11,16 @@ const addressListSchema = z
   .array(emailSchema)
   .max(MAX_RECIPIENT_COUNT, `Use ${MAX_RECIPIENT_COUNT} addresses or fewer`);
 const toSchema = addressListSchema.min(1, 'Add an address to send to');
-const bodySchema = richTextSchema.refine(hasVisibleText, EMPTY_REPLY_MESSAGE);
+export const replyBodySchema = richTextSchema.refine(
+  hasVisibleText,
+  EMPTY_REPLY_MESSAGE,
+);
 
 export const replySchema = z.object({
   id: idSchema.optional(),
   to: toSchema.optional(),
   cc: addressListSchema.optional(),
-  bodyHtml: bodySchema,
+  bodyHtml: replyBodySchema,
   attachmentIds: z
     .array(idSchema)
     .max(MAX_ATTACHMENT_COUNT, `Attach ${MAX_ATTACHMENT_COUNT} files or fewer`)
@@ -29,11 +32,5 @@ export const replySchema = z.object({
 export const retrySchema = z.object({ to: toSchema.optional() }).nullish();
 
 export const draftSchema = z.object({ bodyHtml: richTextSchema });
-
-export const savedReplySchema = z.object({
-  id: idSchema.optional(),
-  title: createTextSchema(60, 'Enter a title'),
-  bodyHtml: bodySchema,
-});
 
 export const addressSchema = z.object({ email: emailSchema });

@@ -1,0 +1,23 @@
+import { defineWrite } from './serverApi';
+
+export const sendReplyEndpoint = defineWrite(
+  'POST',
+  '/tickets/:ticketId/messages',
+);
+
+export const retryMessageEndpoint = defineWrite(
+  'POST',
+  '/tickets/:ticketId/messages/:messageId/retry',
+);
+
+export function fetchDraft(client, ticketId) {
+  return client.request({ url: `/tickets/${ticketId}/draft` });
+}
+
+export function putDraft(client, ticketId, bodyHtml) {
+  return client.request({
+    method: 'PUT',
+    url: `/tickets/${ticketId}/draft`,
+    data: { bodyHtml },
+  });
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { retryMessageEndpoint } from '../../../API/MessageAPI';
+import AppText from '../../../Control/AppText';
+import Button from '../../../Control/Button';
+import Chip from '../../../Control/Chip';
+import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { spacing } from '../../../Themes';
+
+const STATE_CHIPS = {
+  queued: { label: 'Sending', tone: 'neutral', icon: 'clock-outline' },
+  sent: { label: 'Sent', tone: 'success', icon: 'check' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+const describeRecipients = ({ to, cc }) =>
+  [`To ${to.join(', ')}`, cc.length > 0 && `CC ${cc.join(', ')}`]
+    .filter(Boolean)
+    .join('\n');
+
+/** How far an outbound `message` has got, with Retry when it failed. */
+const SendStatus = ({ ticket, message }) => {
+  const retryMessage = useServerWrite(retryMessageEndpoint);
+  const hasFailed = message.sendState === 'failed';
+  const { email } = ticket.customer;
+  const hasOtherAddress = Boolean(email) && !message.to.includes(email);
+
+  const retry = to =>
+    retryMessage({ ticketId: ticket.id, messageId: message.id, to });
+
+  return (
+    <View style={styles.status}>
+      <View style={styles.summary}>
+        <Chip {...STATE_CHIPS[message.sendState]} />
+        <AppText variant="caption" color="muted" style={styles.recipients}>
+          {describeRecipients(message)}
+        </AppText>
+      </View>
+      {Boolean(message.failureReason) && (
+        <AppText variant="caption" color={hasFailed ? 'danger' : 'warning'}>
+          {message.failureReason}
+        </AppText>
+      )}
+      {hasFailed && (
+        <Button
+          title="Retry"
+          icon="refresh"
+          variant="secondary"
+          onPress={() => retry()}
+        />
+      )}
+      {hasFailed && hasOtherAddress && (
+        <Button
+          title={`Send to ${email}`}
+          variant="secondary"
+          onPress={() => retry([email])}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.sm, marginTop: spacing.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  recipients: { flex: 1 },
+});
+
+export default SendStatus;

@@ -1,0 +1,94 @@
+import { savedReplySchema } from '@kelpie/rules/savedReplies';
+import {
+  createSavedReplyEndpoint,
+  deleteSavedReplyEndpoint,
+  updateSavedReplyEndpoint,
+} from '../../API/SavedReplyAPI';
+import Button from '../../Control/Button';
+import FormField from '../../Control/FormField';
+import RichTextField from '../../Control/RichTextField';
+import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
+import { useConfirm } from '../../Hooks/useConfirm';
+import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
+import { useSchemaForm } from '../../Hooks/useSchemaForm';
+import { useServerWrite } from '../../Hooks/useServerWrite';
+
+/** Edits `route.params.savedReply`, or adds one when that is undefined. */
+const SavedReplyScreen = ({ route, navigation }) => {
+  const {
+    id: savedReplyId,
+    title = '',
+    bodyHtml = '',
+  } = route.params.savedReply ?? {};
+  const confirm = useConfirm();
+  const createReply = useServerWrite(createSavedReplyEndpoint, {
+    createsRecord: true,
+  });
+  const updateReply = useServerWrite(updateSavedReplyEndpoint);
+  const deleteReply = useServerWrite(deleteSavedReplyEndpoint);
+  const { control, handleSubmit, formState } = useSchemaForm(savedReplySchema, {
+    title,
+    bodyHtml,
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  const closeAfter = async write => {
+    if (await write) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  };
+
+  const handleSave = handleSubmit(values =>
+    closeAfter(
+      savedReplyId
+        ? updateReply({ ...values, savedReplyId })
+        : createReply(values),
+    ),
+  );
+
+  const handleDelete = async () => {
+    const isConfirmed = await confirm({
+      title: `Delete “${title}”?`,
+      message: 'It’s removed for everyone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await closeAfter(deleteReply({ savedReplyId }));
+    }
+  };
+
+  return (
+    <Screen
+      title={savedReplyId ? 'Saved reply' : 'New saved reply'}
+      leading="close"
+      actions={[
+        savedReplyId && {
+          icon: 'trash-can-outline',
+          label: 'Delete saved reply',
+          onPress: handleDelete,
+        },
+      ]}
+      banner={<SyncBanner />}
+      footer={<Button title="Save" onPress={handleSave} />}
+    >
+      <FormField
+        control={control}
+        name="title"
+        label="Title"
+        hint="Only your team sees this."
+      />
+      <FormField
+        control={control}
+        name="bodyHtml"
+        as={RichTextField}
+        label="Text"
+        hint="Type {name} for the customer’s name, and {appointment} for the booked day and time."
+      />
+    </Screen>
+  );
+};
+
+export default SavedReplyScreen;
