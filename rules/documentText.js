@@ -1,5 +1,11 @@
 import moment from 'moment-timezone';
-import { GST_PERCENT } from './money.js';
+import { GST_PERCENT, formatCents } from './money.js';
+import {
+  PAYMENT_METHOD_LABELS,
+  getRefundedCents,
+  getUnallocatedCents,
+  listPaymentAllocations,
+} from './payment.js';
 
 /** A 'YYYY-MM-DD' date as "9 January 2027". */
 export function formatLongDate(date) {
@@ -33,4 +39,28 @@ export function listAdjustmentRows({ subtotalCents, gstCents, totalCents }) {
     { label: 'Change in GST', cents: gstCents },
     { label: 'Total change', cents: totalCents },
   ];
+}
+
+/** The `[label, value]` pairs of a payment's receipt and screen. */
+export function listPaymentDetails(account, payment) {
+  const getInvoiceNumber = invoiceId =>
+    account.invoices.find(({ id }) => id === invoiceId).number;
+  const amounts = [
+    ['Cash received', payment.receivedCents],
+    ['Change given', payment.changeCents],
+    ...listPaymentAllocations(account, payment).map(allocation => [
+      `Applied to ${getInvoiceNumber(allocation.invoiceId)}`,
+      allocation.amountCents,
+    ]),
+    ['Held as credit', getUnallocatedCents(account, payment)],
+    ['Refunded', getRefundedCents(account, payment)],
+  ];
+
+  return [
+    ['Date', payment.paidOn && formatLongDate(payment.paidOn)],
+    ['Paid by', PAYMENT_METHOD_LABELS[payment.method]],
+    ['Reference', payment.reference],
+    ...amounts.map(([label, cents]) => [label, cents && formatCents(cents)]),
+    ['Reason for reversal', payment.reversalReason],
+  ].filter(([, value]) => value);
 }

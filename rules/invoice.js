@@ -39,7 +39,7 @@ export function getBusinessSetupError(business, pricedLines) {
   const settingList = missingSettings
     .join(', ')
     .replace(/, ([^,]+)$/, ' and $1');
-  return `An admin must first set the ${settingList} in Profile, under Business details`;
+  return `An admin must first set the ${settingList} in Profile, under Business settings`;
 }
 
 export function assertBusinessSetUp(business, pricedLines) {

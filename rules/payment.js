@@ -22,6 +22,10 @@ export function getPayerEmail(ticket, payment) {
   return invoice ? getBuyerEmail(ticket, invoice) : ticket.customer.email;
 }
 
+export function listPaymentAllocations({ allocations }, payment) {
+  return allocations.filter(({ paymentId }) => paymentId === payment.id);
+}
+
 /** A pending refund counts, so the same money can't be refunded twice. */
 export function getRefundedCents({ refunds }, payment) {
   return sumCents(
@@ -36,6 +40,14 @@ export function getNetCents(account, payment) {
   return isReceivedPayment(payment)
     ? payment.amountCents - getRefundedCents(account, payment)
     : 0;
+}
+
+/** The part of `payment` that is held and pays no invoice. */
+export function getUnallocatedCents(account, payment) {
+  return (
+    getNetCents(account, payment) -
+    sumCents(listPaymentAllocations(account, payment))
+  );
 }
 
 /** Limited to the account's credit, so a refund never makes a paid invoice owing again. */
