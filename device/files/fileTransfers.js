@@ -6,6 +6,8 @@ import { runWithStallTimeout } from './stallTimeout';
 
 const SOCKET_TIMEOUT_MS = 20_000;
 const PROGRESS_INTERVAL_MS = 1000;
+// The library passes on the system's message, with no code of its own.
+const DISK_FULL_MESSAGE = /No space left/;
 
 const normalizeHeaders = (headers = {}) =>
   Object.fromEntries(
@@ -89,7 +91,11 @@ export const downloadFile = ({ url, headers, relativeName }) =>
 
     // Despite readTimeout, iOS never settles a broken download that it could resume.
     const response = convertToResponse(
-      await runWithStallTimeout(startDownload),
+      await runWithStallTimeout(startDownload).catch(error => {
+        throw Object.assign(error, {
+          isStorageFull: DISK_FULL_MESSAGE.test(error.message),
+        });
+      }),
     );
     if (isServerSuccess(response)) {
       await commitFile(temporaryPath, relativeName);

@@ -1,5 +1,11 @@
 import { Platform } from 'react-native';
-import { PERMISSIONS, request } from 'react-native-permissions';
+import {
+  check,
+  openSettings,
+  PERMISSIONS,
+  request,
+  RESULTS,
+} from 'react-native-permissions';
 import CameraPreview from './CameraPreview';
 
 const CAMERA_PERMISSION = Platform.select({
@@ -7,7 +13,18 @@ const CAMERA_PERMISSION = Platform.select({
   ios: PERMISSIONS.IOS.CAMERA,
 });
 
+const STATUSES_BY_RESULT = {
+  [RESULTS.GRANTED]: 'granted',
+  [RESULTS.DENIED]: 'refused',
+  [RESULTS.BLOCKED]: 'refused',
+  [RESULTS.UNAVAILABLE]: 'unavailable',
+};
+
 export const camera = {
-  requestPermission: () => request(CAMERA_PERMISSION),
+  requestPermission: async () =>
+    STATUSES_BY_RESULT[await request(CAMERA_PERMISSION)],
+  hasPermission: async () =>
+    (await check(CAMERA_PERMISSION)) === RESULTS.GRANTED,
+  openSettings: () => openSettings('application'),
   Preview: CameraPreview,
 };

@@ -36,7 +36,11 @@ const uploadFile = async ({ relativeName, headers, ...request }) => {
 const downloadFile = async ({ url, headers, relativeName }) => {
   const { blob, ...response } = await sendRequest({ url, headers });
   if (isServerSuccess(response)) {
-    await writeBlob(relativeName, blob);
+    await writeBlob(relativeName, blob).catch(error => {
+      throw Object.assign(error, {
+        isStorageFull: error.name === 'QuotaExceededError',
+      });
+    });
   }
   return { ...response, body: response.status < 300 ? '' : await blob.text() };
 };
