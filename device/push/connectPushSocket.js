@@ -5,12 +5,24 @@ const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+function discardSocket(socket) {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores close() on a socket that is still connecting.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /**
  * Keeps a socket to the server open until `close()`, reconnecting with backoff.
- * `openSocket()` resolves to a new WebSocket. `onMessage` receives each parsed
- * message, and `{ type: 'disconnected' }` when an attempt or a connection ends.
+ * `openSocket(accessToken)` returns a new WebSocket. `onMessage` receives each
+ * parsed message, and `{ type: 'disconnected' }` when an attempt or a connection ends.
  */
-export const connectPushSocket = ({ openSocket, onMessage }) => {
+export const connectPushSocket = ({
+  getAccessToken,
+  openSocket,
+  onMessage,
+}) => {
   let attempt = null;
   let timer;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -25,9 +37,7 @@ export const connectPushSocket = ({ openSocket, onMessage }) => {
     attempt = null;
     clearTimeout(timer);
     if (socket) {
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+      discardSocket(socket);
     }
     onMessage({ type: 'disconnected' });
   }
@@ -54,17 +64,18 @@ export const connectPushSocket = ({ openSocket, onMessage }) => {
     attempt = ownAttempt;
     clearTimeout(timer);
 
-    const socket = await openSocket().catch(() => null);
+    const accessToken = await getAccessToken().catch(() => null);
     if (attempt !== ownAttempt) {
-      socket?.close();
-    } else if (socket) {
-      attempt.socket = socket;
-      socket.onmessage = handleMessage;
-      socket.onclose = scheduleRetry;
-      setTimer(scheduleRetry, CONNECT_TIMEOUT_MS);
-    } else {
-      scheduleRetry();
+      return;
     }
+    if (!accessToken) {
+      scheduleRetry();
+      return;
+    }
+    attempt.socket = openSocket(accessToken);
+    attempt.socket.onmessage = handleMessage;
+    attempt.socket.onclose = scheduleRetry;
+    setTimer(scheduleRetry, CONNECT_TIMEOUT_MS);
   }
 
   connect();

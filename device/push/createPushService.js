@@ -44,7 +44,8 @@ export const createPushService = ({ notifier, storage, createSocket }) => {
     }
 
     const socket = connectPushSocket({
-      openSocket: async () => createSocket(url, await getAccessToken()),
+      getAccessToken,
+      openSocket: accessToken => createSocket(url, accessToken),
       onMessage(message) {
         if (message.type === 'notification') {
           receiveNotification(message.notification).catch(logFailure);

@@ -3,6 +3,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
+import escape from 'lodash/escape';
 import { Linking, Platform } from 'react-native';
 import { createTapQueue } from './createTapQueue';
 
@@ -39,6 +40,11 @@ async function handleEvent({ type, detail }) {
   if (type === EventType.PRESS) {
     reportTap(detail.notification);
   }
+}
+
+// Notifee reads an Android notification's title and body as HTML.
+function toNotificationText(text) {
+  return Platform.OS === 'android' ? escape(text) : text;
 }
 
 function startOnDutyService() {
@@ -106,8 +112,8 @@ export const notifier = {
   showNotification: ({ id, type, ticketId, title, body }) =>
     notifee.displayNotification({
       id,
-      title,
-      body,
+      title: toNotificationText(title),
+      body: toNotificationText(body),
       data: { type, ...(ticketId && { ticketId }) },
       android: { ...ANDROID_OPTIONS, channelId: TICKET_CHANNEL.id },
       ios: { sound: 'default' },

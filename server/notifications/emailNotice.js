@@ -1,6 +1,7 @@
 import { addJob } from '../jobs/addJob.js';
 import { sendStaffMail } from '../mail/sendStaffMail.js';
 import { hasReceipt, listDeliveries } from './notificationQueries.js';
+import { buildTicketLink } from './ticketLink.js';
 
 const EMAILED_TYPES = ['assignment', 'reply'];
 const ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 20;
@@ -46,7 +47,7 @@ export async function sendEmailNotice(services, { notificationId }) {
       paragraphs: [body],
       button: {
         label: 'Open in Kelpie',
-        url: `${settings.publicUrl}/open/tickets/${ticketId}`,
+        url: buildTicketLink(settings, ticketId),
       },
       footnotes: [
         'You got this email because Kelpie couldn’t reach your phone.',

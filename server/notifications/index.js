@@ -2,11 +2,12 @@ import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { sendEmailNotice } from './emailNotice.js';
 import { deleteNotificationsBefore } from './notificationQueries.js';
 import { notificationRoutes } from './notificationRoutes.js';
+import { ticketLinkRoute } from './ticketLink.js';
 
 const RETENTION_MS = 30 * DAY_MS;
 
 export const notificationFeature = {
-  routes: notificationRoutes,
+  routes: [...notificationRoutes, ticketLinkRoute],
   jobs: {
     send_email_notice: sendEmailNotice,
     delete_old_notifications: ({ db, clock }) =>

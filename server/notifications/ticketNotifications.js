@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { findUser } from '../users/userQueries.js';
 import { notifyMatchingUsers } from './createNotifications.js';
 
 const ALL_USERS = sql`true`;
@@ -36,8 +37,10 @@ export function notifyUnassignedTicket(context, ticket) {
   return notifyAboutTicket(context, ALL_USERS, ticket, 'new_ticket', title);
 }
 
-export function notifyCustomerReply(context, ticket) {
+/** A closed ticket can have a disabled assignee, and is then treated as unassigned. */
+export async function notifyCustomerReply(context, ticket) {
   const title = `The customer replied on #${ticket.number}`;
-  const userFilter = ticket.assigneeId ? buildAssigneeFilter(ticket) : ADMINS;
-  return notifyAboutTicket(context, userFilter, ticket, 'reply', title);
+  const assignee = await findUser(context.db, ticket.assigneeId);
+  const userFilter = assignee?.active ? buildAssigneeFilter(ticket) : ADMINS;
+  await notifyAboutTicket(context, userFilter, ticket, 'reply', title);
 }

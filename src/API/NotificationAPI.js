@@ -1,9 +1,23 @@
-import { definePagedRead, defineRead, defineWrite } from './serverApi';
+import {
+  definePagedRead,
+  defineRead,
+  defineWrite,
+  serverApi,
+} from './serverApi';
 
 export const notificationList = definePagedRead('/notifications');
 export const notificationToggles = defineRead('/notifications/toggles');
 export const updateToggles = defineWrite('PATCH', '/notifications/toggles');
 export const sendTestNotification = defineWrite('POST', '/notifications/test');
+
+/** An action that shows a write's response before the refetch arrives. */
+export function storeToggles(toggles) {
+  return serverApi.util.updateQueryData(
+    notificationToggles.name,
+    undefined,
+    () => toggles,
+  );
+}
 
 export function fetchUnread(client) {
   return client.request({ url: '/notifications/unread' });

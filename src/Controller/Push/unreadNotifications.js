@@ -1,4 +1,5 @@
 import { fetchUnread, postRead } from '../../API/NotificationAPI';
+import { invalidateServerData } from '../../API/serverApi';
 import { generateId } from '../../Core/generateId';
 import { unreadChanged } from '../../Redux/pushSlice';
 
@@ -15,6 +16,7 @@ export const markRead =
   async (dispatch, _getState, { session }) => {
     const { items } = await postRead(session.client, ids, generateId());
     dispatch(unreadChanged(items));
+    dispatch(invalidateServerData());
   };
 
 /** For a mark that the user didn't ask for: a failure only leaves `ids` unread. */

@@ -1,0 +1,30 @@
+import { idParamsSchema } from '@kelpie/rules/fields';
+import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
+import { renderMail, renderMailContent } from '../mail/mailLayout.js';
+
+const PATH_PREFIX = '/open/tickets/';
+
+/** Mail apps drop a link with a custom scheme, so an email links to this https page. */
+export function buildTicketLink({ publicUrl }, ticketId) {
+  return publicUrl + PATH_PREFIX + ticketId;
+}
+
+// The page is public, so it reads nothing: it is the same whether or not the ticket exists.
+export const ticketLinkRoute = {
+  method: 'GET',
+  url: `${PATH_PREFIX}:id`,
+  summary: 'Show a page that opens a ticket in the app',
+  access: 'public',
+  schema: { params: idParamsSchema },
+  handler({ params, reply }) {
+    const url = TICKET_LINK_PREFIX + params.id;
+    const bodyHtml = renderMailContent({
+      heading: 'Open this ticket',
+      button: { label: 'Open in Kelpie', url },
+      footnotes: ['This works on a phone that has the Kelpie app.'],
+    });
+
+    reply.type('text/html; charset=utf-8').header('refresh', `0; url=${url}`);
+    return renderMail({ name: 'Kelpie' }, bodyHtml).html;
+  },
+};

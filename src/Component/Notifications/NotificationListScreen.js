@@ -1,0 +1,82 @@
+import { useDispatch } from 'react-redux';
+import { notificationList } from '../../API/NotificationAPI';
+import Button from '../../Control/Button';
+import DataList from '../../Control/DataList';
+import EmptyState from '../../Control/EmptyState';
+import QueryState from '../../Control/QueryState';
+import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
+import { getNotificationRoute } from '../../Controller/Push/notificationRoutes';
+import {
+  markRead,
+  markReadSilently,
+} from '../../Controller/Push/unreadNotifications';
+import { useServerList } from '../../Hooks/useServerList';
+import NotificationCard from './Items/NotificationCard';
+
+const NotificationListScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const list = useServerList(notificationList);
+  const hasUnread = list.data?.some(({ readAt }) => readAt === null);
+
+  const openNotification = notification => {
+    const route = getNotificationRoute(notification);
+    if (route) {
+      navigation.navigate(route.name, route.params);
+    }
+    if (notification.readAt === null) {
+      dispatch(markReadSilently([notification.id]));
+    }
+  };
+
+  return (
+    <Screen
+      title="Notifications"
+      actions={[
+        {
+          icon: 'cog-outline',
+          label: 'Notification settings',
+          onPress: () => navigation.navigate('NotificationSettings'),
+        },
+      ]}
+      banner={<SyncBanner />}
+      isScrollable={false}
+      footer={
+        hasUnread && (
+          <Button
+            title="Mark all as read"
+            icon="check-all"
+            variant="secondary"
+            onPress={() => dispatch(markRead())}
+          />
+        )
+      }
+    >
+      <QueryState query={list} errorTitle="Couldn’t load your notifications">
+        {notifications => (
+          <DataList
+            data={notifications}
+            renderItem={({ item }) => (
+              <NotificationCard
+                notification={item}
+                onPress={openNotification}
+              />
+            )}
+            onRefresh={list.refetch}
+            onLoadMore={list.loadMore}
+            isLoadingMore={list.isLoadingMore}
+            empty={
+              <EmptyState
+                icon="bell-outline"
+                title="No notifications"
+                message="Assignments, customer replies and new tickets show here for 30 days."
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default NotificationListScreen;
