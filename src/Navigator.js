@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
+import CameraScreen from './Component/Attachments/CameraScreen';
+import PhotoViewerScreen from './Component/Attachments/PhotoViewerScreen';
 import AuditLogScreen from './Component/Audit/AuditLogScreen';
 import BusinessScreen from './Component/Business/BusinessScreen';
 import CustomerScreen from './Component/Customers/CustomerScreen';
@@ -70,6 +72,8 @@ const USER_SCREENS = {
   EditCustomer: EditCustomerScreen,
   // Replies
   // Attachments
+  Camera: CameraScreen,
+  PhotoViewer: PhotoViewerScreen,
   // Time
   // Money
   // Profile

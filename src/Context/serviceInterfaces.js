@@ -50,7 +50,8 @@ const SERVICE_INTERFACES = {
 
   /**
    * The app's private files, by `relativeName`, such as `uploads/<id>`.
-   * - `importFile(sourcePath, relativeName)` copies in a PickedFile's `path`.
+   * - `importFile(sourcePath, relativeName)` copies in a PickedFile's `path`, or
+   *   a stored file's URI.
    * - `getUri(relativeName)` resolves to a URI for <Image>.
    * - `listFiles(directory)` resolves to its direct children, as
    *   `[{ relativeName, sizeBytes, modifiedAtMs }]`.
@@ -61,7 +62,8 @@ const SERVICE_INTERFACES = {
    *   stores only a complete 2xx body from our server. Both resolve to
    *   `{ status, headers, body }` for every HTTP status, with lower-case header
    *   names and `body` as text (empty for a 2xx download), and reject on a
-   *   network failure or stall.
+   *   network failure or stall. A download that fills the disk rejects with
+   *   `error.isStorageFull`.
    * - `openFile({ relativeName, fileName, mimeType })` opens the system viewer,
    *   and rejects if no app handles the file. `shareFile` takes the same
    *   argument and opens the share sheet; cancelling it is not an error.
@@ -81,13 +83,14 @@ const SERVICE_INTERFACES = {
   ],
 
   /**
-   * `requestPermission()` resolves to 'granted', 'denied', 'blocked' (only the
-   * system settings can change it) or 'unavailable'.
+   * `requestPermission()` resolves to 'granted', 'refused' or 'unavailable'.
+   * `hasPermission()` never prompts, and `openSettings()` opens the app's page in
+   * the system settings.
    * `<Preview ref flashMode style onReady onError />` takes a `flashMode` of
    * 'off', 'on' or 'auto'. After `onReady({ hasFlash })`,
    * `ref.current.capturePhoto()` resolves to a PickedFile.
    */
-  camera: ['requestPermission', 'Preview'],
+  camera: ['requestPermission', 'hasPermission', 'openSettings', 'Preview'],
 
   /** `pickPhotos()` resolves to PickedFiles, or to [] when cancelled. */
   photoLibrary: ['pickPhotos'],

@@ -1,12 +1,18 @@
 import { addListener } from '@reduxjs/toolkit';
 import { selectIsSessionReady } from '../Redux/selectors';
+import { startUploadCleanup } from './Files/uploads';
 import { startOutboxAlerts } from './Outbox/outboxAlerts';
 import { startPush } from './Push/startPush';
 import { restoreSession } from './Session/sessionLifecycle';
 import { startSyncScheduler } from './Sync/syncScheduler';
 
 // What runs for as long as someone is signed in. Each returns its stop function.
-const SESSION_TASKS = [startOutboxAlerts, startSyncScheduler, startPush];
+const SESSION_TASKS = [
+  startOutboxAlerts,
+  startUploadCleanup,
+  startSyncScheduler,
+  startPush,
+];
 
 /** Restores the last sign-in and runs the session tasks. Returns a function that stops them. */
 export const startApp = () => (dispatch, getState) => {

@@ -1,7 +1,10 @@
 import { useConfirm } from './useConfirm';
 
-/** Returns a function that asks whether to discard unsaved input, and resolves to a boolean. */
-export const useConfirmDiscard = () => {
+/**
+ * Returns a function that asks whether to discard unsaved input, and resolves to a boolean.
+ * `wording` replaces any of the question's texts.
+ */
+export const useConfirmDiscard = wording => {
   const confirm = useConfirm();
   return () =>
     confirm({
@@ -10,5 +13,6 @@ export const useConfirmDiscard = () => {
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
+      ...wording,
     });
 };

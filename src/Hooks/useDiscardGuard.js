@@ -6,9 +6,9 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  * Asks before the screen is removed while `isDirty`. Returns `allowLeaving`:
  * call it after a successful save, before navigating.
  */
-export const useDiscardGuard = isDirty => {
+export const useDiscardGuard = (isDirty, wording) => {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(wording);
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {

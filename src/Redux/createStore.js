@@ -10,11 +10,13 @@ import { pushSlice } from './pushSlice';
 import { recordSlices } from './recordSlices';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
+import { uploadSlice } from './uploadSlice';
 
 const reducer = combineSlices(
   deviceSlice,
   sessionSlice,
   syncSlice,
+  uploadSlice,
   pushSlice,
   serverApi,
   ...recordSlices,

@@ -1,3 +1,4 @@
+import { addAttachment } from './addAttachment';
 import { addNote } from './addNote';
 import { createTicket } from './createTicket';
 import { editTicket } from './editTicket';
@@ -6,7 +7,7 @@ import { editTicket } from './editTicket';
  * Everything that can be done offline. An outbox item stores a key of this
  * table as its `type`, so a released key is never renamed.
  *
- * - `send(item, { client, services })` resolves to the server's response.
+ * - `send(item, session, dispatch)` resolves to the server's response.
  * - `applyItem(ticket, item, user)` lays the unsent item over a ticket. It
  *   changes nothing if the ticket already has it, and may throw a RuleError.
  * - `applyResponse(ticket, response, item)` merges the server's response.
@@ -16,9 +17,10 @@ import { editTicket } from './editTicket';
  * - `isUpload`: sent in the upload lane.
  * - `createsTicket`: applied without a ticket, and sent before that ticket's other items.
  * - `rebaseBody(body, ticket)`: the body to send when the user retries.
- * - `releaseItem(item, { services, wasSent })`: cleans up after removal.
+ * - `releaseItem(item, session)`: cleans up after removal.
  */
 export const operations = {
+  addAttachment,
   addNote,
   createTicket,
   editTicket,

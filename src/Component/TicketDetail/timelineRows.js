@@ -1,3 +1,4 @@
+import AttachmentRow from '../Attachments/Items/AttachmentRow';
 import EventRow from './Items/EventRow';
 import NoteRow from './Items/NoteRow';
 
@@ -10,7 +11,7 @@ export const TIMELINE_ROWS = {
 
   notes: NoteRow,
 
-  // Files
+  attachments: AttachmentRow,
 
   // Time and parts
 

@@ -1,37 +1,26 @@
 import { FILE_CACHE_DIRECTORY } from '../../Core/storageKeys';
 
 const MAX_CACHE_BYTES = 200_000_000;
-const MAX_CACHE_FILE_COUNT = 1000;
+const MAX_CACHE_FILE_COUNT = 500;
 
-export const getCachedFileName = (session, cacheKey) =>
-  session.prefixes.cachedFile + cacheKey;
-
-async function removeFiles(files, entries) {
-  for (const { relativeName } of entries) {
-    await files.removeFile(relativeName);
-  }
-}
-
-/** Removes the oldest cached files that exceed the cache's bounds. */
-export async function trimFileCache(files) {
+/** Removes the oldest files that exceed the cache's bounds, and any that another user left. */
+export async function trimFileCache({ services: { files }, prefixes }) {
   const entries = await files.listFiles(FILE_CACHE_DIRECTORY);
   entries.sort((left, right) => right.modifiedAtMs - left.modifiedAtMs);
 
   let totalBytes = 0;
-  const excessEntries = entries.filter(({ sizeBytes }, index) => {
+  for (const [index, { relativeName, sizeBytes }] of entries.entries()) {
     totalBytes += sizeBytes;
-    return totalBytes > MAX_CACHE_BYTES || index >= MAX_CACHE_FILE_COUNT;
-  });
-  await removeFiles(files, excessEntries);
+    if (
+      totalBytes > MAX_CACHE_BYTES ||
+      index >= MAX_CACHE_FILE_COUNT ||
+      !relativeName.startsWith(prefixes.cachedFile)
+    ) {
+      await files.removeFile(relativeName);
+    }
+  }
 }
 
-/** Removes every cached file, apart from those whose names start with `keptPrefix`. */
-export async function clearFileCache(files, keptPrefix) {
-  const entries = await files.listFiles(FILE_CACHE_DIRECTORY);
-  await removeFiles(
-    files,
-    entries.filter(
-      ({ relativeName }) => !keptPrefix || !relativeName.startsWith(keptPrefix),
-    ),
-  );
+export function clearFileCache(files) {
+  return files.removeDirectory(FILE_CACHE_DIRECTORY);
 }

@@ -1,18 +1,30 @@
+import { getCachedFileName } from '../../Core/fileNames';
 import { generateId } from '../../Core/generateId';
-import { getCachedFileName, trimFileCache } from './fileCache';
+import { StorageError } from '../../Core/recordStorage';
+import { trimFileCache } from './fileCache';
+import { openStoredFile, shareStoredFile } from './storedFiles';
 
 async function downloadToCache(session, path, relativeName) {
   const { files } = session.services;
-  await trimFileCache(files);
+  if (await files.hasFile(relativeName)) {
+    return;
+  }
+  await trimFileCache(session);
+
+  let isStorageFull = false;
   try {
     await session.client.transferFile(path, request =>
-      files.downloadFile({ ...request, relativeName }),
+      files.downloadFile({ ...request, relativeName }).catch(error => {
+        isStorageFull = error.isStorageFull;
+        throw error;
+      }),
     );
-  } finally {
-    // Sign-out cleared the cache before this download was stored.
+  } catch (error) {
+    // Sign-out may have cleared the cache before this download was stored.
     if (!session.isOpen) {
       await files.removeFile(relativeName);
     }
+    throw isStorageFull ? new StorageError(error) : error;
   }
 }
 
@@ -25,32 +37,28 @@ export const cacheServerFile =
   ({ path, cacheKey = generateId() }) =>
   async (_dispatch, _getState, { session }) => {
     const relativeName = getCachedFileName(session, cacheKey);
-    if (!(await session.services.files.hasFile(relativeName))) {
-      await downloadToCache(session, path, relativeName);
-    }
+    // Callers that need the same file at the same time share one download.
+    session.downloads[cacheKey] ??= downloadToCache(
+      session,
+      path,
+      relativeName,
+    ).finally(() => delete session.downloads[cacheKey]);
+    await session.downloads[cacheKey];
     return relativeName;
   };
 
 /** Opens `{ path, fileName, mimeType, cacheKey }` in the phone's viewer. */
 export const openServerFile =
   ({ fileName, mimeType, ...source }) =>
-  async (dispatch, _getState, { services }) => {
+  async dispatch => {
     const relativeName = await dispatch(cacheServerFile(source));
-    try {
-      await services.files.openFile({ relativeName, fileName, mimeType });
-    } catch (cause) {
-      throw new Error('No app on this phone can open that file', { cause });
-    }
+    await dispatch(openStoredFile({ relativeName, fileName, mimeType }));
   };
 
 /** Offers `{ path, fileName, mimeType, cacheKey }` in the phone's share sheet. */
 export const shareServerFile =
   ({ fileName, mimeType, ...source }) =>
-  async (dispatch, _getState, { services }) => {
+  async dispatch => {
     const relativeName = await dispatch(cacheServerFile(source));
-    try {
-      await services.files.shareFile({ relativeName, fileName, mimeType });
-    } catch (cause) {
-      throw new Error('That file couldn’t be shared. Try again', { cause });
-    }
+    await dispatch(shareStoredFile({ relativeName, fileName, mimeType }));
   };

@@ -47,5 +47,5 @@ export const discardItem =
           ({ ticketId }) => ticketId === item.ticketId,
         )
       : [item];
-    return dispatch(removeItems(session, items, { wasSent: false }));
+    return dispatch(removeItems(session, items));
   };

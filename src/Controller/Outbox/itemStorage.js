@@ -7,16 +7,11 @@ export function saveItems(session, items) {
   return changeWork(session, outboxSlice, { saved });
 }
 
-export const removeItems =
-  (session, items, { wasSent }) =>
-  async dispatch => {
-    const removedKeys = items.map(item => item.id);
-    await dispatch(changeWork(session, outboxSlice, { removedKeys }));
+export const removeItems = (session, items) => async dispatch => {
+  const removedKeys = items.map(item => item.id);
+  await dispatch(changeWork(session, outboxSlice, { removedKeys }));
 
-    for (const item of items) {
-      await operations[item.type].releaseItem?.(item, {
-        services: session.services,
-        wasSent,
-      });
-    }
-  };
+  for (const item of items) {
+    await operations[item.type].releaseItem?.(item, session);
+  }
+};

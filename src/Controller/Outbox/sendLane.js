@@ -33,7 +33,7 @@ const completeItem =
         storeTickets(session, [{ ...mergedTicket, revision: STALE_REVISION }]),
       );
     }
-    await dispatch(removeItems(session, [item], { wasSent: true }));
+    await dispatch(removeItems(session, [item]));
   };
 
 // Rethrows a failure that every other item would meet too, which pauses the lane.
@@ -54,7 +54,7 @@ const sendItem = (session, item) => async dispatch => {
   const operation = operations[item.type];
   let response;
   try {
-    response = await operation.send(item, session);
+    response = await operation.send(item, session, dispatch);
   } catch (error) {
     await dispatch(handleFailure(session, item, error));
     return;

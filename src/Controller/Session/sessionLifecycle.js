@@ -68,7 +68,6 @@ export const openSession =
     const prefixes = getUserPrefixes(user.id);
 
     await clearCache(storage, prefixes.cache);
-    await clearFileCache(services.files, prefixes.cachedFile);
     const recordEntries = await Promise.all(
       recordSlices.map(async ({ name }) => [
         name,
@@ -91,6 +90,9 @@ export const openSession =
       syncLock: new Mutex(),
       uploadLock: new Mutex(),
       queueLock: new Mutex(),
+      // Held between copying a file and queueing it, when it would look orphaned.
+      fileLock: new Mutex(),
+      downloads: {},
     };
     dispatch(sessionOpened(Object.fromEntries(recordEntries)));
   };

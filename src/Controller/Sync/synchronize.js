@@ -29,6 +29,10 @@ export const synchronize =
 export const sendUploads =
   () =>
   async (dispatch, _getState, { session }) => {
+    // The running lane also sends what was queued after it started.
+    if (session.uploadLock.isLocked()) {
+      return;
+    }
     try {
       const attemptCount = await session.uploadLock.runExclusive(() =>
         dispatch(sendLane(session, { isUpload: true })),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import BarButton from '../../../Control/BarButton';
+import AttachButton from '../../Attachments/Control/AttachButton';
 
 /** The sticky bar under the timeline. */
 const TicketFooter = ({ ticket }) => {
@@ -21,11 +22,7 @@ const TicketFooter = ({ ticket }) => {
         title="Note"
         onPress={() => openScreen('Note')}
       />
-      <BarButton
-        icon="camera-outline"
-        title="Attach"
-        onPress={() => openScreen('Attach')}
-      />
+      <AttachButton ticket={ticket} />
       <BarButton
         icon="clock-plus-outline"
         title="Log time"
