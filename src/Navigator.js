@@ -16,6 +16,7 @@ import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
 import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
 import SignatureScreen from './Component/Profile/SignatureScreen';
+import ScheduleScreen from './Component/Schedule/ScheduleScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
@@ -28,6 +29,13 @@ import EditUserScreen from './Component/Users/EditUserScreen';
 import NewUserScreen from './Component/Users/NewUserScreen';
 import UserListScreen from './Component/Users/UserListScreen';
 import UserScreen from './Component/Users/UserScreen';
+import HomeTimerBar from './Component/TimeLog/Control/HomeTimerBar';
+import TimeEntryScreen from './Component/TimeLog/TimeEntryScreen';
+import TimeLogScreen from './Component/TimeLog/TimeLogScreen';
+import TimerScreen from './Component/TimeLog/TimerScreen';
+import PayrollScreen from './Component/Timesheet/PayrollScreen';
+import TimesheetDayScreen from './Component/Timesheet/TimesheetDayScreen';
+import TimesheetScreen from './Component/Timesheet/TimesheetScreen';
 import BottomBar from './Control/BottomBar';
 import { useBusinessSetup } from './Hooks/useBusinessSetup';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
@@ -48,6 +56,8 @@ const TABS = [
     icon: 'clipboard-text-outline',
     component: TicketListScreen,
   },
+  { name: 'Schedule', icon: 'calendar-outline', component: ScheduleScreen },
+  { name: 'Timesheet', icon: 'clock-outline', component: TimesheetScreen },
   // Admins
   // Settings
   { name: 'Profile', icon: 'account-circle-outline', component: ProfileScreen },
@@ -75,6 +85,10 @@ const USER_SCREENS = {
   Camera: CameraScreen,
   PhotoViewer: PhotoViewerScreen,
   // Time
+  TimeLog: TimeLogScreen,
+  Timer: TimerScreen,
+  TimeEntry: TimeEntryScreen,
+  TimesheetDay: TimesheetDayScreen,
   // Money
   // Profile
   Signature: SignatureScreen,
@@ -95,13 +109,20 @@ const ADMIN_SCREENS = {
   AuditLog: AuditLogScreen,
   // Mailbox
   // Accounts
+  Payroll: PayrollScreen,
+  PayrollTimesheet: TimesheetScreen,
 };
 
 // FlashList mounts every row unless its screen has a bounded height.
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const TAB_OPTIONS = { headerShown: false };
 
-const renderBottomBar = props => <BottomBar {...props} />;
+const renderBottomBar = props => (
+  <>
+    <HomeTimerBar />
+    <BottomBar {...props} />
+  </>
+);
 
 const HomeTabs = () => {
   const isAdmin = useSelector(selectIsAdmin);

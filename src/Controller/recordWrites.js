@@ -1,25 +1,37 @@
 import { storageStateChanged } from '../Redux/syncSlice';
 
-async function writeToStorage({ storage, prefixes }, slice, change) {
-  const { saved = {}, removedKeys = [] } = change;
-  const toStorageKey = key => prefixes[slice.name] + key;
-
+// The records of all `sliceChanges` are saved in one storage transaction.
+async function writeToStorage({ storage, prefixes }, sliceChanges) {
   await storage.writeRecords(
-    Object.entries(saved).map(([key, record]) => [toStorageKey(key), record]),
+    sliceChanges.flatMap(([slice, { saved = {} }]) =>
+      Object.entries(saved).map(([key, record]) => [
+        prefixes[slice.name] + key,
+        record,
+      ]),
+    ),
   );
-  await storage.removeRecords(removedKeys.map(toStorageKey));
+  await storage.removeRecords(
+    sliceChanges.flatMap(([slice, { removedKeys = [] }]) =>
+      removedKeys.map(key => prefixes[slice.name] + key),
+    ),
+  );
 }
 
 /**
- * Applies `{ saved, removedKeys }` to a slice of unsent work. Storage comes
+ * Applies each `[slice, { saved, removedKeys }]` to the unsent work. Storage comes
  * first, so nothing is shown as saved unless it is. Rejects with a StorageError.
  */
-export const changeWork = (session, slice, change) => async dispatch => {
-  await writeToStorage(session, slice, change);
+export const changeWorkSlices = (session, sliceChanges) => async dispatch => {
+  await writeToStorage(session, sliceChanges);
   if (session.isOpen) {
-    dispatch(slice.actions.recordsChanged(change));
+    for (const [slice, change] of sliceChanges) {
+      dispatch(slice.actions.recordsChanged(change));
+    }
   }
 };
+
+export const changeWork = (session, slice, change) =>
+  changeWorkSlices(session, [[slice, change]]);
 
 /**
  * Applies `{ saved, removedKeys }` to a slice of the cache. The server holds
@@ -34,7 +46,7 @@ export const changeCache =
 
     let isStorageFull = false;
     try {
-      await writeToStorage(session, slice, change);
+      await writeToStorage(session, [[slice, change]]);
     } catch {
       isStorageFull = true;
     }

@@ -2,6 +2,7 @@ import { addAttachment } from './addAttachment';
 import { addNote } from './addNote';
 import { createTicket } from './createTicket';
 import { editTicket } from './editTicket';
+import { correctTime, logTime, removeTime } from './timeOperations';
 
 /**
  * Everything that can be done offline. An outbox item stores a key of this
@@ -17,6 +18,8 @@ import { editTicket } from './editTicket';
  * - `isUpload`: sent in the upload lane.
  * - `createsTicket`: applied without a ticket, and sent before that ticket's other items.
  * - `rebaseBody(body, ticket)`: the body to send when the user retries.
+ * - `responseCache`: `{ key, applyResponse(data, response) }` also merges the
+ *   response into the last-seen data under `key`, for a screen that reads no ticket.
  * - `releaseItem(item, session)`: cleans up after removal.
  */
 export const operations = {
@@ -24,4 +27,7 @@ export const operations = {
   addNote,
   createTicket,
   editTicket,
+  logTime,
+  correctTime,
+  removeTime,
 };

@@ -4,6 +4,7 @@ import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatTicketNumber } from '../../Utils/formatTicketNumber';
+import TimerBar from '../TimeLog/Control/TimerBar';
 import MissingTicketScreen from './MissingTicketScreen';
 import BookingSheet from './Page/BookingSheet';
 import TicketFooter from './Page/TicketFooter';
@@ -37,7 +38,12 @@ const TicketDetailScreen = ({ route }) => {
       ]}
       banner={<SyncBanner />}
       isScrollable={false}
-      footer={<TicketFooter ticket={ticket} />}
+      footer={
+        <>
+          <TimerBar ticket={ticket} />
+          <TicketFooter ticket={ticket} />
+        </>
+      }
       footerStyle={styles.footer}
     >
       <Timeline

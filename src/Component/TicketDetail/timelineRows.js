@@ -1,4 +1,5 @@
 import AttachmentRow from '../Attachments/Items/AttachmentRow';
+import TimeEntryRow from '../TimeLog/Items/TimeEntryRow';
 import EventRow from './Items/EventRow';
 import NoteRow from './Items/NoteRow';
 
@@ -14,6 +15,7 @@ export const TIMELINE_ROWS = {
   attachments: AttachmentRow,
 
   // Time and parts
+  timeEntries: TimeEntryRow,
 
   // Money
 

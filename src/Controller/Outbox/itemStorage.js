@@ -1,10 +1,13 @@
 import { operations } from '../../API/Outbox/operations';
-import { outboxSlice } from '../../Redux/recordSlices';
-import { changeWork } from '../recordWrites';
+import { localRecordSlice, outboxSlice } from '../../Redux/recordSlices';
+import { changeWork, changeWorkSlices } from '../recordWrites';
 
-export function saveItems(session, items) {
+export function saveItems(session, items, localRecords = {}) {
   const saved = Object.fromEntries(items.map(item => [item.id, item]));
-  return changeWork(session, outboxSlice, { saved });
+  return changeWorkSlices(session, [
+    [outboxSlice, { saved }],
+    [localRecordSlice, { saved: localRecords }],
+  ]);
 }
 
 export const removeItems = (session, items) => async dispatch => {

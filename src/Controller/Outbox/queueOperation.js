@@ -40,13 +40,15 @@ function buildItem(state, { type, ticketId = null, body, meta = {} }) {
  * Queues `{ type, ticketId, body, meta }`, where `type` is a key of `operations`,
  * `body` is what the server gets and `meta` stays on the phone. Resolves to the
  * item once it is in storage. Rejects with a RuleError or a StorageError.
+ *
+ * Optional `localRecords`, values by name, are stored in the same transaction.
  */
 export const queueOperation =
   operation =>
   (dispatch, getState, { session }) =>
     session.queueLock.runExclusive(async () => {
       const item = buildItem(getState(), operation);
-      await dispatch(saveItems(session, [item]));
+      await dispatch(saveItems(session, [item], operation.localRecords));
       dispatch(syncRequested());
       return item;
     });

@@ -6,6 +6,7 @@ import {
 } from '../../Redux/outboxSelectors';
 import { itemRefused } from '../../Redux/syncSlice';
 import { STALE_REVISION, storeTickets } from '../Sync/ticketCache';
+import { saveLastSeen } from '../lastSeen';
 import { removeItems, saveItems } from './itemStorage';
 
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -31,6 +32,12 @@ const completeItem =
       const mergedTicket = operation.applyResponse(ticket, response, item);
       await dispatch(
         storeTickets(session, [{ ...mergedTicket, revision: STALE_REVISION }]),
+      );
+    }
+    if (operation.responseCache && session.isOpen) {
+      const { key, applyResponse } = operation.responseCache;
+      await dispatch(
+        saveLastSeen(key, applyResponse(getState().lastSeen[key], response)),
       );
     }
     await dispatch(removeItems(session, [item]));

@@ -93,6 +93,7 @@ export const openSession =
       // Held between copying a file and queueing it, when it would look orphaned.
       fileLock: new Mutex(),
       downloads: {},
+      timerLock: new Mutex(),
     };
     dispatch(sessionOpened(Object.fromEntries(recordEntries)));
   };
