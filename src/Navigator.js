@@ -11,7 +11,9 @@ import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
 import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
 import NoteScreen from './Component/Notes/NoteScreen';
+import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
+import NotificationSettingsScreen from './Component/Notifications/NotificationSettingsScreen';
 import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
 import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
@@ -95,6 +97,8 @@ const USER_SCREENS = {
   Devices: DevicesScreen,
   ChangePassword: ChangePasswordScreen,
   // Notifications and sync
+  Notifications: NotificationListScreen,
+  NotificationSettings: NotificationSettingsScreen,
 };
 
 const ADMIN_SCREENS = {

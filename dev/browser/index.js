@@ -1,4 +1,7 @@
 import { renderApp } from './renderApp';
 import { createBrowserServices } from './standIns/createBrowserServices';
+import { createLocalPush } from './standIns/localPush';
 
-renderApp(createBrowserServices());
+const services = createBrowserServices();
+
+renderApp({ ...services, push: createLocalPush(services.push) });

@@ -1,9 +1,11 @@
 import { AppRegistry } from 'react-native';
 import App from '../../App';
 import { name as appName } from '../../app.json';
+import { launchApp } from '../../src/Controller/launchApp';
 
 export function renderApp(services) {
-  const BrowserApp = () => <App services={services} />;
+  const { store } = launchApp(services);
+  const BrowserApp = () => <App services={services} store={store} />;
 
   AppRegistry.registerComponent(appName, () => BrowserApp);
   AppRegistry.runApplication(appName, {

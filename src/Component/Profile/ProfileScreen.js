@@ -13,6 +13,7 @@ import {
   selectIsAdmin,
   selectThemeMode,
 } from '../../Redux/selectors';
+import PermissionBanner from '../Notifications/Control/PermissionBanner';
 import UserCard from '../Users/Items/UserCard';
 import LinkSection from './Page/LinkSection';
 import { PROFILE_SECTIONS } from './profileLinks';
@@ -35,6 +36,7 @@ const ProfileScreen = () => {
 
   return (
     <Screen title="Profile" banner={<SyncBanner />}>
+      <PermissionBanner />
       <UserCard user={user} />
       {sections.map(({ title, links }) => (
         <LinkSection key={title} title={title} links={links} />

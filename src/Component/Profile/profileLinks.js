@@ -20,7 +20,11 @@ export const PROFILE_SECTIONS = [
   {
     title: 'This phone',
     links: [
-      // Notifications
+      {
+        icon: 'bell-outline',
+        title: 'Notification settings',
+        route: 'NotificationSettings',
+      },
       // Sync
     ],
   },

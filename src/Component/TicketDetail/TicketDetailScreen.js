@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
+import { useMarkTicketRead } from '../../Hooks/useMarkTicketRead';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatTicketNumber } from '../../Utils/formatTicketNumber';
 import TimerBar from '../TimeLog/Control/TimerBar';
@@ -19,6 +20,7 @@ const TicketDetailScreen = ({ route }) => {
 
   const closeSheet = () => setOpenSheet(null);
   const editVisit = () => setOpenSheet('visit');
+  useMarkTicketRead(ticketId);
 
   if (!ticket) {
     return <MissingTicketScreen key={ticketId} ticketId={ticketId} />;

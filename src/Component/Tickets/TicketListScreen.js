@@ -4,6 +4,7 @@ import Button from '../../Control/Button';
 import FloatingButton from '../../Control/FloatingButton';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
+import { useNotificationBell } from '../../Hooks/useNotificationBell';
 import { useTicketDeletion } from '../../Hooks/useTicketDeletion';
 import { useTicketList } from '../../Hooks/useTicketList';
 import { useTicketSelection } from '../../Hooks/useTicketSelection';
@@ -24,6 +25,7 @@ function toListQuery({ tab, status, searchText }, isAdmin) {
 
 const TicketListScreen = ({ navigation }) => {
   const isAdmin = useSelector(selectIsAdmin);
+  const bell = useNotificationBell();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
   const query = toListQuery(filters, isAdmin);
   const list = useTicketList(query);
@@ -56,7 +58,7 @@ const TicketListScreen = ({ navigation }) => {
         leading: 'close',
         onLeadingPress: stopSelecting,
       }
-    : { title: 'Tickets' };
+    : { title: 'Tickets', actions: [bell] };
 
   const footer = isSelecting ? (
     <Button
