@@ -11,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { selectTimeZone } from '../Redux/selectors';
+import { showTimeSavedToast } from '../Utils/showTimeSavedToast';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -24,7 +25,6 @@ export const useTimeEntryForm = (entry, options = {}) => {
   const navigation = useNavigation();
   const timeZone = useSelector(selectTimeZone);
   const [exactPeriod, setExactPeriod] = useState(entry);
-  const [isClosing, setIsClosing] = useState(false);
   const [isStartFixed, setIsStartFixed] = useState(!countsBackFromEnd);
 
   const schema = useMemo(
@@ -77,22 +77,22 @@ export const useTimeEntryForm = (entry, options = {}) => {
     form.clearErrors(['startTime', 'endTime']);
   };
 
+  // A screen that is sliding away is not focused, but can still be tapped.
   const closeScreen = () => {
     if (navigation.isFocused()) {
-      setIsClosing(true);
       allowLeaving();
       navigation.goBack();
     }
   };
 
-  // The screen takes taps while it slides away, so the button stays busy.
-  const getSubmitProps = saveEntry => ({
-    isLoading: isClosing,
-    onPress: form.handleSubmit(async validEntry => {
-      await saveEntry(validEntry);
-      closeScreen();
-    }),
-  });
+  const createSubmitHandler = saveEntry =>
+    form.handleSubmit(async validEntry => {
+      if (navigation.isFocused()) {
+        await saveEntry(validEntry);
+        showTimeSavedToast(validEntry);
+        closeScreen();
+      }
+    });
 
   return {
     control: form.control,
@@ -108,6 +108,6 @@ export const useTimeEntryForm = (entry, options = {}) => {
     handleTimeChange,
     setDuration,
     closeScreen,
-    getSubmitProps,
+    createSubmitHandler,
   };
 };

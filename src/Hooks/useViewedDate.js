@@ -1,25 +1,15 @@
+import { toLocalDate } from '@kelpie/rules/businessTime';
 import { MINUTE_MS } from '@kelpie/rules/duration';
-import { useEffect, useReducer, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectTimeZone } from '../Redux/selectors';
-import { getToday } from '../Utils/formatDate';
+import { useNow } from './useNow';
 
 /** The date that a screen shows. It follows today, overnight too, unless another is chosen. */
 export const useViewedDate = initialDate => {
   const timeZone = useSelector(selectTimeZone);
   const [chosenDate, setChosenDate] = useState(initialDate);
-  const [, forceRender] = useReducer(count => count + 1, 0);
-  const today = getToday(timeZone);
-
-  useEffect(() => {
-    const interval = setInterval(forceRender, MINUTE_MS);
-    const subscription = AppState.addEventListener('change', forceRender);
-    return () => {
-      clearInterval(interval);
-      subscription.remove();
-    };
-  }, []);
+  const today = toLocalDate(useNow(MINUTE_MS), timeZone);
 
   return {
     today,

@@ -14,7 +14,6 @@ import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { useTimesheet } from '../../Hooks/useTimesheet';
 import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
-import { showTimeSavedToast } from '../../Utils/showTimeSavedToast';
 import { showSuccessToast } from '../../Utils/toast';
 import EntryChips from './Control/EntryChips';
 import EntrySummary from './Control/EntrySummary';
@@ -39,12 +38,9 @@ const TimeEntryScreen = ({ route }) => {
     isApproved: timesheet.entries.find(({ id }) => id === entry.id)?.isApproved,
   });
 
-  const saveEntry = async values => {
-    if (form.isDirty) {
-      await dispatch(queueTimeCorrection(entry, values));
-      showTimeSavedToast(values);
-    }
-  };
+  const handleSave = form.createSubmitHandler(
+    values => form.isDirty && dispatch(queueTimeCorrection(entry, values)),
+  );
 
   const handleRemove = async () => {
     const isConfirmed = await confirm({
@@ -67,9 +63,7 @@ const TimeEntryScreen = ({ route }) => {
       subtitle={formatEntryTicket(entry)}
       leading="close"
       footer={
-        !lockError && (
-          <Button title="Save changes" {...form.getSubmitProps(saveEntry)} />
-        )
+        !lockError && <Button title="Save changes" onPress={handleSave} />
       }
     >
       {lockError ? (

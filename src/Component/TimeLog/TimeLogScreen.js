@@ -14,7 +14,6 @@ import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
 import { getToday } from '../../Utils/formatDate';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
-import { showTimeSavedToast } from '../../Utils/showTimeSavedToast';
 import TimerBar from './Control/TimerBar';
 import TimeEntryFields from './Page/TimeEntryFields';
 
@@ -46,10 +45,9 @@ const TimeLogScreen = ({ route }) => {
   }));
   const form = useTimeEntryForm(entry, { countsBackFromEnd: true });
 
-  const saveEntry = async values => {
-    await dispatch(queueTimeEntry(ticketId, values));
-    showTimeSavedToast(values);
-  };
+  const handleSave = form.createSubmitHandler(values =>
+    dispatch(queueTimeEntry(ticketId, values)),
+  );
 
   return (
     <Screen
@@ -63,7 +61,7 @@ const TimeLogScreen = ({ route }) => {
           onDone={form.closeScreen}
         />
       }
-      footer={<Button title="Save time" {...form.getSubmitProps(saveEntry)} />}
+      footer={<Button title="Save time" onPress={handleSave} />}
     >
       <TimeEntryFields form={form} entry={entry} />
     </Screen>

@@ -9,7 +9,6 @@ import { useConfirm } from '../../Hooks/useConfirm';
 import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { selectCurrentUser } from '../../Redux/selectors';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
-import { showTimeSavedToast } from '../../Utils/showTimeSavedToast';
 import TimeEntryFields from './Page/TimeEntryFields';
 
 /** Stops the running `timer` with adjusted values, or discards it. */
@@ -25,10 +24,9 @@ const TimerScreen = ({ route }) => {
   const periodError = getPeriodError(entry);
   const form = useTimeEntryForm(entry, { isEndUnknown: periodError !== null });
 
-  const saveEntry = async values => {
-    await dispatch(stopTimer(values));
-    showTimeSavedToast(values);
-  };
+  const handleSave = form.createSubmitHandler(values =>
+    dispatch(stopTimer(values)),
+  );
 
   const handleDiscard = async () => {
     const isConfirmed = await confirm({
@@ -48,9 +46,7 @@ const TimerScreen = ({ route }) => {
       title="Timer"
       subtitle={formatEntryTicket(entry)}
       leading="close"
-      footer={
-        <Button title="Stop and save" {...form.getSubmitProps(saveEntry)} />
-      }
+      footer={<Button title="Stop and save" onPress={handleSave} />}
     >
       {periodError && (
         <Banner

@@ -1,4 +1,5 @@
 import { generateId } from '../../Core/generateId';
+import { getChangedFields } from '../../Utils/getChangedFields';
 import { queueOperation } from '../Outbox/queueOperation';
 
 /** The fields that name `ticket`, or no ticket, on a timer or a timesheet entry. */
@@ -31,12 +32,12 @@ function queueEntryChange(type, entry, body) {
 
 /** Sends only what changed, so a colleague's change to another field survives. */
 export function queueTimeCorrection(entry, values) {
-  const { start, end, billable, description } = values;
-  return queueEntryChange('correctTime', entry, {
-    ...((start !== entry.start || end !== entry.end) && { start, end }),
-    ...(billable !== entry.billable && { billable }),
-    ...(description !== entry.description && { description }),
-  });
+  const { start, end } = values;
+  const changes = getChangedFields(entry, values);
+  // The start and end are only valid as a pair.
+  const body =
+    changes.start || changes.end ? { ...changes, start, end } : changes;
+  return queueEntryChange('correctTime', entry, body);
 }
 
 export function queueTimeRemoval(entry) {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@kelpie/rules/duration';
-import { useEffect, useState } from 'react';
 import AppText from '../../../Control/AppText';
+import { useNow } from '../../../Hooks/useNow';
 import { formatElapsed } from '../../../Utils/formatTimeEntry';
 
 // Faster than once a second, so that a late tick never skips a digit.
@@ -8,12 +8,7 @@ const TICK_INTERVAL_MS = SECOND_MS / 2;
 
 /** The time since `start`, counting up. Other props go to AppText. */
 const TimerClock = ({ start, ...textProps }) => {
-  const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    const interval = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, []);
+  const nowMs = useNow(TICK_INTERVAL_MS);
 
   return (
     <AppText isTabular {...textProps}>
