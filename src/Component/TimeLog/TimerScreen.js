@@ -1,3 +1,4 @@
+import { countMinutes } from '@kelpie/rules/period';
 import { getPeriodError } from '@kelpie/rules/timeEntry';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -48,7 +49,7 @@ const TimerScreen = ({ route }) => {
       leading="close"
       footer={<Button title="Stop and save" onPress={handleSave} />}
     >
-      {periodError && (
+      {periodError && countMinutes(entry) !== 0 && (
         <Banner
           isInline
           tone="warning"

@@ -1,4 +1,5 @@
 import { toLocalDate } from '@kelpie/rules/businessTime';
+import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,11 +9,7 @@ import IconButton from '../../../Control/IconButton';
 import StatusChip from '../../../Control/StatusChip';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
-import {
-  formatSiteAddress,
-  openDialler,
-  openMaps,
-} from '../../../Utils/contactLinks';
+import { openDialler, openMaps } from '../../../Utils/contactLinks';
 import { formatDayAndTime, formatTime } from '../../../Utils/formatDate';
 import SyncMark from '../../TicketDetail/Control/SyncMark';
 
