@@ -1,0 +1,31 @@
+import { formatLongDate } from '@kelpie/rules/documentText';
+import { formatCents } from '@kelpie/rules/money';
+import {
+  PAYMENT_METHOD_LABELS,
+  getUnallocatedCents,
+} from '@kelpie/rules/payment';
+import Chip from '../../../Control/Chip';
+import RecordSummary from '../../Invoice/Control/RecordSummary';
+import { getPaymentChipProps } from '../Control/getPaymentChipProps';
+
+function getDetail(ticket, payment) {
+  const creditCents = getUnallocatedCents(ticket, payment);
+  if (creditCents > 0) {
+    return `${formatCents(creditCents)} held as credit`;
+  }
+  return (
+    payment.reversalReason ?? (payment.paidOn && formatLongDate(payment.paidOn))
+  );
+}
+
+const PaymentSummary = ({ ticket, payment }) => (
+  <RecordSummary
+    title={PAYMENT_METHOD_LABELS[payment.method]}
+    cents={payment.amountCents}
+    isCancelled={payment.status === 'failed' || Boolean(payment.reversedAt)}
+    chip={<Chip {...getPaymentChipProps(ticket, payment)} />}
+    detail={getDetail(ticket, payment)}
+  />
+);
+
+export default PaymentSummary;

@@ -1,0 +1,68 @@
+import { refundFormSchema } from '@kelpie/rules/billingFormSchemas';
+import { formatDecimal } from '@kelpie/rules/money';
+import { getRefundError, getRefundableCents } from '@kelpie/rules/payment';
+import { refundPayment } from '../../../API/BillingAPI';
+import AmountField from '../../../Control/AmountField';
+import AppText from '../../../Control/AppText';
+import FormField from '../../../Control/FormField';
+import FormSheet from '../../../Control/FormSheet';
+import { useServerWrite } from '../../../Hooks/useServerWrite';
+
+function getExplanation(payment, refundableCents) {
+  if (refundableCents === 0) {
+    return 'All of this payment pays an invoice. Open that invoice and adjust its price first, then refund the difference.';
+  }
+  return payment.method === 'card'
+    ? 'The money goes back to the customer’s card.'
+    : 'Return the money to the customer yourself, and record it here.';
+}
+
+const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
+  const writeRefund = useServerWrite(refundPayment, { createsRecord: true });
+  const refundableCents = getRefundableCents(ticket, payment);
+
+  const recordRefund = (values, form) => {
+    const message = getRefundError(ticket, payment, values.amountCents);
+    if (message) {
+      form.setError('amountCents', { message });
+      return null;
+    }
+    return writeRefund({
+      ticketId: ticket.id,
+      paymentId: payment.id,
+      ...values,
+    });
+  };
+
+  return (
+    <FormSheet
+      title="Refund"
+      schema={refundFormSchema}
+      defaultValues={{
+        amountCents: formatDecimal(refundableCents),
+        reason: '',
+      }}
+      submitButton={{
+        title: 'Record refund',
+        isDisabled: refundableCents === 0,
+      }}
+      onSubmit={recordRefund}
+      {...sheetProps}
+    >
+      {({ control }) => (
+        <>
+          <AppText>{getExplanation(payment, refundableCents)}</AppText>
+          <FormField
+            as={AmountField}
+            control={control}
+            name="amountCents"
+            label="Amount to refund"
+          />
+          <FormField control={control} name="reason" label="Reason" />
+        </>
+      )}
+    </FormSheet>
+  );
+};
+
+export default RefundSheet;

@@ -1,0 +1,45 @@
+import { generateId } from '../../Core/generateId';
+import {
+  getInvoiceDraftName,
+  selectInvoiceDraft,
+} from '../../Redux/billingSelectors';
+import { selectWaitingItems } from '../../Redux/outboxSelectors';
+import { selectTicket } from '../../Redux/ticketSelectors';
+import { synchronize } from '../Sync/synchronize';
+import { saveLocalRecord } from '../localRecords';
+
+/**
+ * Stores `changes` and resolves to the draft. Its id becomes the invoice's and
+ * survives a restart, so sending it twice can't issue two invoices.
+ */
+export const updateInvoiceDraft =
+  (ticketId, changes) => async (dispatch, getState) => {
+    const currentDraft = selectInvoiceDraft(getState(), ticketId);
+    const draft = {
+      ...currentDraft,
+      ...changes,
+      id: currentDraft.id ?? generateId(),
+    };
+    await dispatch(saveLocalRecord(getInvoiceDraftName(ticketId), draft));
+    return draft;
+  };
+
+export function removeInvoiceDraft(ticketId) {
+  return saveLocalRecord(getInvoiceDraftName(ticketId), null);
+}
+
+/** Sends a ticket's queued work, which the server needs before it can invoice `timeEntryIds`. */
+export const sendQueuedWork =
+  (ticketId, timeEntryIds) => async (dispatch, getState) => {
+    if (
+      selectWaitingItems(getState()).some(item => item.ticketId === ticketId)
+    ) {
+      await dispatch(synchronize());
+    }
+    const hasUnsentTime = selectTicket(getState(), ticketId)?.timeEntries.some(
+      entry => entry.syncState && timeEntryIds.includes(entry.id),
+    );
+    if (hasUnsentTime) {
+      throw new Error('Some of this time hasn’t synced yet. Try again shortly');
+    }
+  };
