@@ -9,11 +9,14 @@ import BusinessScreen from './Component/Business/BusinessScreen';
 import CustomerScreen from './Component/Customers/CustomerScreen';
 import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
 import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
+import InvoiceScreen from './Component/Invoice/InvoiceScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
 import NoteScreen from './Component/Notes/NoteScreen';
 import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
 import NotificationSettingsScreen from './Component/Notifications/NotificationSettingsScreen';
+import PaymentDetailScreen from './Component/Payment/PaymentDetailScreen';
+import PaymentScreen from './Component/Payment/PaymentScreen';
 import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
 import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
@@ -92,6 +95,9 @@ const USER_SCREENS = {
   TimeEntry: TimeEntryScreen,
   TimesheetDay: TimesheetDayScreen,
   // Money
+  Payment: PaymentScreen,
+  PaymentDetail: PaymentDetailScreen,
+  Invoice: InvoiceScreen,
   // Profile
   Signature: SignatureScreen,
   Devices: DevicesScreen,

@@ -2,6 +2,7 @@ import { addAttachment } from './addAttachment';
 import { addNote } from './addNote';
 import { createTicket } from './createTicket';
 import { editTicket } from './editTicket';
+import { recordPayment } from './recordPayment';
 import { correctTime, logTime, removeTime } from './timeOperations';
 
 /**
@@ -27,6 +28,7 @@ export const operations = {
   addNote,
   createTicket,
   editTicket,
+  recordPayment,
   logTime,
   correctTime,
   removeTime,

@@ -1,3 +1,7 @@
+import AdjustmentNoteRow from '../Invoice/Items/AdjustmentNoteRow';
+import InvoiceRow from '../Invoice/Items/InvoiceRow';
+import PaymentRow from '../Payment/Items/PaymentRow';
+import RefundRow from '../Payment/Items/RefundRow';
 import AttachmentRow from '../Attachments/Items/AttachmentRow';
 import TimeEntryRow from '../TimeLog/Items/TimeEntryRow';
 import EventRow from './Items/EventRow';
@@ -18,6 +22,10 @@ export const TIMELINE_ROWS = {
   timeEntries: TimeEntryRow,
 
   // Money
+  invoices: InvoiceRow,
+  adjustmentNotes: AdjustmentNoteRow,
+  payments: PaymentRow,
+  refunds: RefundRow,
 
   // Last, so that a change follows the record that caused it.
   events: EventRow,

@@ -26,6 +26,8 @@ export function buildTimeline(ticket, sections) {
         record,
       })),
     )
-    .filter(({ record }) => record !== openingMessage)
+    .filter(
+      ({ record }) => record !== openingMessage && record.status !== 'draft',
+    )
     .sort(compareEntries);
 }
