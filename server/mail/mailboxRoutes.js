@@ -10,7 +10,7 @@ import {
   findInboundMail,
   listSetAsideMails,
 } from './inbound/inboundMailQueries.js';
-import { processRawMail } from './inbound/receiveMail.js';
+import { retrySetAsideMail } from './inbound/receiveMail.js';
 import { describeSmtpError } from './mailErrors.js';
 import { sendStaffMail } from './sendStaffMail.js';
 
@@ -106,7 +106,7 @@ export const mailboxRoutes = [
     requestsPerMinute: 120,
     schema: { params: idParamsSchema },
     handler: async context =>
-      processRawMail(context, await getSetAsideMail(context)),
+      retrySetAsideMail(context, await getSetAsideMail(context)),
   },
   {
     method: 'DELETE',

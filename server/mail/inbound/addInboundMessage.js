@@ -1,5 +1,6 @@
 import { MAX_RECIPIENT_COUNT } from '@kelpie/rules/messageSchemas';
 import { insertAttachment } from '../../attachments/attachmentQueries.js';
+import { keepFiles } from '../../files/pendingFiles.js';
 import { insertMessage } from '../../messages/messageQueries.js';
 import { splitQuotedText } from '../parsing/splitQuotedText.js';
 
@@ -19,15 +20,13 @@ function getOtherRecipients({ mailFrom }, mail) {
   return { to: namesMailbox ? listOthers(to) : [], cc: listOthers(cc) };
 }
 
-async function storeAttachments({ db, fileStore, now }, ticket, files) {
+async function keepAttachments({ db, now }, ticket, files) {
   const attachmentIds = [];
-  for (const { fileName, mimeType, content } of files) {
+  for (const file of files) {
+    await keepFiles(db, [file.storageKey]);
     const attachment = await insertAttachment(db, {
+      ...file,
       ticketId: ticket.id,
-      fileName,
-      mimeType,
-      sizeBytes: content.length,
-      storageKey: await fileStore.saveFile(content),
       createdAt: now,
     });
     attachmentIds.push(attachment.id);
@@ -46,7 +45,7 @@ export async function addInboundMessage(context, ticket, mail, kind) {
     ...getOtherRecipients(context.settings, mail),
     subject: mail.subject,
     ...(kind === 'enquiry' ? { text: mail.text } : splitQuotedText(mail.text)),
-    attachmentIds: await storeAttachments(context, ticket, mail.attachments),
+    attachmentIds: await keepAttachments(context, ticket, mail.attachments),
     sendState: 'sent',
     providerMessageId: mail.messageId,
     createdAt: context.now,

@@ -7,7 +7,7 @@ import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 import { parseInboundMail } from '../parsing/parseInboundMail.js';
 
 /** Streams the Buffers of `source` to a file, so that a mail of any size is kept. */
-export async function storeRawMail(fileStore, source) {
+export async function storeRawMail(saveFile, source) {
   const hash = createHash('sha256');
   let sizeBytes = 0;
 
@@ -19,15 +19,30 @@ export async function storeRawMail(fileStore, source) {
     }
   }
 
-  const storageKey = await fileStore.saveFile(measureChunks());
+  const storageKey = await saveFile(measureChunks());
   return { storageKey, sizeBytes, contentHash: hash.digest('hex') };
 }
 
-export async function parseRawMail(fileStore, { storageKey, sizeBytes }) {
+/** Parses a stored raw mail. Its `attachments` are saved with `saveFile`, and have a key in place of their content. */
+export async function unpackRawMail(
+  fileStore,
+  saveFile,
+  { storageKey, sizeBytes },
+) {
   if (sizeBytes > MAX_INBOUND_MAIL_BYTES) {
     throw new UnreadableMailError(
       `It is larger than ${MAX_INBOUND_MAIL_MEGABYTES} MB.`,
     );
   }
-  return parseInboundMail(await fileStore.readFile(storageKey));
+  const mail = await parseInboundMail(await fileStore.readFile(storageKey));
+
+  const attachments = [];
+  for (const { content, ...metadata } of mail.attachments) {
+    attachments.push({
+      ...metadata,
+      sizeBytes: content.length,
+      storageKey: await saveFile(content),
+    });
+  }
+  return { ...mail, attachments };
 }

@@ -3,9 +3,10 @@ import {
   isDeadlock,
 } from '../../database/databaseErrors.js';
 import { acquireTransactionLock } from '../../database/expressions.js';
+import { keepFiles, runWithPendingFiles } from '../../files/pendingFiles.js';
 import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 import { findInboundMail, upsertInboundMail } from './inboundMailQueries.js';
-import { parseRawMail, storeRawMail } from './rawMail.js';
+import { storeRawMail, unpackRawMail } from './rawMail.js';
 import { routeMail, setAside } from './routeMail.js';
 
 // These say nothing about the mail, so its source must deliver it again.
@@ -14,18 +15,21 @@ function isTransientError(error) {
 }
 
 /** Runs `route` and stores its result in one transaction, unless `record` is a duplicate. */
-function recordOnce(services, record, route) {
+function recordOnce(services, { isRetry, ...record }, route) {
   return services.db.transaction().execute(async db => {
     const now = services.clock.now();
     const { contentHash, storageKey } = record;
 
     await acquireTransactionLock(db, `mail:${contentHash}`);
     const original = await findInboundMail(db, { contentHash });
-    const isRetry =
+    const isEarlierAttempt =
       original?.storageKey === storageKey && original.outcome === 'set-aside';
-    if (original && !isRetry) {
+    if (original && !isEarlierAttempt) {
       const { ticketId, messageId } = original;
       return { outcome: 'duplicate', ticketId, messageId, reason: null };
+    }
+    if (!isRetry) {
+      await keepFiles(db, [storageKey]);
     }
 
     // Mail is nobody's action, even when an admin has it read again.
@@ -34,12 +38,10 @@ function recordOnce(services, record, route) {
   });
 }
 
-/** Files a stored raw mail, and resolves to `{ outcome, ticketId, messageId, reason }`. */
-export async function processRawMail(services, rawMail) {
-  const { storageKey, sizeBytes, contentHash } = rawMail;
-  const record = { storageKey, sizeBytes, contentHash };
+async function processRawMail(services, saveFile, rawMail) {
+  const record = { ...rawMail };
   try {
-    const mail = await parseRawMail(services.fileStore, rawMail);
+    const mail = await unpackRawMail(services.fileStore, saveFile, rawMail);
     record.contentHash = mail.contentHash;
     record.senderEmail = mail.sender?.email;
     record.subject = mail.subject;
@@ -53,19 +55,29 @@ export async function processRawMail(services, rawMail) {
     if (isTransientError(error)) {
       throw error;
     }
-    services.logger.error({ err: error, storageKey }, 'Cannot process mail');
+    services.logger.error({ err: error }, 'Cannot process mail');
     return recordOnce(services, record, () =>
       setAside('Something went wrong while reading it.'),
     );
   }
 }
 
-/** The one way in for mail, from IMAP and HTTP. `source` streams the raw message. */
-export async function receiveMail(services, source) {
-  const rawMail = await storeRawMail(services.fileStore, source);
-  const result = await processRawMail(services, rawMail);
-  if (result.outcome === 'duplicate') {
-    await services.fileStore.removeFile(rawMail.storageKey);
-  }
-  return result;
+/**
+ * The one way in for mail, from IMAP and HTTP. `source` streams the raw message.
+ * Resolves to `{ outcome, ticketId, messageId, reason }` once that is committed.
+ */
+export function receiveMail(services, source) {
+  return runWithPendingFiles(services, async saveFile =>
+    processRawMail(services, saveFile, await storeRawMail(saveFile, source)),
+  );
+}
+
+export function retrySetAsideMail(
+  services,
+  { storageKey, sizeBytes, contentHash },
+) {
+  const rawMail = { storageKey, sizeBytes, contentHash, isRetry: true };
+  return runWithPendingFiles(services, saveFile =>
+    processRawMail(services, saveFile, rawMail),
+  );
 }
