@@ -11,6 +11,9 @@ import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
 import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
 import InvoiceScreen from './Component/Invoice/InvoiceScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
+import BlockedSendersScreen from './Component/Mailbox/BlockedSendersScreen';
+import MailboxScreen from './Component/Mailbox/MailboxScreen';
+import SetAsideMailScreen from './Component/Mailbox/SetAsideMailScreen';
 import NoteScreen from './Component/Notes/NoteScreen';
 import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
@@ -22,6 +25,9 @@ import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
 import SignatureScreen from './Component/Profile/SignatureScreen';
 import ScheduleScreen from './Component/Schedule/ScheduleScreen';
+import ReplyScreen from './Component/Reply/ReplyScreen';
+import SavedReplyListScreen from './Component/Reply/SavedReplyListScreen';
+import SavedReplyScreen from './Component/Reply/SavedReplyScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
@@ -86,6 +92,7 @@ const USER_SCREENS = {
   Customer: CustomerScreen,
   EditCustomer: EditCustomerScreen,
   // Replies
+  Reply: ReplyScreen,
   // Attachments
   Camera: CameraScreen,
   PhotoViewer: PhotoViewerScreen,
@@ -118,6 +125,11 @@ const ADMIN_SCREENS = {
   Business: BusinessScreen,
   AuditLog: AuditLogScreen,
   // Mailbox
+  Mailbox: MailboxScreen,
+  SetAsideMail: SetAsideMailScreen,
+  BlockedSenders: BlockedSendersScreen,
+  SavedReplies: SavedReplyListScreen,
+  SavedReply: SavedReplyScreen,
   // Accounts
   Payroll: PayrollScreen,
   PayrollTimesheet: TimesheetScreen,

@@ -3,6 +3,7 @@ import { selectIsSessionReady } from '../Redux/selectors';
 import { startUploadCleanup } from './Files/uploads';
 import { startOutboxAlerts } from './Outbox/outboxAlerts';
 import { startPush } from './Push/startPush';
+import { startDraftUploads } from './Reply/drafts';
 import { restoreSession } from './Session/sessionLifecycle';
 import { startSyncScheduler } from './Sync/syncScheduler';
 
@@ -12,6 +13,7 @@ const SESSION_TASKS = [
   startUploadCleanup,
   startSyncScheduler,
   startPush,
+  startDraftUploads,
 ];
 
 /** Restores the last sign-in and runs the session tasks. Returns a function that stops them. */

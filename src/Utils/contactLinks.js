@@ -3,6 +3,9 @@ import { Linking, Platform } from 'react-native';
 import { showErrorToast } from './toast';
 
 const MAPS_URL_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
+const SMS_BODY_SEPARATOR = Platform.OS === 'ios' ? '&' : '?';
+
+const toDialString = phone => phone.replace(/[^\d+]/g, '');
 
 export async function openLink(
   url,
@@ -16,9 +19,13 @@ export async function openLink(
 }
 
 export function openDialler(phone) {
+  return openLink(`tel:${toDialString(phone)}`, 'This device can’t make calls');
+}
+
+export function openMessagingApp(phone, text) {
   return openLink(
-    `tel:${phone.replace(/[^\d+]/g, '')}`,
-    'This device can’t make calls',
+    `sms:${toDialString(phone)}${SMS_BODY_SEPARATOR}body=${encodeURIComponent(text)}`,
+    'This device has no messaging app',
   );
 }
 

@@ -37,6 +37,12 @@ export const PROFILE_SECTIONS = [
       { icon: 'domain', title: 'Business settings', route: 'Business' },
       { icon: 'history', title: 'Activity log', route: 'AuditLog' },
       // Mail
+      { icon: 'email-outline', title: 'Mailbox', route: 'Mailbox' },
+      {
+        icon: 'message-flash-outline',
+        title: 'Saved replies',
+        route: 'SavedReplies',
+      },
       // Prices
       // Import
     ],

@@ -4,6 +4,7 @@ import PaymentRow from '../Payment/Items/PaymentRow';
 import RefundRow from '../Payment/Items/RefundRow';
 import AttachmentRow from '../Attachments/Items/AttachmentRow';
 import TimeEntryRow from '../TimeLog/Items/TimeEntryRow';
+import MessageRow from '../Reply/Items/MessageRow';
 import EventRow from './Items/EventRow';
 import NoteRow from './Items/NoteRow';
 
@@ -13,6 +14,7 @@ import NoteRow from './Items/NoteRow';
  */
 export const TIMELINE_ROWS = {
   // Mail
+  messages: MessageRow,
 
   notes: NoteRow,
 

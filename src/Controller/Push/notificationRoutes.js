@@ -2,7 +2,7 @@ import { idSchema } from '@kelpie/rules/fields';
 import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
 
 // The screens of the notification types that have no ticket.
-const ROUTE_NAMES_BY_TYPE = { account_locked: 'AuditLog' };
+const ROUTE_NAMES_BY_TYPE = { mailbox: 'Mailbox', account_locked: 'AuditLog' };
 
 function getTicketRoute(ticketId) {
   return { name: 'TicketDetail', params: { ticketId } };

@@ -2,6 +2,7 @@ import { isActiveStatus } from '@kelpie/rules/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';
+import { useMailMenuOptions } from '../../../Hooks/useMailMenuOptions';
 import { selectCurrentUser } from '../../../Redux/selectors';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
 import { MENU_ITEMS } from '../menuItems';
@@ -9,8 +10,9 @@ import { MENU_ITEMS } from '../menuItems';
 const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
   const navigation = useNavigation();
   const user = useSelector(selectCurrentUser);
+  const { onMyWayOption, spamOption } = useMailMenuOptions(ticket);
 
-  const visitOption = {
+  const visitOption = isActiveStatus(ticket.status) && {
     label: ticket.scheduledStart ? 'Change the visit' : 'Book a visit',
     icon: 'calendar-clock-outline',
     onPress: onEditVisit,
@@ -28,11 +30,9 @@ const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
       isVisible={isVisible}
       title={formatTicketNumber(ticket.number)}
       subtitle={ticket.subject}
-      options={
-        isActiveStatus(ticket.status)
-          ? [visitOption, ...routeOptions]
-          : routeOptions
-      }
+      options={[onMyWayOption, visitOption, ...routeOptions, spamOption].filter(
+        Boolean,
+      )}
       onClose={onClose}
     />
   );
