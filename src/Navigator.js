@@ -189,8 +189,9 @@ const Navigator = () => {
   }
 
   const screens = getScreens({ status, isSessionReady, isAdmin });
+  // Without the key, a signed-in screen would go on rendering, with no user, while it slides away.
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer key={status} theme={theme}>
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         detachInactiveScreens={false}
