@@ -10,6 +10,9 @@ import {
   updateCustomer,
 } from './customerQueries.js';
 
+// An admin's merge vouches for contact details that a contractor entered.
+const IS_MATCHABLE = sql`(not has_unverified_contact or merged_into_id is not null)`;
+
 // Households and offices share a phone, so a match by phone needs the name too.
 function findMatchingCustomer(db, { name, email, phone }) {
   const filter = email
@@ -19,7 +22,7 @@ function findMatchingCustomer(db, { name, email, phone }) {
   return db
     .selectFrom('customers')
     .select(CUSTOMER_FIELDS)
-    .where('id', '=', selectSurvivorId(db, filter))
+    .where('id', '=', selectSurvivorId(db, sql`${filter} and ${IS_MATCHABLE}`))
     .executeTakeFirst();
 }
 
@@ -31,7 +34,7 @@ function findMatchingCustomer(db, { name, email, phone }) {
 export async function findOrCreateCustomer(context, details) {
   const { db, user } = context;
   if (user && !canSeeAllCustomers(user)) {
-    return insertCustomer(context, details);
+    return insertCustomer(context, { ...details, hasUnverifiedContact: true });
   }
 
   await acquireTransactionLock(

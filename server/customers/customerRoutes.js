@@ -5,7 +5,7 @@ import {
   hasContactDetails,
 } from '@kelpie/rules/customerSchemas';
 import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
-import { canSeeTicket } from '@kelpie/rules/permissions';
+import { canSeeAllCustomers, canSeeTicket } from '@kelpie/rules/permissions';
 import { parseSearchQuery } from '@kelpie/rules/search';
 import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
 import { z } from 'zod';
@@ -67,10 +67,14 @@ export const customerRoutes = [
     access: 'user',
     schema: { params: idParamsSchema, body: customerEditSchema },
     async handler(context) {
-      const { db, params, body } = context;
+      const { db, user, params, body } = context;
       const customer = await getVisibleCustomer(context, params.id);
 
-      const updatedCustomer = await updateCustomer(db, customer, body);
+      const hasNewEmail = body.email && body.email !== customer.email;
+      const updatedCustomer = await updateCustomer(db, customer, {
+        ...body,
+        ...(hasNewEmail && { hasUnverifiedContact: !canSeeAllCustomers(user) }),
+      });
       if (hasContactDetails(customer) && !hasContactDetails(updatedCustomer)) {
         throw errors.invalidInput(CONTACT_REQUIRED_MESSAGE);
       }

@@ -7,6 +7,8 @@ create table customers (
   phone_digits text not null default '',
   site_address text not null default '',
   suburb text not null default '',
+  -- A contractor could type a real customer's email or phone, so nothing is matched to it.
+  has_unverified_contact boolean not null default false,
   -- A merged customer's row stays, so that their id, email and phone lead to the survivor.
   merged_into_id uuid references customers check (merged_into_id <> id),
   created_at timestamptz(3) not null
