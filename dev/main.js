@@ -50,12 +50,13 @@ await runCommand(async () => {
     web: { port, registerRoutes: createPanelRoutes(mailbox, () => stack) },
   });
 
+  const pendingWarmUp = stack.warmUpBundle();
   if (!devData.isSeeded) {
     await seedSampleData(stack, clock);
     await devData.markSeeded();
   }
   stack.smtp.onMail(mailbox.addMail);
-  await stack.warmUpBundle();
+  await pendingWarmUp;
 
   closeOnSignal(stack);
   printSummary(stack.url);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { hashPassword } from '../../server/auth/passwords.js';
 import { startSession } from '../../server/auth/sessions.js';
 import { findAccount } from '../../server/users/userQueries.js';
@@ -47,12 +48,24 @@ async function signIn({ url, services: { db, clock } }, { email }) {
 }
 
 async function setUpBusiness(stack) {
+  await sql`alter table tickets alter number restart with 1001`.execute(
+    stack.services.db,
+  );
   await insertUsers(stack.services);
   const office = await signIn(stack, OFFICE_USER);
   await office.patch('/business', SAMPLE_BUSINESS);
   for (const savedReply of SAVED_REPLIES) {
     await office.post('/saved-replies', savedReply);
   }
+}
+
+// An unread notification would be emailed, and pushed at the first sign-in.
+async function markNotificationsRead(db, readAt) {
+  await db
+    .updateTable('notifications')
+    .set({ readAt })
+    .where('readAt', 'is', null)
+    .execute();
 }
 
 /** Replays a month of work through the API, moving the server's `clock` to each step's time. */
@@ -72,6 +85,7 @@ export async function seedSampleData(stack, clock) {
       office: await signIn(stack, OFFICE_USER),
       technician: job.technician && (await signIn(stack, job.technician)),
     });
+    await markNotificationsRead(db, now);
   }
   clock.reset();
 

@@ -22,6 +22,7 @@
           <h1>Kelpie</h1>
           <p class="muted">The real app and server, with a sample business.</p>
         </div>
+        <button id="test-push">Test notification</button>
         <a class="button" href="/app">App alone</a>
         <a class="button" id="second-phone" target="_blank">Second phone</a>
       </header>
@@ -110,7 +111,7 @@
           </summary>
           <iframe title="Email" loading="lazy"></iframe>
           <div class="row mail-actions">
-            <button>Reply as the customer</button>
+            <button>Reply to this email</button>
           </div>
         </details>
       </li>

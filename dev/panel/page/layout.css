@@ -42,6 +42,11 @@ header,
 
 header {
   grid-column: 1 / -1;
+  flex-wrap: wrap;
+}
+
+header .grow {
+  flex-basis: 200px;
 }
 
 .grow {

@@ -7,6 +7,11 @@ export function getSecondPhoneUrl() {
   return url.href;
 }
 
+/** Fires the event that dev/browser/standIns/localPush.js listens for. */
+export function sendTestPush() {
+  phone.contentWindow.dispatchEvent(new Event('kelpie:test-push'));
+}
+
 /** The app's field whose `autocomplete` attribute is `purpose`, or null. */
 export function findField(purpose) {
   return phone.contentDocument.querySelector(

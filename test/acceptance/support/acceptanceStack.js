@@ -3,7 +3,7 @@ import { startStack } from '../../../dev/startStack.js';
 import { hashPassword } from '../../../server/auth/passwords.js';
 import { startSession } from '../../../server/auth/sessions.js';
 import { createLogger } from '../../../server/logger.js';
-import { USER_FIELDS } from '../../../server/users/userQueries.js';
+import { findUser } from '../../../server/users/userQueries.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { createTestClock } from '../../support/testClock.js';
 import {
@@ -16,11 +16,7 @@ import { startPhones } from './phones.js';
 const PASSWORD = 'acceptance test password';
 
 async function createSignIn({ db, clock }, userId) {
-  const user = await db
-    .selectFrom('users')
-    .select(USER_FIELDS)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const user = await findUser(db, userId);
   const { refreshToken } = await startSession(
     { db, now: clock.now() },
     userId,
