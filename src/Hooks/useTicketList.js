@@ -38,6 +38,7 @@ export const useTicketList = ({ tab, status, q }) => {
   }, [heldTickets, cards, hasMore, user, tab, status, q]);
 
   return {
+    queryKey: JSON.stringify([tab, status, q]),
     tickets,
     isLoading: serverList.isLoading || (!hasSynced && !syncErrorMessage),
     errorMessage: hasSynced ? serverList.error?.message : syncErrorMessage,

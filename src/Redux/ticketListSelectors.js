@@ -1,6 +1,7 @@
 import { createListFilter } from '@kelpie/rules/ticketList';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectCurrentUser } from './selectors';
+import { selectOutboxItems } from './outboxSelectors';
+import { selectCurrentUser, selectIsOnline } from './selectors';
 import { selectTickets } from './ticketSelectors';
 
 export const selectTabCounts = createSelector(
@@ -21,3 +22,17 @@ export const selectHeldCustomers = createSelector([selectTickets], tickets =>
     ...new Map(tickets.map(({ customer }) => [customer.id, customer])).values(),
   ].filter(customer => customer.id),
 );
+
+/**
+ * The sync state of a ticket's unsent items, optionally of one `type` only.
+ * Online, a waiting item is sent at once, so marking it would only flicker.
+ */
+export function selectTicketSyncState(state, ticketId, type) {
+  const items = selectOutboxItems(state).filter(
+    item => item.ticketId === ticketId && (!type || item.type === type),
+  );
+  if (items.some(item => item.state === 'failed')) {
+    return 'failed';
+  }
+  return items.length > 0 && !selectIsOnline(state) ? 'waiting' : undefined;
+}

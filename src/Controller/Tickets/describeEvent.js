@@ -28,7 +28,7 @@ function describeBooking({ fromValue, toValue }, state) {
     { scheduledStart, scheduledEnd },
     selectTimeZone(state),
   );
-  return `${fromValue ? 'moved the visit' : 'booked a visit'}: ${visit}`;
+  return `${fromValue ? 'moved the visit' : 'booked a visit'} (${visit})`;
 }
 
 const ACTION_DESCRIPTIONS = {

@@ -7,8 +7,8 @@ import TimelineCard from '../Control/TimelineCard';
 
 // A longer subject can be cut short in the screen's header.
 const MAX_HEADER_SUBJECT_LENGTH = 28;
-const PREVIEW_LINE_COUNT = 10;
-const PREVIEW_LENGTH = 500;
+const PREVIEW_LINE_COUNT = 8;
+const PREVIEW_LENGTH = 320;
 
 const getPreview = text =>
   text.slice(0, PREVIEW_LENGTH).split('\n', PREVIEW_LINE_COUNT).join('\n');

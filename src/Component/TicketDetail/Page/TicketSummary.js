@@ -7,8 +7,10 @@ import ListRow from '../../../Control/ListRow';
 import { assignTicket } from '../../../Controller/Tickets/ticketEdits';
 import { useAction } from '../../../Hooks/useAction';
 import { selectCurrentUser, selectTimeZone } from '../../../Redux/selectors';
+import { selectTicketSyncState } from '../../../Redux/ticketListSelectors';
 import { formatVisit } from '../../../Utils/formatVisit';
 import ContactCard from '../../Customers/Control/ContactCard';
+import SyncMark from '../Control/SyncMark';
 import EnquiryCard from './EnquiryCard';
 import LinkedTickets from './LinkedTickets';
 import TicketPickers from './TicketPickers';
@@ -19,6 +21,9 @@ const TicketSummary = ({ ticket, onSchedule, onEditVisit }) => {
   const runAction = useAction();
   const user = useSelector(selectCurrentUser);
   const timeZone = useSelector(selectTimeZone);
+  const editSyncState = useSelector(state =>
+    selectTicketSyncState(state, ticket.id, 'editTicket'),
+  );
   const customerId = ticket.customer.id;
 
   const openCustomer = () => navigation.navigate('Customer', { customerId });
@@ -32,6 +37,7 @@ const TicketSummary = ({ ticket, onSchedule, onEditVisit }) => {
         onNamePress={customerId ? openCustomer : undefined}
       />
       <TicketPickers ticket={ticket} onSchedule={onSchedule} />
+      <SyncMark syncState={editSyncState} />
       {!ticket.assigneeId && isActiveStatus(ticket.status) && (
         <Button
           title="Take this ticket"

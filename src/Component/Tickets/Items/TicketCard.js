@@ -9,6 +9,7 @@ import StatusChip from '../../../Control/StatusChip';
 import { useStyles } from '../../../Hooks/useStyles';
 import { useTheme } from '../../../Hooks/useTheme';
 import { selectTimeZone, selectUserName } from '../../../Redux/selectors';
+import { selectTicketSyncState } from '../../../Redux/ticketListSelectors';
 import { spacing } from '../../../Themes';
 import { formatAge } from '../../../Utils/formatAge';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
@@ -33,6 +34,9 @@ const TicketCard = ({
   const timeZone = useSelector(selectTimeZone);
   const assigneeName = useSelector(state =>
     ticket.assigneeId ? selectUserName(state, ticket.assigneeId) : 'Unassigned',
+  );
+  const syncState = useSelector(state =>
+    selectTicketSyncState(state, ticket.id),
   );
   const isSelectable = isSelected !== undefined;
   const visit = ticket.status === 'scheduled' && formatVisit(ticket, timeZone);
@@ -68,7 +72,7 @@ const TicketCard = ({
             {PRIORITY_LABELS[ticket.priority]}
           </AppText>
         )}
-        <SyncMark syncState={ticket.syncState} />
+        <SyncMark syncState={syncState} />
         <CardDetail
           icon="map-marker-outline"
           text={ticket.suburb}

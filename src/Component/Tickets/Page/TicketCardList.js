@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@kelpie/rules/duration';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../../../Control/Banner';
 import DataList from '../../../Control/DataList';
 import EmptyState from '../../../Control/EmptyState';
 import Spinner from '../../../Control/Spinner';
 import { synchronize } from '../../../Controller/Sync/synchronize';
 import { useNow } from '../../../Hooks/useNow';
+import { selectIsOnline } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 import TicketCard from '../Items/TicketCard';
 
@@ -19,6 +22,13 @@ const TicketCardList = ({
 }) => {
   const dispatch = useDispatch();
   const nowMs = useNow(MINUTE_MS);
+  const isOnline = useSelector(selectIsOnline);
+  const listRef = useRef(null);
+  const isIncomplete = isOnline && list.errorMessage && list.tickets.length > 0;
+
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [list.queryKey]);
 
   const refreshTickets = () => dispatch(synchronize());
 
@@ -47,6 +57,7 @@ const TicketCardList = ({
 
   return (
     <DataList
+      ref={listRef}
       data={list.tickets}
       renderItem={({ item }) => (
         <TicketCard
@@ -56,6 +67,16 @@ const TicketCardList = ({
           {...cardProps}
         />
       )}
+      header={
+        isIncomplete ? (
+          <Banner
+            isInline
+            tone="danger"
+            message="Some tickets couldn’t be loaded."
+            action={{ title: 'Try again', onPress: refreshTickets }}
+          />
+        ) : null
+      }
       empty={renderPlaceholder()}
       keyboardDismissMode="on-drag"
       hasFloatingButton={hasFloatingButton}
