@@ -11,7 +11,7 @@ function listSpellings(text) {
 export function parseSearchQuery(query) {
   const text = query.trim().replace(/\s+/g, ' ').toLowerCase();
   const ticketNumber = /^#? ?(\d{1,9})$/.exec(text)?.[1];
-  const phoneDigits = /^[\d\s()+.-]+$/.test(text) ? getPhoneDigits(text) : '';
+  const phoneDigits = /[a-z#]/.test(text) ? '' : getPhoneDigits(text);
   const invoiceMatch = /^(?:inv[ -]?)?(20\d\d)[ -](\d{1,6})$/.exec(text);
 
   return {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTicket } from '../../support/fixtures.js';
+import { deliverMail } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
@@ -107,4 +108,16 @@ test('tickets created during a merge all belong to the survivor', async () => {
     (await admin.get(`/customers/${survivor.id}`)).tickets.length,
     22,
   );
+});
+
+test('later mail from either address finds the survivor', async () => {
+  const { survivor, merged } = await createMergedCustomers();
+
+  for (const { email } of [survivor, merged]) {
+    const { ticketId } = await deliverMail(server, { From: email });
+    assert.equal(
+      (await admin.get(`/tickets/${ticketId}`)).customerId,
+      survivor.id,
+    );
+  }
 });

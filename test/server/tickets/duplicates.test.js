@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { issueInvoice, setUpBusiness } from '../../support/billingFixtures.js';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
+import { deliverMail } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
@@ -114,4 +116,27 @@ test('deleting the original hides its link and revises the duplicate', async () 
   const { linkedTickets, revision } = await getTicket(duplicate);
   assert.deepEqual(linkedTickets, []);
   assert.notEqual(revision, duplicate.revision);
+});
+
+test('a ticket with an unpaid invoice cannot close as a duplicate', async () => {
+  await setUpBusiness(admin);
+  const ticket = await createTicket(admin);
+  await issueInvoice(admin, ticket);
+
+  const response = await closeAsDuplicate(ticket, await createTicket(admin));
+
+  assert.equal(response.body.code, 'money_owed');
+});
+
+test('later mail about a duplicate joins the original', async () => {
+  const { original, duplicate } = await createLinkedTickets();
+  const { customer } = await getTicket(duplicate);
+
+  const { ticketId } = await deliverMail(server, {
+    From: customer.email,
+    Subject: `Re: [#${duplicate.number}] No hot water`,
+  });
+
+  assert.equal(ticketId, original.id);
+  assert.equal((await getTicket(duplicate)).status, 'closed');
 });
