@@ -7,11 +7,18 @@ const unclosedTicketCount = sql`(
   where assignee_id = users.id and not deleted and status <> 'closed'
 )`;
 
+const pushTokens = sql`array(
+  select distinct token from push_tokens
+  join sessions on sessions.id = session_id
+  where user_id = users.id and ended_at is null
+)`;
+
 function selectUserDocuments({ db, now }) {
   return db
     .selectFrom('users')
     .select(USER_FIELDS)
     .select(expression => [
+      pushTokens.as('pushTokens'),
       unclosedTicketCount.as('unclosedTicketCount'),
       expression
         .selectFrom('signInFailures')

@@ -3,27 +3,40 @@ import {
   isBusinessSetUp,
   toBusinessFormValues,
 } from '@kelpie/rules/businessSchemas';
+import { useState } from 'react';
 import { editBusiness } from '../../../API/BusinessAPI';
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
 import Screen from '../../../Control/Screen';
-import { useEditForm } from '../../../Hooks/useEditForm';
+import { useFormSubmit } from '../../../Hooks/useFormSubmit';
+import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { getChangedFields } from '../../../Utils/getChangedFields';
+import { showSuccessToast } from '../../../Utils/toast';
 import BusinessFields from './BusinessFields';
 
 const BusinessForm = ({ title, business }) => {
   const writeBusiness = useServerWrite(editBusiness);
-  const form = useEditForm({
-    schema: businessFormSchema,
-    defaultValues: toBusinessFormValues(business),
-    writeChanges: writeBusiness,
-    successMessage: 'Business settings saved',
+  const [initialBusiness] = useState(business);
+  const form = useSchemaForm(
+    businessFormSchema,
+    toBusinessFormValues(initialBusiness),
+  );
+
+  const saveSettings = useFormSubmit(form, async values => {
+    const response = await writeBusiness(
+      getChangedFields(initialBusiness, values),
+    );
+    if (response) {
+      showSuccessToast('Business settings saved');
+    }
+    return response;
   });
 
   return (
     <Screen
       title={title}
-      footer={<Button title="Save" onPress={form.submitChanges} />}
+      footer={<Button title="Save" onPress={saveSettings} />}
     >
       {!isBusinessSetUp(business) && (
         <Banner

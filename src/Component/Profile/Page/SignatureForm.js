@@ -4,23 +4,30 @@ import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';
 import RichTextField from '../../../Control/RichTextField';
 import Screen from '../../../Control/Screen';
-import { useEditForm } from '../../../Hooks/useEditForm';
+import { useFormSubmit } from '../../../Hooks/useFormSubmit';
+import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { showSuccessToast } from '../../../Utils/toast';
 
 const SignatureForm = ({ user }) => {
   const writeUser = useServerWrite(editUser);
-  const form = useEditForm({
-    schema: userEditSchema,
-    defaultValues: { signatureHtml: user.signatureHtml },
-    writeChanges: changes => writeUser({ userId: user.id, ...changes }),
-    successMessage: 'Signature saved',
+  const form = useSchemaForm(userEditSchema, {
+    signatureHtml: user.signatureHtml,
+  });
+
+  const saveSignature = useFormSubmit(form, async ({ signatureHtml }) => {
+    const response = await writeUser({ userId: user.id, signatureHtml });
+    if (response) {
+      showSuccessToast('Signature saved');
+    }
+    return response;
   });
 
   return (
     <Screen
       title="Email signature"
       subtitle={user.name}
-      footer={<Button title="Save" onPress={form.submitChanges} />}
+      footer={<Button title="Save" onPress={saveSignature} />}
     >
       <FormField
         control={form.control}

@@ -2,8 +2,10 @@ import { userDetailsSchema } from '@kelpie/rules/userSchemas';
 import { editUser } from '../../../API/UserAPI';
 import Button from '../../../Control/Button';
 import Screen from '../../../Control/Screen';
-import { useEditForm } from '../../../Hooks/useEditForm';
+import { useFormSubmit } from '../../../Hooks/useFormSubmit';
+import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { getChangedFields } from '../../../Utils/getChangedFields';
 import { showUserFormError } from '../userErrors';
 import UserFields from './UserFields';
 
@@ -11,18 +13,20 @@ const EditUserForm = ({ user }) => {
   const writeUser = useServerWrite(editUser, {
     onError: error => showUserFormError(form, error),
   });
-  const form = useEditForm({
-    schema: userDetailsSchema,
-    defaultValues: user,
-    writeChanges: changes => writeUser({ userId: user.id, ...changes }),
-    successMessage: 'User saved',
-  });
+  const form = useSchemaForm(userDetailsSchema, user);
+
+  const saveUser = useFormSubmit(form, values =>
+    writeUser({
+      userId: user.id,
+      ...getChangedFields(form.formState.defaultValues, values),
+    }),
+  );
 
   return (
     <Screen
       title="Edit user"
       subtitle={user.name}
-      footer={<Button title="Save" onPress={form.submitChanges} />}
+      footer={<Button title="Save" onPress={saveUser} />}
     >
       <UserFields form={form} />
     </Screen>
