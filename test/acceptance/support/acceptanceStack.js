@@ -59,7 +59,8 @@ export async function startAcceptanceStack() {
 
     /**
      * Resolves to a Playwright page that runs the app, signed in if `user` is
-     * given. Other options, such as `colorScheme`, are those of `newContext`.
+     * given. `config` overrides values of the app's `config` service.
+     * Other options, such as `colorScheme`, are those of `newContext`.
      */
     openPhone: async ({ user, ...contextOptions } = {}) =>
       phones.openPhone({

@@ -13,6 +13,7 @@ async function storeSignIn(services, { user, refreshToken }) {
 
 async function startApp() {
   const services = createBrowserServices();
+  Object.assign(services.config, await window.getConfigOverrides());
   const signIn = await window.takeInitialSignIn();
   if (signIn) {
     await storeSignIn(services, signIn);

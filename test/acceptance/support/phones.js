@@ -12,7 +12,7 @@ export async function startPhones(appUrl) {
   const browser = await launchChromium();
   const pageErrors = [];
 
-  async function openPhone({ signIn, ...contextOptions }) {
+  async function openPhone({ signIn, config, ...contextOptions }) {
     const context = await browser.newContext({
       ...PHONE_OPTIONS,
       ...contextOptions,
@@ -24,6 +24,7 @@ export async function startPhones(appUrl) {
     await context.exposeFunction('takeInitialSignIn', () =>
       pendingSignIns.pop(),
     );
+    await context.exposeFunction('getConfigOverrides', () => config);
 
     const page = await context.newPage();
     page.on('pageerror', error => {
