@@ -5,7 +5,7 @@ import { listTeamMembers } from './timesheets.js';
 
 function describeApproval({ isLate, member }) {
   if (isLate) {
-    return 'Late';
+    return 'Late entry';
   }
   return member.approval ? 'Approved' : 'Not approved';
 }

@@ -12,12 +12,13 @@ export const useViewedUser = initialUserId => {
   const [chosenId, setChosenId] = useState(initialUserId ?? user.id);
   const [isChoosing, setIsChoosing] = useState(false);
   const id = isAdmin(user) ? chosenId : user.id;
+  const isSelf = id === user.id;
   const name = useSelector(state => selectUserName(state, id));
 
   return {
     id,
-    name,
-    isSelf: id === user.id,
+    isSelf,
+    colleagueName: isSelf ? undefined : name,
     action: isAdmin(user) && {
       icon: 'account-switch-outline',
       label: 'Choose a person',

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@kelpie/rules/duration';
+import { formatDayAndTime, formatTime } from './formatDate';
 import { formatTicketNumber } from './formatTicketNumber';
-import { formatVisit } from './formatVisit';
 
 const padToTwoDigits = value => String(value).padStart(2, '0');
 
@@ -15,9 +15,9 @@ export function formatElapsed(durationMs) {
   return `${formatHours(Math.floor(seconds / 60))}:${padToTwoDigits(seconds % 60)}`;
 }
 
-/** "Today, 8:30 am – 10:30 am" */
+/** "Today, 8:30 am – 10:30 am". An entry is shorter than a day, so its end needs no date. */
 export function formatPeriod({ start, end }, timeZone) {
-  return formatVisit({ scheduledStart: start, scheduledEnd: end }, timeZone);
+  return `${formatDayAndTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
 }
 
 export function formatBillable({ billable }) {

@@ -60,7 +60,7 @@ const ScheduleScreen = () => {
 
   return (
     <Screen
-      title={viewedUser.isSelf ? 'Schedule' : viewedUser.name}
+      title={viewedUser.colleagueName ?? 'Schedule'}
       subtitle={month}
       actions={[
         viewedUser.action,

@@ -43,7 +43,7 @@ const TimesheetDayScreen = ({ route }) => {
   return (
     <Screen
       title={moment(date).format('dddd D MMMM')}
-      subtitle={!viewedUser.isSelf && viewedUser.name}
+      subtitle={timesheet.isLoading ? 'Loading…' : viewedUser.colleagueName}
       banner={<SyncBanner />}
       onRefresh={() => dispatch(synchronize())}
       footer={viewedUser.isSelf && <OtherTimeButton date={date} />}

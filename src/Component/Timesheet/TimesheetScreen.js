@@ -39,7 +39,7 @@ const TimesheetScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Timesheet"
-      subtitle={!viewedUser.isSelf && viewedUser.name}
+      subtitle={timesheet.isLoading ? 'Loading…' : viewedUser.colleagueName}
       actions={[viewedUser.action]}
       banner={<SyncBanner />}
       toolbar={<WeekSelector date={date} onChange={setDate} />}

@@ -1,6 +1,7 @@
 import { toLocalDate } from '@kelpie/rules/businessTime';
 import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import { useNavigation } from '@react-navigation/native';
+import moment from 'moment';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
@@ -10,7 +11,7 @@ import StatusChip from '../../../Control/StatusChip';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
 import { openDialler, openMaps } from '../../../Utils/contactLinks';
-import { formatDayAndTime, formatTime } from '../../../Utils/formatDate';
+import { formatTime } from '../../../Utils/formatDate';
 import SyncMark from '../../TicketDetail/Control/SyncMark';
 
 const TIME_COLUMN_WIDTH = 72;
@@ -27,10 +28,13 @@ const AppointmentRow = ({ appointment, date }) => {
   const timeWidth =
     TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
 
-  const formatBound = instant =>
-    toLocalDate(instant, timeZone) === date
-      ? formatTime(instant, timeZone)
-      : formatDayAndTime(instant, timeZone);
+  const formatBound = instant => {
+    const boundDate = toLocalDate(instant, timeZone);
+    const time = formatTime(instant, timeZone);
+    return boundDate === date
+      ? time
+      : `${time}\n${moment(boundDate).format('ddd D')}`;
+  };
 
   const openTicket = () =>
     navigation.navigate('TicketDetail', { ticketId: appointment.id });

@@ -35,7 +35,11 @@ const EntryCard = ({ entry, dayMinutes, isOverlapping }) => {
         )}
         <EntryChips entry={entry}>
           {entry.isLate && (
-            <Chip label="Late" tone="warning" icon="clock-alert-outline" />
+            <Chip
+              label="Late entry"
+              tone="warning"
+              icon="clock-alert-outline"
+            />
           )}
           {entry.isApproved && !entry.isLate && (
             <Chip label="Approved" tone="success" icon="lock-outline" />

@@ -9,7 +9,7 @@ import SectionTitle from '../../../Control/SectionTitle';
 
 function getApprovalChip({ approval, totalMinutes, lateMinutes }) {
   if (lateMinutes > 0) {
-    return { label: `${formatDuration(lateMinutes)} late`, tone: 'warning' };
+    return { label: 'Late entry', tone: 'warning' };
   }
   if (approval) {
     return { label: 'Approved', tone: 'success' };

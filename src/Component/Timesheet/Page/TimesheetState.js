@@ -17,18 +17,14 @@ const TimesheetState = ({ timesheet, userId, children }) => {
 
   return (
     <>
-      {children}
-      {!timesheet.data && (
+      {!timesheet.data && timesheet.error && (
         <Banner
           isInline
-          icon="cloud-sync-outline"
-          message={
-            timesheet.error
-              ? 'Only the time on this phone is shown. Connect to see the whole week.'
-              : 'Loading the rest of the week…'
-          }
+          icon="cellphone"
+          message="Only the time on this phone is shown. Connect to see the whole week."
         />
       )}
+      {children}
     </>
   );
 };
