@@ -23,6 +23,7 @@ export const connectPushSocket = ({
   openSocket,
   onMessage,
 }) => {
+  // Null between attempts. Its `socket` is null until the access token arrives.
   let attempt = null;
   let timer;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -51,7 +52,6 @@ export const connectPushSocket = ({
 
   function handleMessage({ data }) {
     const message = JSON.parse(data);
-    attempt.lastMessageAtMs = Date.now();
     setTimer(scheduleRetry, IDLE_TIMEOUT_MS);
     if (message.type === 'connected') {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -60,7 +60,7 @@ export const connectPushSocket = ({
   }
 
   async function connect() {
-    const ownAttempt = { socket: null, lastMessageAtMs: Date.now() };
+    const ownAttempt = { socket: null };
     attempt = ownAttempt;
     clearTimeout(timer);
 
@@ -83,9 +83,10 @@ export const connectPushSocket = ({
   return {
     close,
 
-    /** Connects now if waiting to retry, or if the socket fell silent while timers were paused. */
+    /** Replaces even an open socket: after a suspension or a change of network it may be dead. */
     reconnect() {
-      if (!attempt || Date.now() - attempt.lastMessageAtMs > IDLE_TIMEOUT_MS) {
+      const isFetchingToken = attempt?.socket === null;
+      if (!isFetchingToken) {
         close();
         connect();
       }

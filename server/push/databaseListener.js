@@ -54,13 +54,17 @@ export async function startDatabaseListener(
       for (const channel of Object.keys(handlers)) {
         await client.query(`listen ${channel}`);
       }
+    } catch (error) {
+      handleError(error);
+    }
+
+    if (client === currentClient) {
       isListening = true;
       probeTimer = setInterval(
         () => client.query('select 1').catch(handleError),
         PROBE_INTERVAL_MS,
       );
-    } catch (error) {
-      handleError(error);
+      logger.info('LISTEN connection established');
     }
   }
 

@@ -4,6 +4,7 @@ import Card from '../../../Control/Card';
 import ListRow from '../../../Control/ListRow';
 import { useNotificationPermission } from '../../../Hooks/useNotificationPermission';
 import { selectIsPushConnected } from '../../../Redux/pushSlice';
+import { selectIsOnline } from '../../../Redux/selectors';
 
 const REACHABLE_ROW = {
   icon: 'check-circle-outline',
@@ -23,7 +24,10 @@ const UNREACHABLE_ROW = {
 };
 
 const Reachability = () => {
-  const isConnected = useSelector(selectIsPushConnected);
+  // A socket notices a lost signal only at its next heartbeat.
+  const isConnected = useSelector(
+    state => selectIsPushConnected(state) && selectIsOnline(state),
+  );
   const hasPermission = useNotificationPermission();
   const row = isConnected && hasPermission ? REACHABLE_ROW : UNREACHABLE_ROW;
 

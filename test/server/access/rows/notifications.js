@@ -1,4 +1,4 @@
-import { SIGNED_IN } from '../expectations.js';
+import { EVERYONE, SIGNED_IN } from '../expectations.js';
 
 // A signed-in caller that doesn't ask for a WebSocket is told to.
 const UPGRADE_REQUIRED = Object.fromEntries(
@@ -24,4 +24,5 @@ export const rows = [
     prepare: () => ({ body: { newTicket: false } }),
   },
   { route: 'POST /notifications/test', expected: SIGNED_IN },
+  { route: 'GET /open/tickets/:id', expected: EVERYONE },
 ];
