@@ -35,7 +35,7 @@ const SERVICE_INTERFACES = {
    * The PushService. Its methods are synchronous.
    * - `register(token, { serverUrl, getAccessToken })` shows the notifications
    *   of the installation `token`, each once, and returns
-   *   `{ reconnect, unregister }`. `reconnect()` skips a pending retry delay.
+   *   `{ reconnect, unregister }`. `reconnect()` opens a new connection at once.
    * - `onMessage(handler)` reports `{ type: 'notification', notification }`,
    *   `{ type: 'nudge', ticketIds }`, which has no `ticketIds` when anything may
    *   have changed, `{ type: 'connected' }` and `{ type: 'disconnected' }`.
