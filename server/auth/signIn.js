@@ -1,6 +1,7 @@
 import { getDeviceLabel } from '@kelpie/rules/userLabels';
 import { recordAuditEvent } from '../audit/auditQueries.js';
-import { findAccount, findUser } from '../users/userQueries.js';
+import { getUserDocument } from '../users/userDocument.js';
+import { findAccount } from '../users/userQueries.js';
 import { authErrors } from './authErrors.js';
 import { consumeChallenge, findChallenge } from './challengeQueries.js';
 import { isCorrectCode, startChallenge } from './challenges.js';
@@ -29,7 +30,7 @@ export function startSignIn(context, credentials) {
 }
 
 async function admitUser(context, account, deviceName) {
-  const user = await findUser(context.db, account.id);
+  const user = await getUserDocument(context, account.id);
   await clearFailures(context.db, user.email);
   await recordAuditEvent(
     { ...context, user },

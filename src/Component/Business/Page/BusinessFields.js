@@ -1,3 +1,4 @@
+import AmountField from '../../../Control/AmountField';
 import AppText from '../../../Control/AppText';
 import FormField from '../../../Control/FormField';
 import SectionTitle from '../../../Control/SectionTitle';
@@ -44,9 +45,8 @@ const BusinessFields = ({ control }) => (
     <FormField
       control={control}
       name="hourlyRateCents"
+      as={AmountField}
       label="Hourly rate before GST"
-      prefix="$"
-      inputMode="decimal"
     />
     <FormField
       control={control}

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
+import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
 import ListRow from '../../../Control/ListRow';
 import { requestSignInCode } from '../../../Controller/Session/signIn';
@@ -60,11 +61,9 @@ const CredentialsStep = ({ onChangeServer }) => {
       <FormField
         control={control}
         name="email"
+        as={EmailField}
         label="Email"
-        inputMode="email"
         autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}

@@ -1,5 +1,6 @@
 import { ROLE_LABELS } from '@kelpie/rules/userLabels';
 import Card from '../../../Control/Card';
+import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
 import SelectField from '../../../Control/SelectField';
 import SwitchRow from '../../../Control/SwitchRow';
@@ -33,12 +34,10 @@ const UserFields = ({ form: { control, setFocus } }) => (
     <FormField
       control={control}
       name="email"
+      as={EmailField}
       label="Email"
       hint="Sign-in codes go here, so use an address that only they read."
-      inputMode="email"
-      autoCapitalize="none"
       autoComplete="off"
-      autoCorrect={false}
     />
     <FormField
       control={control}
