@@ -111,6 +111,7 @@ export function createLineSchema(fields) {
     .refine(line => Math.abs(priceLine(line).amountCents) <= MAX_AMOUNT_CENTS, {
       message: `A line can’t come to more than ${formatCents(MAX_AMOUNT_CENTS)}`,
       path: ['unitCents'],
+      when: ({ issues }) => issues.length === 0,
     });
 }
 

@@ -1,3 +1,4 @@
+import { settleAccount } from '@kelpie/rules/account';
 import { extractText, getDocumentProxy } from 'unpdf';
 
 export const BUSINESS_DETAILS = {
@@ -71,6 +72,12 @@ export function voidInvoice(user, invoice) {
 export async function reloadInvoice(user, invoice) {
   const { invoices } = await user.get(`/tickets/${invoice.ticketId}`);
   return invoices.find(({ id }) => id === invoice.id);
+}
+
+/** The ticket as the app's screens see it, with `balanceCents` and `creditCents`. */
+export async function getAccount(user, { id }) {
+  const ticket = await user.get(`/tickets/${id}`);
+  return { ...ticket, ...settleAccount(ticket) };
 }
 
 /** The text of each page, with every run of whitespace as one space. */

@@ -9,7 +9,8 @@ const TimerBanner = ({ ticket }) => {
   const stopTimer = useStopTimer();
 
   return (
-    timer?.ticketId === ticket.id && (
+    timer?.ticketId === ticket.id &&
+    timer.billable && (
       <Banner
         isInline
         tone="warning"

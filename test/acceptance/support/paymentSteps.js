@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+import { readPdfText } from '../../support/billingFixtures.js';
+import { createTicket } from '../../support/fixtures.js';
+import { logTime } from '../../support/timeFixtures.js';
+import { getButton } from './ticketScreens.js';
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export function waitForText(page, text) {
+  return page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
+export async function pressAndWaitForResponse(
+  page,
+  buttonName,
+  method,
+  pathSuffix,
+) {
+  await Promise.all([
+    page.waitForResponse(
+      response =>
+        response.request().method() === method &&
+        response.url().endsWith(pathSuffix),
+    ),
+    getButton(page, buttonName).click(),
+  ]);
+}
+
+export async function downloadPdfText(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, buttonName).click(),
+  ]);
+  return readPdfText(await readFile(await download.path()));
+}
+
+export async function openPaymentScreen(page) {
+  await page.getByText('No hot water').click();
+  await getButton(page, 'Payment').click();
+}
+
+/** Opens the Payment screen of a new user's ticket, after `prepare(user, ticket)`. */
+export async function startOnPaymentScreen(
+  stack,
+  { prepare, role = 'tech', customer } = {},
+) {
+  const user = await stack.createUser({ role });
+  const ticket = await createTicket(user, { assigneeId: user.id, customer });
+  await prepare?.(user, ticket);
+  const page = await stack.openPhone({ user });
+  await openPaymentScreen(page);
+  return { user, ticket, page };
+}
+
+export function logTwoHours(user, ticket) {
+  return logTime(user, ticket, { minutes: 120, billable: true });
+}
+
+export async function addLine(page, unitPrice) {
+  await getButton(page, 'Add line item').click();
+  await fillField(page, 'Description', 'Heating element');
+  await fillField(page, 'Unit price before GST', unitPrice);
+  await getButton(page, 'Save line').click();
+  await getButton(page, /^Heating element/).waitFor();
+}
