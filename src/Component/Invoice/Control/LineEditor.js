@@ -1,9 +1,9 @@
 import { MAX_LINE_COUNT, priceLine } from '@kelpie/rules/lineItems';
 import { useState } from 'react';
 import Button from '../../../Control/Button';
+import RowSection from '../../../Control/RowSection';
 import LineRow from '../Items/LineRow';
 import LineSheet from './LineSheet';
-import RowSection from './RowSection';
 
 /** Adds, edits and removes `lines` of `{ description, qty, unitCents }`. `onChange` may return a promise. */
 const LineEditor = ({ lines, onChange }) => {
