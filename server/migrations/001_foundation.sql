@@ -4,6 +4,10 @@ create extension if not exists pg_trgm;
 create function to_api_value(value anyelement) returns anyelement
 language sql immutable as 'select value';
 
+-- Without this overload, a date would be cast to an instant.
+create function to_api_value(value date) returns date
+language sql immutable as 'select value';
+
 create function to_api_value(value timestamptz) returns text
 language sql stable
 as $$ select to_char(value at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') $$;
