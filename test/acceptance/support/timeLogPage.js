@@ -1,0 +1,25 @@
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Chooses `value`, 'HH:mm' or 'YYYY-MM-DD', in the time or date field named `label`. */
+export async function chooseDateTime(page, label, value) {
+  await getButton(page, new RegExp(`^${label},`)).click();
+  await page.getByLabel(/^Selected (date|time)$/).fill(value);
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Done').waitFor({ state: 'hidden' });
+}
+
+/** Resolves to the server's answer to the app's next `method` request for a time entry. */
+export async function waitForEntryResponse(page, method = 'POST') {
+  const response = await page.waitForResponse(
+    candidate =>
+      candidate.request().method() === method &&
+      candidate.url().includes('/time-entries'),
+  );
+  return response.json();
+}
