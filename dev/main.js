@@ -39,20 +39,20 @@ await runCommand(async () => {
   const port = await getAvailablePort(process.env);
   const devData = await openDevData();
   const mailbox = await openMailbox(devData.mailboxDirectory);
-  const clock = createTestClock();
 
   console.log('Starting Kelpie. The first start takes about a minute.');
   const stack = await startStack({
     variables: { ...devData.variables, MAIL_FROM: SAMPLE_MAIL_FROM },
     directory: DATA_DIRECTORY,
     logger: createLogger(process.env.LOG_LEVEL ?? 'warn'),
-    clock,
+    clock: createTestClock(),
     web: { port, registerRoutes: createPanelRoutes(mailbox, () => stack) },
   });
 
   const pendingWarmUp = stack.warmUpBundle();
   if (!devData.isSeeded) {
-    await seedSampleData(stack, clock);
+    console.log('Adding a month of sample work…');
+    await seedSampleData(stack);
     await devData.markSeeded();
   }
   stack.smtp.onMail(mailbox.addMail);

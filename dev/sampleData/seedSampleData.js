@@ -69,8 +69,8 @@ async function markNotificationsRead(db, readAt) {
 }
 
 /** Replays a month of work through the API, moving the server's `clock` to each step's time. */
-export async function seedSampleData(stack, clock) {
-  const { db } = stack.services;
+export async function seedSampleData(stack) {
+  const { db, clock } = stack.services;
   const steps = listSteps();
 
   clock.setTime(steps[0].now);

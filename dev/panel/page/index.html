@@ -20,11 +20,13 @@
         <img src="/dev/page/logo.svg" alt="" width="44" height="44" />
         <div class="grow">
           <h1>Kelpie</h1>
-          <p class="muted">The real app and server, with a sample business.</p>
+          <p class="muted">The real app, on sample data</p>
         </div>
-        <button id="test-push">Test notification</button>
-        <a class="button" href="/app">App alone</a>
-        <a class="button" id="second-phone" target="_blank">Second phone</a>
+        <div class="row">
+          <button id="test-push">Test notification</button>
+          <a class="button" href="/app">App alone</a>
+          <a class="button" id="second-phone" target="_blank">Second phone</a>
+        </div>
       </header>
 
       <div class="column">
@@ -38,7 +40,7 @@
         <form class="card" id="customer-form" aria-labelledby="customer-title">
           <div class="row">
             <h2 class="grow" id="customer-title">Write as a customer</h2>
-            <button type="reset" id="cancel-reply" hidden>Cancel reply</button>
+            <button type="reset" id="cancel-reply" hidden>Cancel</button>
           </div>
           <div class="row">
             <label class="grow"
@@ -109,10 +111,10 @@
             <span class="muted" data-text="envelope"></span>
             <strong data-text="subject"></strong>
           </summary>
-          <iframe title="Email" loading="lazy"></iframe>
           <div class="row mail-actions">
             <button>Reply to this email</button>
           </div>
+          <iframe title="Email" loading="lazy"></iframe>
         </details>
       </li>
     </template>

@@ -45,8 +45,13 @@ header {
   flex-wrap: wrap;
 }
 
-header .grow {
+header .grow,
+label.grow:has([type='email']) {
   flex-basis: 200px;
+}
+
+label.grow {
+  flex-basis: 130px;
 }
 
 .grow {

@@ -23,7 +23,6 @@
   display: block;
   width: 100%;
   height: 380px;
-  margin: 10px 0;
   border: 1px solid var(--line);
   border-radius: 8px;
   background: #fff;
@@ -44,6 +43,7 @@ summary:hover strong {
 
 .mail-actions {
   flex-wrap: wrap;
+  margin: 8px 0;
 }
 
 .sign-in-code {

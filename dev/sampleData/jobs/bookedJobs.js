@@ -40,7 +40,6 @@ export const BOOKED_JOBS = [
       ],
       [getMinutesAgo(58), changeStatus('in_progress')],
       [getMinutesAgo(25), attachPhoto('hot-water-tank.jpg')],
-      [getMinutesAgo(12), logTime(45, 'Find the fault and drain the tank')],
       [getMinutesAgo(4), addNote('Element has failed. Spare is in the van.')],
     ],
   },
@@ -86,6 +85,7 @@ export const BOOKED_JOBS = [
         addNote('New seal is ready at the supplier. Door is 1900 × 850.'),
       ],
       [getWorkdayTime(-2, '12:17'), bookVisit(getWorkdayTime(1, '14:00'), 2)],
+      [getWholeHour(-3), logTime(45, 'Collect the new seal')],
     ],
   },
   {
@@ -117,6 +117,7 @@ export const BOOKED_JOBS = [
       [getWorkdayTime(-2, '15:15'), assignTicket('high')],
       [getWorkdayTime(-2, '16:20'), bookVisit(getWholeHour(-1), 3)],
       [getMinutesAgo(55), changeStatus('in_progress')],
+      [getMinutesAgo(40), logTime(15, 'Trace the circuits')],
       [getMinutesAgo(38), attachPhoto('switchboard.jpg')],
       [
         getMinutesAgo(35),

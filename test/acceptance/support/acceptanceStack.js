@@ -28,8 +28,9 @@ async function createSignIn({ db, clock }, userId) {
 /**
  * Starts what `npm run dev` starts, on a database of its own that holds only
  * SAMPLE_BUSINESS's settings, and Chromium. Use one for each test file.
+ * `registerRoutes` is passed to startWebServer.
  */
-export async function startAcceptanceStack() {
+export async function startAcceptanceStack({ registerRoutes } = {}) {
   const bundleFile = await ensureBundle();
   const passwordHash = await hashPassword(PASSWORD);
   const environment = await createTestEnvironment();
@@ -38,13 +39,23 @@ export async function startAcceptanceStack() {
     directory: environment.variables.FILES_DIR,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock: createTestClock(),
-    web: { bundle: { file: bundleFile } },
+    web: { bundle: { file: bundleFile }, registerRoutes },
   });
   await stack.services.db
     .updateTable('business')
     .set(SAMPLE_BUSINESS)
     .execute();
-  const phones = await startPhones(`${stack.url}/app`);
+
+  async function closeServers() {
+    await stack.close();
+    await environment.remove();
+  }
+
+  const phones = await startPhones(`${stack.url}/app`).catch(async error => {
+    // Listening servers would keep the failed test's process alive.
+    await closeServers();
+    throw error;
+  });
 
   return {
     ...stack,
@@ -71,13 +82,6 @@ export async function startAcceptanceStack() {
     /** Closes every phone, and rejects if the app threw an uncaught error on any. */
     closePhones: phones.closePhones,
 
-    async close() {
-      try {
-        await phones.close();
-      } finally {
-        await stack.close();
-        await environment.remove();
-      }
-    },
+    close: () => phones.close().finally(closeServers),
   };
 }
