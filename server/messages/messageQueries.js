@@ -17,6 +17,7 @@ const MESSAGE_FIELDS = [
   'attachmentIds',
   'sendState',
   'failureReason',
+  'withdrawn',
   'providerMessageId',
   'createdAt',
 ];
@@ -98,4 +99,15 @@ export async function getCustomerEmail(db, customerId) {
     .where('id', '=', customerId)
     .executeTakeFirstOrThrow();
   return email;
+}
+
+/** Permanently fails the undelivered mail about `document`, such as a voided invoice. */
+export async function withdrawDocumentMail(db, document, failureReason) {
+  await db
+    .updateTable('messages')
+    .set({ sendState: 'failed', withdrawn: true, failureReason })
+    .where('ticketId', '=', document.ticketId)
+    .where('documentId', '=', document.id)
+    .where('sendState', '!=', 'sent')
+    .execute();
 }

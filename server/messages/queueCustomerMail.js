@@ -97,7 +97,7 @@ export async function queueCustomerMail(context, ticket, mail) {
 
 /** Queues a failed message again. Any other is returned as it is, so a repeat sends once. */
 export async function retryCustomerMail({ db, settings }, message, to) {
-  if (message.sendState !== 'failed') {
+  if (message.sendState !== 'failed' || message.withdrawn) {
     return message;
   }
   await addJob(db, 'send_message', { messageId: message.id });

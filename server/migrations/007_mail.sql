@@ -21,6 +21,8 @@ create table messages (
   files jsonb not null default '[]',
   send_state text not null check (send_state in ('queued', 'sent', 'failed')),
   failure_reason text,
+  -- Its document was cancelled before delivery, so it can't be retried.
+  withdrawn boolean not null default false,
   -- Addresses that SMTP accepted, which a later attempt skips.
   accepted_recipients text[] not null default '{}',
   -- Not unique: some senders reuse a Message-ID.

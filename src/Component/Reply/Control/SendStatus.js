@@ -21,6 +21,7 @@ const describeRecipients = ({ to, cc }) =>
 const SendStatus = ({ ticket, message }) => {
   const retryMessage = useServerWrite(retryMessageEndpoint);
   const hasFailed = message.sendState === 'failed';
+  const canRetry = hasFailed && !message.withdrawn;
   const { email } = ticket.customer;
   const hasOtherAddress = Boolean(email) && !message.to.includes(email);
 
@@ -40,7 +41,7 @@ const SendStatus = ({ ticket, message }) => {
           {message.failureReason}
         </AppText>
       )}
-      {hasFailed && (
+      {canRetry && (
         <Button
           title="Retry"
           icon="refresh"
@@ -48,7 +49,7 @@ const SendStatus = ({ ticket, message }) => {
           onPress={() => retry()}
         />
       )}
-      {hasFailed && hasOtherAddress && (
+      {canRetry && hasOtherAddress && (
         <Button
           title={`Send to ${email}`}
           variant="secondary"
@@ -62,7 +63,7 @@ const SendStatus = ({ ticket, message }) => {
 const styles = StyleSheet.create({
   status: { gap: spacing.sm, marginTop: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  recipients: { flex: 1 },
+  recipients: { flex: 1, minWidth: 0 },
 });
 
 export default SendStatus;
