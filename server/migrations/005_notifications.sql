@@ -44,12 +44,16 @@ end $$;
 create trigger publish after insert on notifications
 for each row execute function publish_notification();
 
+-- NOTIFY holds a global lock through its transaction's commit, which would make
+-- ticket writes commit one at a time. They queue here for push/changePublisher.js.
+create unlogged table ticket_changes (payload text not null);
+
 create function get_access_fields(ticket tickets) returns json language sql stable
 as $$ select json_build_object('assigneeId', ticket.assignee_id, 'deleted', ticket.deleted) $$;
 
-create function publish_ticket_change() returns trigger language plpgsql as $$
+create function queue_ticket_change() returns trigger language plpgsql as $$
 begin
-  perform pg_notify('ticket_changed', json_build_object(
+  insert into ticket_changes values (json_build_object(
     'id', new.id,
     'before', get_access_fields(coalesce(old, new)),
     'after', get_access_fields(new)
@@ -57,12 +61,12 @@ begin
   return null;
 end $$;
 
-create trigger publish after insert or update on tickets
-for each row execute function publish_ticket_change();
+create trigger queue_change after insert or update on tickets
+for each row execute function queue_ticket_change();
 
 create function publish_list_change() returns trigger language plpgsql as $$
 begin
-  notify list_changed;
+  notify sync_needed;
   return null;
 end $$;
 

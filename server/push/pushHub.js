@@ -2,6 +2,7 @@ import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications';
 import { listDeliveries } from '../notifications/notificationQueries.js';
 import { ConnectionRegistry } from './ConnectionRegistry.js';
 import { PushConnection } from './PushConnection.js';
+import { startChangePublisher } from './changePublisher.js';
 import { createBatcher } from './createBatcher.js';
 import { startDatabaseListener } from './databaseListener.js';
 import { GENERAL_NUDGE, sendTicketNudges } from './nudges.js';
@@ -12,8 +13,7 @@ import {
   savePushToken,
 } from './pushQueries.js';
 
-const NUDGE_DELAY_MS = 250;
-const RECEIPT_DELAY_MS = 20;
+const BATCH_DELAY_MS = 20;
 
 /**
  * Delivers what the database publishes to this process's sockets. Whenever an
@@ -60,12 +60,12 @@ export async function startPushHub(services) {
   const queues = {
     notifications: createQueue(deliverNotifications),
     sessionChecks: createQueue(closeStaleConnections),
-    receipts: createQueue(batch => insertReceipts(db, batch), RECEIPT_DELAY_MS),
+    receipts: createQueue(batch => insertReceipts(db, batch), BATCH_DELAY_MS),
     ticketChanges: createQueue(
       changes => sendTicketNudges(registry, changes),
-      NUDGE_DELAY_MS,
+      BATCH_DELAY_MS,
     ),
-    listChanges: createQueue(sendGeneralNudges, NUDGE_DELAY_MS),
+    generalNudges: createQueue(sendGeneralNudges, BATCH_DELAY_MS),
   };
 
   const listener = await startDatabaseListener(services, {
@@ -80,8 +80,11 @@ export async function startPushHub(services) {
       session_changed: userId =>
         registry.listByUser(userId).forEach(queues.sessionChecks.add),
       ticket_changed: payload => queues.ticketChanges.add(JSON.parse(payload)),
-      list_changed: queues.listChanges.add,
+      sync_needed: queues.generalNudges.add,
     },
+  });
+  const publisher = startChangePublisher(services, {
+    isDatabaseReachable: listener.isListening,
   });
   const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS);
 
@@ -110,7 +113,7 @@ export async function startPushHub(services) {
 
   async function stop() {
     clearInterval(heartbeatTimer);
-    await listener.stop();
+    await Promise.all([listener.stop(), publisher.stop()]);
     await Promise.all(Object.values(queues).map(queue => queue.flush()));
   }
 

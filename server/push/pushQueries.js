@@ -4,6 +4,7 @@ import { selectVisibleNotifications } from '../notifications/notificationQueries
 
 // Android keeps at most 50 notifications for an app. Older ones stay in the list.
 const MAX_REPLAY_COUNT = 40;
+const MAX_PUBLISHED_CHANGE_COUNT = 2000;
 
 export async function savePushToken(db, { sessionId, pushToken }) {
   await db
@@ -63,5 +64,17 @@ export async function insertReceipts(db, receipts) {
     from unnest(${notificationIds}::uuid[], ${pushTokens}::uuid[]) as receipts (id, push_token)
     join notifications using (id)
     on conflict do nothing
+  `.execute(db);
+}
+
+/** Empties `ticket_changes` into NOTIFY. Past the limit, every phone is asked to sync. */
+export async function publishTicketChanges(db) {
+  await sql`
+    with
+      deleted as (delete from ticket_changes returning payload),
+      changes as (select distinct payload from deleted limit ${MAX_PUBLISHED_CHANGE_COUNT})
+    select pg_notify('ticket_changed', payload) from changes
+    union all
+    select pg_notify('sync_needed', '') from changes having count(*) = ${MAX_PUBLISHED_CHANGE_COUNT}
   `.execute(db);
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
 import { createNotifications } from '../../../server/notifications/createNotifications.js';
 import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
@@ -112,6 +113,21 @@ test('a change to a synced list sends a nudge with no content', async () => {
   await takeMessages();
 
   await admin.patch('/business', { name: 'Harbour Plumbing' });
+
+  assert.deepEqual(await phone.waitForType('nudge'), { type: 'nudge' });
+});
+
+test('more changes than can be published ask every phone to sync', async () => {
+  const { phone, takeMessages } = await connectUser();
+  const ticket = await createTicket(admin, { assigneeId: admin.id });
+  await takeMessages();
+
+  const columns = sql`customer_id, subject, enquiry, status, priority, assignee_id,
+    site_address, suburb, created_at, updated_at, last_activity_at`;
+  await sql`
+    insert into tickets (${columns})
+    select ${columns} from tickets, generate_series(1, 2001) where id = ${ticket.id}
+  `.execute(server.db);
 
   assert.deepEqual(await phone.waitForType('nudge'), { type: 'nudge' });
 });
