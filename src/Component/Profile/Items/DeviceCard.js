@@ -8,7 +8,7 @@ import ListRow from '../../../Control/ListRow';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectTimeZone } from '../../../Redux/selectors';
-import { formatDayAndTime } from '../../../Utils/formatDate';
+import { formatTimestamp } from '../../../Utils/formatDate';
 import { showSuccessToast } from '../../../Utils/toast';
 
 const DeviceCard = ({ userId, session }) => {
@@ -16,6 +16,9 @@ const DeviceCard = ({ userId, session }) => {
   const confirm = useConfirm();
   const writeSignOut = useServerWrite(endSession);
   const deviceLabel = getDeviceLabel(session);
+  const lastActiveText = session.isCurrent
+    ? 'Now'
+    : formatTimestamp(session.lastUsedAt, timeZone);
 
   const signDeviceOut = async () => {
     const isConfirmed = await confirm({
@@ -39,7 +42,7 @@ const DeviceCard = ({ userId, session }) => {
         icon="cellphone"
         title={deviceLabel}
         titleVariant="bodyStrong"
-        subtitle={`Last active: ${formatDayAndTime(session.lastUsedAt, timeZone)}`}
+        subtitle={`Last active: ${lastActiveText}`}
         trailing={
           session.isCurrent ? (
             <Chip label="This phone" tone="success" />

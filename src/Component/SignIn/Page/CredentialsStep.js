@@ -55,7 +55,7 @@ const CredentialsStep = ({ onChangeServer }) => {
           isInline
           icon="information-outline"
           title="You were signed out"
-          message="Sign in again to carry on. Unsent work is still on this phone."
+          message="Sign in again to carry on. Any unsent work is still on this phone."
         />
       )}
       <FormField
