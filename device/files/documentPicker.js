@@ -31,8 +31,8 @@ const pickDocuments = async ({ kind = 'any', allowsMultiple = true } = {}) => {
 };
 
 const copyDocument = async ({ uri, name, type }) => {
-  const fileName = name ?? 'file';
-  const mimeType = type ?? 'application/octet-stream';
+  const fileName = name || 'file';
+  const mimeType = type || 'application/octet-stream';
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: uuid.v4() }],
     destination: 'cachesDirectory',

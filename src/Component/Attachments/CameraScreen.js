@@ -29,7 +29,7 @@ const CameraScreen = ({ navigation, route }) => {
   const [reviewedPhoto, setReviewedPhoto] = useState(null);
   const allowLeaving = useDiscardGuard(photos.length > 0, {
     title: `Discard ${formatCount(photos.length, 'photo')}?`,
-    message: 'What you took hasn’t been attached to the ticket.',
+    message: 'Photos are saved only when you attach them.',
     cancelLabel: 'Keep',
   });
   const canUseCamera = permission === 'granted' && preview.status !== 'failed';

@@ -1,4 +1,8 @@
-import { assertAttachmentSize } from '@kelpie/rules/attachments';
+import { RuleError } from '@kelpie/rules/RuleError';
+import {
+  assertAttachmentSize,
+  uploadQuerySchema,
+} from '@kelpie/rules/attachments';
 import { getUploadFileName } from '../../Core/fileNames';
 import { generateId } from '../../Core/generateId';
 import { StorageError } from '../../Core/recordStorage';
@@ -30,6 +34,12 @@ export const queueAttachment =
   (ticketId, pickedFile) =>
   async (dispatch, _getState, { session }) => {
     assertAttachmentSize(pickedFile);
+    if (!uploadQuerySchema.safeParse(pickedFile).success) {
+      throw new RuleError(
+        'invalid_file_name',
+        'A file’s name can’t be used. Rename it and attach it again',
+      );
+    }
     await trimFileCache(session);
     await session.fileLock.runExclusive(() =>
       dispatch(storeUpload(session, ticketId, pickedFile)),

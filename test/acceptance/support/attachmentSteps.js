@@ -1,7 +1,7 @@
 import { createTicket } from '../../support/fixtures.js';
+import { getButton } from './ticketScreens.js';
 
-export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+export const pressButton = (page, name) => getButton(page, name).click();
 
 /** Opens a new technician's only ticket on their phone. */
 export async function openOwnTicket(stack) {

@@ -4,7 +4,6 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
-import ErrorText from '../../../Control/ErrorText';
 import ProgressBar from '../../../Control/ProgressBar';
 import Spinner from '../../../Control/Spinner';
 import { openAttachment } from '../../../Controller/Files/attachmentFiles';
@@ -70,7 +69,11 @@ const AttachmentRow = ({ record: attachment }) => {
         </View>
         {isOpening && <Spinner label={`Opening ${fileName}`} />}
       </View>
-      <ErrorText message={attachment.failureReason} />
+      {Boolean(attachment.failureReason) && (
+        <AppText variant="caption" color="danger">
+          {attachment.failureReason}
+        </AppText>
+      )}
     </TimelineCard>
   );
 };
