@@ -1,5 +1,5 @@
+import { API_HEADER } from '@kelpie/rules/protocol';
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_HEADER } from './httpResponse';
 
 export const connectivity = {
   subscribe: (healthUrl, listener) => {
@@ -17,7 +17,7 @@ export const connectivity = {
       reachabilityUrl: healthUrl,
       reachabilityShouldRun: () => isSubscribed,
       reachabilityTest: async response => {
-        const isOnline = response.ok && response.headers.has(SERVER_HEADER);
+        const isOnline = response.ok && response.headers.has(API_HEADER);
         reportStatus(isOnline);
         return isOnline;
       },
