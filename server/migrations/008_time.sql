@@ -49,10 +49,10 @@ create table timesheet_approvals (
   entry_ids uuid[] not null,
   approved_by uuid not null references users,
   approved_at timestamptz(3) not null,
-  primary key (week_start, user_id)
+  primary key (user_id, week_start)
 );
 
-create index on timesheet_approvals using gin (entry_ids);
+create index on timesheet_approvals (week_start);
 
 create index tickets_visit_end on tickets (assignee_id, coalesce(scheduled_end, scheduled_start))
   where scheduled_start is not null;

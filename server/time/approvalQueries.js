@@ -1,8 +1,14 @@
 import { sql } from 'kysely';
 
-/** Whether an approval locks the row of `time_entries`. */
+/**
+ * Whether an approval locks the row of `time_entries`. The bounds on `week_start`
+ * narrow the index scan, with a day to spare for any time zone.
+ */
 export const IS_APPROVED = sql`exists (
-  select from timesheet_approvals where entry_ids @> array[time_entries.id]
+  select from timesheet_approvals
+  where user_id = time_entries.user_id
+    and week_start between time_entries.start::date - 8 and time_entries."end"::date + 1
+    and time_entries.id = any(entry_ids)
 )`;
 
 export async function isEntryApproved(db, entryId) {
