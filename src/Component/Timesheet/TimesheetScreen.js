@@ -29,6 +29,7 @@ const TimesheetScreen = ({ navigation, route }) => {
   const { data } = timesheet;
   const days = listDayTotals(timesheet.entries, date, timeZone);
   const isFromPayroll = route.name === 'PayrollTimesheet';
+  const isForApproval = isFromPayroll || !viewedUser.isSelf;
 
   const openDay = dayDate =>
     navigation.navigate('TimesheetDay', {
@@ -44,13 +45,7 @@ const TimesheetScreen = ({ navigation, route }) => {
       banner={<SyncBanner />}
       toolbar={<WeekSelector date={date} onChange={setDate} />}
       onRefresh={() => dispatch(synchronize())}
-      footer={
-        viewedUser.isSelf && !isFromPayroll ? (
-          <OtherTimeButton />
-        ) : (
-          data && <ApprovalActions timesheet={data} />
-        )
-      }
+      footer={isForApproval && data && <ApprovalActions timesheet={data} />}
     >
       {isAdmin && !isFromPayroll && (
         <Card isList>
@@ -71,6 +66,7 @@ const TimesheetScreen = ({ navigation, route }) => {
         <TotalCards rows={days} />
         <WeekChart days={days} today={today} onDayPress={openDay} />
       </TimesheetState>
+      {!isForApproval && <OtherTimeButton />}
       <ColleagueSheet title="Whose timesheet?" {...viewedUser.sheetProps} />
     </Screen>
   );
