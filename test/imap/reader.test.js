@@ -87,6 +87,17 @@ test('a connection dropped in the middle of 200 mails loses and doubles none', a
   assert.deepEqual(await mailbox.listTicketSubjects(), BACKLOG);
 });
 
+test('losing the database in the middle of 200 mails loses and doubles none', async context => {
+  const { mailbox } = await startReading(context);
+  const lastMail = await interruptBacklog(
+    mailbox,
+    mailbox.dropServerDatabaseConnections,
+  );
+  await mailbox.waitUntilRead(lastMail);
+
+  assert.deepEqual(await mailbox.listTicketSubjects(), BACKLOG);
+});
+
 test('a new UIDVALIDITY in the middle of 200 mails loses and doubles none', async context => {
   const { mailbox } = await startReading(context);
   const { uidValidity } = await interruptBacklog(mailbox, mailbox.proxy.cut);
@@ -107,11 +118,16 @@ test('a new UIDVALIDITY in the middle of 200 mails loses and doubles none', asyn
   );
 });
 
-test('SIGTERM ends a server that is reading', async context => {
+test('a restart by SIGTERM in the middle of 200 mails loses and doubles none', async context => {
   const { mailbox, server } = await startReading(context);
-  await mailbox.waitUntilRead(await mailbox.appendMails(['Job']));
-  await stopProcess(server, 'SIGTERM');
+  const lastMail = await interruptBacklog(mailbox, () =>
+    stopProcess(server, 'SIGTERM'),
+  );
+  await mailbox.startServer();
+  await mailbox.waitUntilRead(lastMail);
+
   assert.equal(server.exitCode, 0);
+  assert.deepEqual(await mailbox.listTicketSubjects(), BACKLOG);
 });
 
 test('without a password, the reader signs in with an OAuth 2 refresh token', async context => {

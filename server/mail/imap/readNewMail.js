@@ -17,9 +17,14 @@ async function receiveByUid(services, client, uid) {
     uid: true,
     chunkSize: DOWNLOAD_CHUNK_BYTES,
   });
-  // There is no content when someone deleted the mail since the search.
   if (content) {
     await receiveMail(services, content);
+    return;
+  }
+  // A closed connection gives no content either, so only a search proves a deletion.
+  const remainingUids = await searchUids(client, { uid: String(uid) });
+  if (remainingUids.includes(uid)) {
+    throw new Error(`IMAP returned no content for UID ${uid}`);
   }
 }
 

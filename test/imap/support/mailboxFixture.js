@@ -95,6 +95,12 @@ export async function createMailboxFixture(context, dovecot) {
         return lastMail;
       }),
 
+    dropServerDatabaseConnections: () =>
+      queryRows(`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
+      `),
+
     waitUntilConnected: () => waitForMailbox('last_read_at is not null'),
 
     waitUntilRead: ({ uid, uidValidity }) =>
