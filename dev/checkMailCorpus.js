@@ -1,65 +1,111 @@
-// Scores the mail parser against a directory of mails and its expected.json.
-// A field that an entry omits is not scored.
+// Scores POST /inbound/email against a directory of mails and its expected.json.
+// Each mail is delivered as it is, then again as the answer to a reply. A field
+// that an entry omits is not scored. Nothing is sent to the mails' addresses.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { parseInboundMail } from '../server/mail/parsing/parseInboundMail.js';
-import { splitQuotedText } from '../server/mail/parsing/splitQuotedText.js';
+import { createTicket } from '../test/support/fixtures.js';
+import { deliverRawMail, postReply } from '../test/support/mailFixtures.js';
+import { startTestServer } from '../test/support/testServer.js';
 
 const GENERATED_FILE_NAME = /^attachment-\d+\.\w+$/;
+const IN_REPLY_TO_HEADER = /^in-reply-to:.*\r?\n([ \t].*\r?\n)*/im;
+const KINDS_BY_OUTCOME = { created: 'message', appended: 'message' };
 
-const containsPhrase = (text, phrase) =>
+const containsPhrase = (text = '', phrase) =>
   text.replace(/\s+/g, ' ').includes(phrase);
 
-function compareFields(mail, entry) {
-  const expected = { ...entry, attachments: entry.attachments?.toSorted() };
-  const actual = {
-    kind: mail.kind,
-    customerEmail: mail.bounce ? null : mail.sender?.email,
-    subject: mail.subject,
-    delivery: mail.bounce?.isPermanent ? 'failed' : 'delayed',
-    attachments: mail.attachments
+function setInReplyTo(rawMail, messageId) {
+  const source = rawMail.toString('latin1');
+  const headerLength = source.search(/\n\r?\n/) + 1;
+  const headers = source.slice(0, headerLength).replace(IN_REPLY_TO_HEADER, '');
+  return Buffer.from(
+    `${headers}In-Reply-To: ${messageId}\r\n${source.slice(headerLength)}`,
+    'latin1',
+  );
+}
+
+/** Delivers `rawMail`, and resolves to what a user would then see of it. */
+async function deliverAndRead({ server, admin }, rawMail) {
+  const { outcome, ticketId, messageId } = await deliverRawMail(
+    server,
+    rawMail,
+  );
+  const kind = KINDS_BY_OUTCOME[outcome] ?? outcome;
+  if (!messageId) {
+    return { kind };
+  }
+  const ticket = await admin.get(`/tickets/${ticketId}`);
+  const message = ticket.messages.find(({ id }) => id === messageId);
+  if (kind === 'bounce') {
+    const { subject } = await server.db
+      .selectFrom('inboundMails')
+      .select('subject')
+      .where('messageId', '=', messageId)
+      .executeTakeFirst();
+    const delivery = message.sendState === 'failed' ? 'failed' : 'delayed';
+    return { kind, subject, delivery, customerEmail: null };
+  }
+  return {
+    ...message,
+    kind,
+    customerEmail:
+      outcome === 'created' ? ticket.customer.email : message.fromEmail,
+    attachments: ticket.attachments
+      .filter(({ id }) => message.attachmentIds.includes(id))
       .map(({ fileName }) => fileName)
       .filter(fileName => !GENERATED_FILE_NAME.test(fileName))
       .sort(),
   };
-  return Object.keys(actual)
-    .filter(field => field in entry)
-    .filter(field => !isDeepStrictEqual(actual[field], expected[field]))
-    .map(
-      field =>
-        `${field} is ${JSON.stringify(actual[field])}, expected ${JSON.stringify(expected[field])}`,
-    );
 }
 
-function compareText(
-  mail,
-  { mustShow = [], mustFold = [], forwardedText = [] },
-) {
-  const { text, quotedText } = splitQuotedText(mail.text);
-  const isFolded = phrase =>
-    containsPhrase(quotedText, phrase) && !containsPhrase(text, phrase);
+function compareMail(actual, entry) {
+  const expected = { ...entry, attachments: entry.attachments?.toSorted() };
   return [
-    ...mustShow
-      .filter(phrase => !containsPhrase(text, phrase))
+    ...['kind', 'customerEmail', 'subject', 'delivery', 'attachments']
+      .filter(field => field in entry)
+      .filter(field => !isDeepStrictEqual(actual[field], expected[field]))
+      .map(
+        field =>
+          `${field} is ${JSON.stringify(actual[field])}, expected ${JSON.stringify(expected[field])}`,
+      ),
+    ...(entry.mustShow ?? [])
+      .filter(phrase => !containsPhrase(actual.text, phrase))
       .map(phrase => `"${phrase}" is not shown`),
-    ...mustFold
-      .filter(phrase => !isFolded(phrase))
-      .map(phrase => `"${phrase}" is not folded`),
-    ...forwardedText
-      .filter(phrase => !containsPhrase(mail.text, phrase))
+  ];
+}
+
+function compareFirstMail(actual, entry) {
+  // Without a ticket to join, an auto-reply or a bounce leaves nothing to see.
+  const leavesNoTrace = ['auto-reply', 'bounce'].includes(actual.kind);
+  return [
+    ...compareMail(actual, leavesNoTrace ? { kind: entry.kind } : entry),
+    ...(entry.forwardedText ?? [])
+      .filter(phrase => !containsPhrase(actual.text, phrase))
       .map(phrase => `"${phrase}" is missing`),
   ];
 }
 
-async function findMismatches(directory, entry) {
-  try {
-    const rawMail = await readFile(path.join(directory, entry.file));
-    const mail = await parseInboundMail(rawMail);
-    return [...compareFields(mail, entry), ...compareText(mail, entry)];
-  } catch (error) {
-    return [String(error)];
-  }
+function compareAnswer(actual, entry) {
+  const isFolded = phrase =>
+    containsPhrase(actual.quotedText, phrase) &&
+    !containsPhrase(actual.text, phrase);
+  return [
+    ...compareMail(actual, entry),
+    ...(entry.mustFold ?? [])
+      .filter(phrase => !isFolded(phrase))
+      .map(phrase => `"${phrase}" is not folded`),
+  ].map(mismatch => `as a reply, ${mismatch}`);
+}
+
+async function findMismatches(actors, directory, entry) {
+  const rawMail = await readFile(path.join(directory, entry.file));
+  const reply = await postReply(actors.admin, await createTicket(actors.admin));
+  const rawAnswer = setInReplyTo(rawMail, reply.providerMessageId);
+  return [
+    ...compareFirstMail(await deliverAndRead(actors, rawMail), entry),
+    ...compareAnswer(await deliverAndRead(actors, rawAnswer), entry),
+  ];
 }
 
 const [corpusDirectory] = process.argv.slice(2);
@@ -70,14 +116,23 @@ if (!corpusDirectory) {
 const entries = JSON.parse(
   await readFile(path.join(corpusDirectory, 'expected.json'), 'utf8'),
 );
-let passCount = 0;
-for (const entry of entries) {
-  const mismatches = await findMismatches(corpusDirectory, entry);
-  if (mismatches.length === 0) {
-    passCount += 1;
-  } else {
-    console.log(`${entry.file}: ${mismatches.join('; ')}`);
-    process.exitCode = 1;
+const testServer = await startTestServer();
+try {
+  const actors = {
+    server: testServer,
+    admin: await testServer.createUser({ role: 'admin' }),
+  };
+  let passCount = 0;
+  for (const entry of entries) {
+    const mismatches = await findMismatches(actors, corpusDirectory, entry);
+    if (mismatches.length === 0) {
+      passCount += 1;
+    } else {
+      console.log(`${entry.file}: ${mismatches.join('; ')}`);
+      process.exitCode = 1;
+    }
   }
+  console.log(`${passCount} of ${entries.length} mails match.`);
+} finally {
+  await testServer.close();
 }
-console.log(`${passCount} of ${entries.length} mails match.`);
