@@ -67,13 +67,13 @@ export function renderMail(business, bodyHtml) {
   const header = business.name
     ? `<tr><td bgcolor="${PRIMARY}" style="padding:16px 24px;border-radius:7px 7px 0 0;${FONT};font-size:18px;font-weight:700;color:#FFFFFF">${escapeText(business.name)}</td></tr>`
     : '';
-  const footerText = [
-    business.name,
+  const contactLine = [
     business.abn && `ABN ${formatAbn(business.abn)}`,
     business.phone,
   ]
     .filter(Boolean)
     .join(' · ');
+  const footerText = `${business.name}\n${contactLine}`.trim();
 
   const html = `<!doctype html>
 <html lang="en-AU">

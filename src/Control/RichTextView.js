@@ -55,6 +55,7 @@ const createStyles = palette => {
       strong: bold,
       i: italic,
       em: italic,
+      li: { paddingLeft: spacing.xs },
       p: block,
       ul: block,
       ol: block,

@@ -59,6 +59,10 @@ export const useReplyDraft = ticketId => {
   const submitDraft = send =>
     dispatch(
       sendDraft(ticketId, async () => {
+        // A screen that is sliding away after a send can still be tapped.
+        if (editing.isSent) {
+          return null;
+        }
         const message = await send();
         editing.isSent = Boolean(message);
         return message;

@@ -1,4 +1,4 @@
-import { formatSiteAddress } from '../../Utils/contactLinks';
+import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 
 export function buildOnMyWayText(ticket, user, business) {
   const address = formatSiteAddress(ticket);

@@ -1,43 +1,32 @@
 import { addressSchema } from '@kelpie/rules/messageSchemas';
 import { blockSenderEndpoint } from '../../../API/MailboxAPI';
-import Button from '../../../Control/Button';
+import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
-import Sheet from '../../../Control/Sheet';
-import { useSchemaForm } from '../../../Hooks/useSchemaForm';
+import FormSheet from '../../../Control/FormSheet';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 
-const BlockSenderSheet = ({ isVisible, onClose }) => {
+const BlockSenderSheet = sheetProps => {
   const blockSender = useServerWrite(blockSenderEndpoint);
-  const { control, handleSubmit, reset, formState } = useSchemaForm(
-    addressSchema,
-    { email: '' },
-  );
-
-  const handleBlock = handleSubmit(async sender => {
-    if (await blockSender(sender)) {
-      onClose();
-    }
-  });
 
   return (
-    <Sheet
-      isVisible={isVisible}
+    <FormSheet
       title="Block a sender"
       subtitle="Their email is set aside, and opens no ticket."
-      isDirty={formState.isDirty}
-      footer={<Button title="Block" onPress={handleBlock} />}
-      onClose={onClose}
-      onClosed={() => reset()}
+      schema={addressSchema}
+      defaultValues={{ email: '' }}
+      submitButton={{ title: 'Block' }}
+      onSubmit={blockSender}
+      {...sheetProps}
     >
-      <FormField
-        control={control}
-        name="email"
-        label="Email address"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-    </Sheet>
+      {({ control }) => (
+        <FormField
+          control={control}
+          name="email"
+          label="Email address"
+          as={EmailField}
+        />
+      )}
+    </FormSheet>
   );
 };
 

@@ -1,6 +1,7 @@
 import { addressSchema } from '@kelpie/rules/messageSchemas';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../Control/Button';
+import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
 import IconButton from '../../../Control/IconButton';
 import ListRow from '../../../Control/ListRow';
@@ -71,9 +72,7 @@ const RecipientsSheet = ({ recipients, onChange, ...sheetProps }) => {
         control={control}
         name="email"
         label="Add an email address"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
+        as={EmailField}
       />
     </Sheet>
   );
