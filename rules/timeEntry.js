@@ -3,7 +3,7 @@ import { HOUR_MS } from './duration.js';
 import { countMinutes, getDurationMs } from './period.js';
 import { isAdmin } from './permissions.js';
 
-export const MAX_ENTRY_HOURS = 16;
+const MAX_ENTRY_HOURS = 16;
 export const MAX_ENTRY_MS = MAX_ENTRY_HOURS * HOUR_MS;
 
 /** Why `{ start, end }` can't be a time entry, or null if it can. */
