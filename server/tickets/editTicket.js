@@ -42,5 +42,5 @@ export async function editTicket(context, ticketId, input) {
     await recordOtherPhone(context, ticket, customer, enteredCustomer);
     changes.customerId = customer.id;
   }
-  return updateTicket(context, ticket, changes);
+  return updateTicket(context, ticket, changes, edit.status ?? ticket.status);
 }

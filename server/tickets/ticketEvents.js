@@ -37,9 +37,9 @@ export async function insertEvents({ db, user, now }, events) {
       .insertInto('ticketEvents')
       .values(
         events.map(event => ({
-          ...event,
           actorId: user?.id ?? null,
           createdAt: now,
+          ...event,
         })),
       )
       .execute();

@@ -5,11 +5,27 @@ import {
 import { buildChangeEvents, insertEvents } from './ticketEvents.js';
 import { updateTicketRow } from './ticketQueries.js';
 
+function buildEditEvents(
+  ticket,
+  updatedTicket,
+  chosenStatus = updatedTicket.status,
+) {
+  const chosenTicket = { ...updatedTicket, status: chosenStatus };
+  return [
+    ...buildChangeEvents(ticket, chosenTicket),
+    ...buildChangeEvents(chosenTicket, updatedTicket).map(event => ({
+      ...event,
+      actorId: null,
+    })),
+  ];
+}
+
 /**
  * Saves `changes` to a locked ticket, with their timeline events and
  * notifications. Without `context.user`, the events are recorded as automatic.
+ * So is the move from `chosenStatus`, if given, to `changes.status`.
  */
-export async function updateTicket(context, ticket, changes) {
+export async function updateTicket(context, ticket, changes, chosenStatus) {
   const changedEntries = Object.entries(changes).filter(
     ([field, value]) => ticket[field] !== value,
   );
@@ -25,7 +41,7 @@ export async function updateTicket(context, ticket, changes) {
     updatedAt: context.now,
     lastActivityAt: context.now,
   });
-  const events = buildChangeEvents(ticket, updatedTicket);
+  const events = buildEditEvents(ticket, updatedTicket, chosenStatus);
   await insertEvents(context, events);
 
   const hasChanged = field => events.some(event => event.field === field);

@@ -1,6 +1,6 @@
 /** The mail that opened the ticket, whose text the enquiry card shows. */
 export function findOpeningMessage(ticket) {
-  return ticket.messages?.find(
+  return ticket.messages.find(
     ({ direction, createdAt }) =>
       direction === 'inbound' && createdAt === ticket.createdAt,
   );

@@ -41,8 +41,11 @@ const ACTION_DESCRIPTIONS = {
     toValue === 'true' ? 'deleted this ticket' : 'restored this ticket',
 };
 
-/** A change event as a sentence. The app itself is the subject of an automatic change. */
+/** A change event as a sentence. An automatic change has no `actorId`. */
 export function describeEvent(state, event) {
+  if (!event.actorId && event.field === 'status') {
+    return `Status changed to ${STATUS_LABELS[event.toValue]}`;
+  }
   const actor = event.actorId ? selectUserName(state, event.actorId) : 'Kelpie';
   const action =
     ACTION_DESCRIPTIONS[event.field]?.(event, state) ?? 'changed this ticket';

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { issueInvoice, setUpBusiness } from '../../support/billingFixtures.js';
+import {
+  issueInvoice,
+  recordCash,
+  setUpBusiness,
+} from '../../support/billingFixtures.js';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { listNotifications } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -10,6 +14,7 @@ after(() => server.close());
 const admin = await server.createUser({ role: 'admin' });
 const technician = await server.createUser();
 const colleague = await server.createUser();
+await setUpBusiness(admin);
 
 const VISIT = {
   scheduledStart: '2027-03-01T09:00:00+11:00',
@@ -81,7 +86,6 @@ test('a resolved job with no invoice can be closed', async () => {
 });
 
 test('a resolved job cannot be closed while money is owed', async () => {
-  await setUpBusiness(admin);
   const ticket = await moveTicket(
     technician,
     await createOwnTicket(),
@@ -194,7 +198,7 @@ test('an edit cannot set deleted, number or duplicateOfId', async () => {
   assert.deepEqual(await admin.get(`/tickets/${ticket.id}`), ticket);
 });
 
-test('the timeline records who changed assignee, status, booking and priority', async () => {
+test('the timeline records who made each change, and no actor for an automatic move', async () => {
   const ticket = await createTicket(admin);
   await editTicket(admin, ticket, { assigneeId: technician.id });
   await editTicket(technician, ticket, { ...VISIT, priority: 'high' });
@@ -205,14 +209,31 @@ test('the timeline records who changed assignee, status, booking and priority', 
     events.map(({ actorId, field, toValue }) => [actorId, field, toValue]),
     [
       [admin.id, 'assigneeId', technician.id],
-      [admin.id, 'status', 'open'],
+      [null, 'status', 'open'],
       [
         technician.id,
         'booking',
         '2027-02-28T22:00:00.000Z/2027-02-28T23:00:00.000Z',
       ],
-      [technician.id, 'status', 'scheduled'],
       [technician.id, 'priority', 'high'],
+      [null, 'status', 'scheduled'],
+    ],
+  );
+});
+
+test('resolving a paid ticket records that choice, then the automatic close', async () => {
+  const ticket = await createOwnTicket();
+  const invoice = await issueInvoice(technician, ticket);
+  await recordCash(technician, ticket, invoice.totalCents);
+
+  await moveTicket(technician, ticket, 'resolved');
+
+  const { events } = await admin.get(`/tickets/${ticket.id}`);
+  assert.deepEqual(
+    events.map(({ actorId, toValue }) => [actorId, toValue]),
+    [
+      [technician.id, 'resolved'],
+      [null, 'closed'],
     ],
   );
 });

@@ -12,7 +12,7 @@ import {
 } from '../../../Utils/contactLinks';
 
 /** A customer's name over links to the address of `site`, their phone and their email. */
-const ContactCard = ({ customer, site, onNamePress }) => {
+const ContactCard = ({ customer, site, onNamePress, onAddSite }) => {
   const links = [
     {
       icon: 'map-marker-outline',
@@ -33,6 +33,12 @@ const ContactCard = ({ customer, site, onNamePress }) => {
       onPress: () => openMailApp(customer.email),
     },
   ].filter(link => link.text);
+  const linkRowProps = {
+    titleColor: 'link',
+    titleVariant: 'bodyMedium',
+    hasChevron: false,
+    style: styles.link,
+  };
 
   return (
     <Card isList>
@@ -41,6 +47,17 @@ const ContactCard = ({ customer, site, onNamePress }) => {
         titleVariant="heading"
         onPress={onNamePress}
       />
+      {onAddSite && !site.siteAddress && (
+        <>
+          <Divider />
+          <ListRow
+            icon="map-marker-plus-outline"
+            title="Add the site address"
+            onPress={onAddSite}
+            {...linkRowProps}
+          />
+        </>
+      )}
       {links.map(({ icon, action, text, onPress }) => (
         <Fragment key={icon}>
           <Divider />
@@ -49,11 +66,8 @@ const ContactCard = ({ customer, site, onNamePress }) => {
             aria-label={`${action} ${text}`}
             icon={icon}
             title={text}
-            titleColor="link"
-            titleVariant="bodyMedium"
-            hasChevron={false}
             onPress={onPress}
-            style={styles.link}
+            {...linkRowProps}
           />
         </Fragment>
       ))}

@@ -34,6 +34,9 @@ const TicketSummary = ({ ticket, onSchedule, onEditVisit }) => {
       <ContactCard
         customer={ticket.customer}
         site={ticket}
+        onAddSite={() =>
+          navigation.navigate('EditTicket', { ticketId: ticket.id })
+        }
         onNamePress={customerId ? openCustomer : undefined}
       />
       <TicketPickers ticket={ticket} onSchedule={onSchedule} />

@@ -5,7 +5,7 @@ import DataList from '../../../Control/DataList';
 import IconButton from '../../../Control/IconButton';
 import { synchronize } from '../../../Controller/Sync/synchronize';
 import { buildTimeline } from '../../../Controller/Tickets/buildTimeline';
-import { useOnEntryAdded } from '../../../Hooks/useOnEntryAdded';
+import { useScrollToNewEntry } from '../../../Hooks/useScrollToNewEntry';
 import { radii, shadows, spacing } from '../../../Themes';
 import { TIMELINE_ROWS } from '../timelineRows';
 
@@ -28,7 +28,7 @@ const Timeline = ({ ticket, header }) => {
   const scrollToEnd = () => {
     listRef.current?.scrollToEnd({ animated: !isFarFromEnd });
   };
-  useOnEntryAdded(entries, scrollToEnd);
+  const handleScroll = useScrollToNewEntry(entries, scrollToEnd);
 
   const handleViewableItems = ({ viewableItems }) => {
     const lastIndex = Math.max(-1, ...viewableItems.map(({ index }) => index));
@@ -48,6 +48,7 @@ const Timeline = ({ ticket, header }) => {
         header={header}
         getItemType={getItemType}
         renderItem={renderEntry}
+        onScroll={handleScroll}
         onViewableItemsChanged={handleViewableItems}
         onRefresh={() => dispatch(synchronize())}
       />
