@@ -13,12 +13,7 @@ import NoteRow from './Items/NoteRow';
  * `{ ticket, record }`. Rows are recycled, so state uses `useRecyclingState`.
  */
 export const TIMELINE_ROWS = {
-  // Mail
-  messages: MessageRow,
-
   notes: NoteRow,
-
-  attachments: AttachmentRow,
 
   // Time and parts
   timeEntries: TimeEntryRow,
@@ -29,6 +24,8 @@ export const TIMELINE_ROWS = {
   payments: PaymentRow,
   refunds: RefundRow,
 
-  // Last, so that a change follows the record that caused it.
+  // Records of one instant keep this order, so these follow what caused them.
+  messages: MessageRow,
+  attachments: AttachmentRow,
   events: EventRow,
 };
