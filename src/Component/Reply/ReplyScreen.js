@@ -57,7 +57,11 @@ const ReplyScreen = ({ route, navigation }) => {
     });
     if (error) {
       setErrorMessage(error.issues[0].message);
-    } else if (await submitDraft(() => postReply({ ...reply, ticketId }))) {
+      return;
+    }
+    const message = await submitDraft(() => postReply({ ...reply, ticketId }));
+    // The user may have left during a slow send.
+    if (message && navigation.isFocused()) {
       navigation.goBack();
     }
   };

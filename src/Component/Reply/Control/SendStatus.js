@@ -31,7 +31,7 @@ const SendStatus = ({ ticket, message }) => {
   return (
     <View style={styles.status}>
       <View style={styles.summary}>
-        <Chip {...STATE_CHIPS[message.sendState]} />
+        <Chip {...STATE_CHIPS[message.sendState]} style={styles.chip} />
         <AppText variant="caption" color="muted" style={styles.recipients}>
           {describeRecipients(message)}
         </AppText>
@@ -63,6 +63,7 @@ const SendStatus = ({ ticket, message }) => {
 const styles = StyleSheet.create({
   status: { gap: spacing.sm, marginTop: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  chip: { alignSelf: 'center' },
   recipients: { flex: 1, minWidth: 0 },
 });
 
