@@ -26,7 +26,9 @@ const EnquiryCard = ({ ticket }) => {
     <TimelineCard
       record={ticket}
       icon={openingMessage ? 'email-outline' : 'message-text-outline'}
-      title="Enquiry"
+      title={['Enquiry', openingMessage?.fromName || openingMessage?.fromEmail]
+        .filter(Boolean)
+        .join(' · ')}
     >
       {showsSubject && (
         <AppText variant="bodyStrong" selectable>
