@@ -23,7 +23,12 @@
           <p class="muted">The real app, on sample data</p>
         </div>
         <div class="row">
-          <button id="test-push">Test notification</button>
+          <button
+            id="test-push"
+            title="Shows on the phone once you are signed in"
+          >
+            Test notification
+          </button>
           <a class="button" href="/app">App alone</a>
           <a class="button" id="second-phone" target="_blank">Second phone</a>
         </div>
