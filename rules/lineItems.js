@@ -80,7 +80,7 @@ export function assertValidLines(pricedLines) {
   }
 }
 
-export const quantitySchema = z
+const quantitySchema = z
   .number(INVALID_QUANTITY_MESSAGE)
   .positive('Enter a quantity above zero')
   .max(MAX_QUANTITY, `Enter a quantity of ${MAX_QUANTITY} or less`)
@@ -98,7 +98,7 @@ export const quantityTextSchema = z
   .pipe(quantitySchema);
 
 /** A negative `unitCents` is a discount. */
-export const lineFields = {
+const lineFields = {
   description: createTextSchema(MAX_DESCRIPTION_LENGTH, 'Enter a description'),
   qty: quantitySchema,
   unitCents: signedCentsSchema,

@@ -179,7 +179,7 @@ test('a preview leaves out unticked time and issues nothing', async () => {
 test('an invoice for a customer with no email address is shared as a PDF', async () => {
   const { page } = await startOnPaymentScreen(stack, {
     prepare: logTwoHours,
-    customer: { email: '' },
+    customer: { email: '', phone: '0491 570 156' },
   });
 
   await getButton(page, 'Issue invoice').click();
@@ -188,6 +188,21 @@ test('an invoice for a customer with no email address is shared as a PDF', async
     await downloadPdfText(page, 'Share PDF'),
     /Tax Invoice INV-.* Total \$220\.00/,
   );
+});
+
+test('a voided invoice’s time and lines start its replacement', async () => {
+  const { page } = await startOnPaymentScreen(stack, { prepare: logTwoHours });
+  await addLine(page, '68');
+  await getButton(page, 'Email invoice').click();
+  await getButton(page, /^INV-/).click();
+  await getButton(page, 'Invoice actions').click();
+  await getButton(page, 'Void').click();
+  await fillField(page, 'Reason', 'Wrong price');
+  await getButton(page, 'Void invoice').click();
+
+  await getButton(page, 'Invoice again').click();
+
+  assert.match(await downloadPdfText(page, 'Preview'), /Total \$294\.80/);
 });
 
 test('a mistyped bank transfer is reversed from the invoice’s screen', async () => {

@@ -2,6 +2,7 @@ import { RuleError } from '@kelpie/rules/RuleError';
 import { canVoidInvoice } from '@kelpie/rules/invoice';
 import { formatCents } from '@kelpie/rules/money';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { settleTicket } from '../account/settleTicket.js';
 import { setTimeEntriesInvoice, updateInvoice } from './invoiceQueries.js';
 
@@ -23,6 +24,7 @@ export async function voidInvoice(context, ticket, invoice, reason) {
     voidReason: reason,
   });
   await setTimeEntriesInvoice(db, invoice.lines, null);
+  await withdrawDocumentMail(db, invoice, 'The invoice was voided.');
   await settleTicket(context, ticket.id);
   await recordAuditEvent(
     context,

@@ -6,6 +6,7 @@ import {
   getReversalError,
 } from '@kelpie/rules/payment';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { settleTicket } from '../account/settleTicket.js';
 import { getBusinessDate } from '../businessDate.js';
 import { insertRefund, updatePayment } from './paymentQueries.js';
@@ -27,6 +28,7 @@ export async function reversePayment(context, ticket, payment, reason) {
     reversedBy: user.id,
     reversalReason: reason,
   });
+  await withdrawDocumentMail(db, payment, 'The payment was reversed.');
   await settleTicket(context, ticket.id);
   await recordAuditEvent(
     context,

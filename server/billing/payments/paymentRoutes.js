@@ -14,7 +14,7 @@ import { findPayment } from './paymentQueries.js';
 import { queueReceiptMail } from './receiptMail.js';
 import { recordPayment } from './recordPayment.js';
 
-export const paymentParamsSchema = idParamsSchema.extend({
+const paymentParamsSchema = idParamsSchema.extend({
   paymentId: idSchema,
 });
 

@@ -24,6 +24,16 @@ export const updateInvoiceDraft =
     return draft;
   };
 
+/** Fills an empty draft with a void invoice's typed lines. Its time is on offer again by itself. */
+export const copyInvoiceToDraft =
+  ({ ticketId, lines }) =>
+  async (dispatch, getState) => {
+    if (selectInvoiceDraft(getState(), ticketId).lines.length === 0) {
+      const typedLines = lines.filter(line => !line.timeEntryId);
+      await dispatch(updateInvoiceDraft(ticketId, { lines: typedLines }));
+    }
+  };
+
 export function removeInvoiceDraft(ticketId) {
   return saveLocalRecord(getInvoiceDraftName(ticketId), null);
 }

@@ -67,6 +67,18 @@ test('voiding a part-paid invoice turns its payment into credit', async () => {
   assert.equal((await getAccount(admin, ticket)).creditCents, 50_00);
 });
 
+test('a voided invoice’s undelivered email is never sent, even on Retry', async () => {
+  const ticket = await createAssignedTicket();
+  await voidInvoice(technician, await issueInvoice(technician, ticket));
+  const { messages } = await getAccount(technician, ticket);
+  await technician.post(
+    `/tickets/${ticket.id}/messages/${messages[0].id}/retry`,
+    {},
+  );
+
+  assert.deepEqual(await deliverMails(ticket), []);
+});
+
 test('a paid invoice cannot be voided', async () => {
   const { invoice } = await createPaidTicket();
 
@@ -219,6 +231,16 @@ test('a reversed payment has no receipt', async () => {
     undefined,
     'payment_not_received',
   );
+});
+
+test('a reversed payment’s undelivered receipt is never sent', async () => {
+  const ticket = await createAssignedTicket();
+  const payment = await recordCash(admin, ticket, 50_00, {
+    emailReceipt: true,
+  });
+  await reversePayment(admin, payment);
+
+  assert.deepEqual(await deliverMails(ticket), []);
 });
 
 test('a technician cannot reverse another user’s payment', async () => {

@@ -93,10 +93,16 @@ function assertOfflineSettlement(previousTicket, ticket) {
 }
 
 async function assertDocuments(admin, ticket, model) {
-  await server.runJobs();
-  for (const invoice of model.invoices.filter(({ isVoid }) => !isVoid)) {
-    await admin.post(`${getInvoicePath(invoice)}/email`);
-    const mail = (await deliverMails(ticket)).at(-1);
+  const invoices = model.invoices.filter(({ isVoid }) => !isVoid);
+  const messages = await Promise.all(
+    invoices.map(invoice => admin.post(`${getInvoicePath(invoice)}/email`)),
+  );
+  const mails = await deliverMails(ticket);
+
+  for (const [index, invoice] of invoices.entries()) {
+    const mail = mails.find(
+      ({ messageId }) => messageId === messages[index].providerMessageId,
+    );
     const expectedTotals = getExpectedTotals(ticket, invoice);
 
     assert.deepEqual(parseTotals(mail.text), expectedTotals);

@@ -182,7 +182,7 @@ test('queued cash is accepted on a deleted ticket, and emails nobody', async () 
 
 test('cash is recorded when its receipt has no address to go to', async () => {
   const ticket = await createAssignedTicket({
-    customer: { email: '' },
+    customer: { email: '', phone: '0491 570 156' },
   });
   const payment = await recordCash(technician, ticket, 20_00, {
     emailReceipt: true,

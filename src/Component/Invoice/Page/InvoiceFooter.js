@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { getPdfFile } from '../../../API/BillingAPI';
 import OptionSheet from '../../../Control/OptionSheet';
+import { copyInvoiceToDraft } from '../../../Controller/Billing/invoiceDraft';
 import { shareServerFile } from '../../../Controller/Files/serverFiles';
 import MarkResolvedButton from '../../Payment/Control/MarkResolvedButton';
 import ButtonRow from '../Control/ButtonRow';
@@ -21,6 +22,16 @@ const InvoiceFooter = ({ ticket, invoice }) => {
       invoiceId: invoice.id,
       tab,
     });
+
+  const startReplacement = async () => {
+    await dispatch(copyInvoiceToDraft(invoice));
+    openPaymentTab('invoice');
+  };
+
+  const primaryButtons = {
+    sent: { title: 'Record payment', onPress: () => setIsChoosingMethod(true) },
+    void: { title: 'Invoice again', onPress: startReplacement },
+  };
 
   const methodOptions = [
     ['bank_transfer', 'bank-outline', setBankMethod],
@@ -42,12 +53,7 @@ const InvoiceFooter = ({ ticket, invoice }) => {
           onPress: () =>
             dispatch(shareServerFile(getPdfFile('invoices', invoice))),
         }}
-        primary={
-          invoice.status === 'sent' && {
-            title: 'Record payment',
-            onPress: () => setIsChoosingMethod(true),
-          }
-        }
+        primary={primaryButtons[invoice.status]}
       />
       <OptionSheet
         title="How did the customer pay?"
