@@ -41,10 +41,16 @@ function toRuleError(error) {
   return errors.internal();
 }
 
-export function sendError(error, request, reply) {
-  const { statusCode, code, message } = toRuleError(error);
-  if (statusCode >= 500) {
+/** The RuleError to answer with. A server fault is also logged. */
+export function reportError(error, request) {
+  const ruleError = toRuleError(error);
+  if (ruleError.statusCode >= 500) {
     request.log.error({ err: error }, 'Request failed');
   }
+  return ruleError;
+}
+
+export function sendError(error, request, reply) {
+  const { statusCode, code, message } = reportError(error, request);
   reply.code(statusCode).type('application/json').send({ code, message });
 }
