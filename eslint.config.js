@@ -1,5 +1,6 @@
 const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
 const UNSHIPPED = ['dev', 'test', 'bench', 'scripts'];
@@ -29,8 +30,14 @@ module.exports = [
   js.configs.recommended,
   ...reactNativeConfig,
   {
+    plugins: { import: importPlugin },
+    settings: { 'import/ignore': ['node_modules/(?!@kelpie/)'] },
     rules: {
       curly: 'error',
+      // Metro turns a missing export into undefined, which fails only when it is used.
+      'import/default': 'error',
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
