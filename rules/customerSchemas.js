@@ -12,7 +12,7 @@ export const siteFields = {
   suburb: createTextSchema(100).optional(),
 };
 
-export const customerSchema = z.object({
+const customerSchema = z.object({
   name: createTextSchema(200, 'Enter the customer’s name'),
   email: emailOrEmptySchema.optional(),
   phone: createTextSchema(40)
