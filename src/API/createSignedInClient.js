@@ -8,6 +8,22 @@ function createSignedOutError() {
   });
 }
 
+async function postRefresh(client, refreshToken) {
+  try {
+    return await client.request({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken },
+    });
+  } catch (error) {
+    // A 503 pauses the outbox, where a 400 or 500 would be blamed on the caller's own request.
+    const { status, code, message } = error;
+    throw status === 0 || status === 401
+      ? error
+      : new ApiError({ status: 503, code, message });
+  }
+}
+
 /**
  * Adds one sign-in's tokens to `client`. A 401 gets one silent refresh, and a
  * refused refresh calls `onExpired`. After `close()` nothing is sent or
@@ -32,13 +48,7 @@ export function createSignedInClient(client, options) {
     if (!refreshToken) {
       throw createSignedOutError();
     }
-    const tokens = await runWhileOpen(() =>
-      client.request({
-        method: 'POST',
-        url: '/auth/refresh',
-        data: { refreshToken },
-      }),
-    );
+    const tokens = await runWhileOpen(() => postRefresh(client, refreshToken));
     // Saved before use: the server retires the old token once the new one is used.
     await keychain.setRefreshToken(tokens.refreshToken);
     accessToken = tokens.accessToken;
@@ -66,7 +76,10 @@ export function createSignedInClient(client, options) {
       if (error.status !== 401) {
         throw error;
       }
-      return attempt(await getAccessToken(token));
+      // A token from another request's refresh may have expired too, so it is not this request's one refresh.
+      return token === accessToken
+        ? attempt(await getAccessToken(token))
+        : attemptWithRefresh(action);
     }
   }
 

@@ -1,5 +1,5 @@
 import { lastSeenSlice } from '../Redux/recordSlices';
-import { changeCache } from './recordWrites';
+import { changeRecoverableRecords } from './recordWrites';
 
 const MAX_RESPONSE_COUNT = 60;
 
@@ -20,5 +20,5 @@ export const saveLastSeen =
             saved: { [key]: data },
             removedKeys: otherKeys.slice(0, 1 - MAX_RESPONSE_COUNT),
           };
-    await dispatch(changeCache(session, lastSeenSlice, change));
+    await dispatch(changeRecoverableRecords(session, lastSeenSlice, change));
   };

@@ -1,19 +1,19 @@
 import { storageStateChanged } from '../Redux/syncSlice';
 
-// The records of all `sliceChanges` are saved in one storage transaction.
-async function writeToStorage({ storage, prefixes }, sliceChanges) {
+/** The `[storageKey, record]` writes of a change. An undefined record is a removal. */
+function listWrites({ prefixes }, slice, { saved = {}, removedKeys = [] }) {
+  return [...removedKeys.map(key => [key]), ...Object.entries(saved)].map(
+    ([key, record]) => [prefixes[slice.name] + key, record],
+  );
+}
+
+// The records are saved in one transaction, and nothing is removed unless that succeeds.
+async function applyWrites({ storage }, writes) {
   await storage.writeRecords(
-    sliceChanges.flatMap(([slice, { saved = {} }]) =>
-      Object.entries(saved).map(([key, record]) => [
-        prefixes[slice.name] + key,
-        record,
-      ]),
-    ),
+    writes.filter(([, record]) => record !== undefined),
   );
   await storage.removeRecords(
-    sliceChanges.flatMap(([slice, { removedKeys = [] }]) =>
-      removedKeys.map(key => prefixes[slice.name] + key),
-    ),
+    writes.filter(([, record]) => record === undefined).map(([key]) => key),
   );
 }
 
@@ -21,36 +21,60 @@ async function writeToStorage({ storage, prefixes }, sliceChanges) {
  * Applies each `[slice, { saved, removedKeys }]` to the unsent work. Storage comes
  * first, so nothing is shown as saved unless it is. Rejects with a StorageError.
  */
-export const changeWorkSlices = (session, sliceChanges) => async dispatch => {
-  await writeToStorage(session, sliceChanges);
-  if (session.isOpen) {
-    for (const [slice, change] of sliceChanges) {
-      dispatch(slice.actions.recordsChanged(change));
+export const changeWorkSlices = (session, sliceChanges) => dispatch =>
+  session.storageLock.runExclusive(async () => {
+    const writes = sliceChanges.flatMap(([slice, change]) =>
+      listWrites(session, slice, change),
+    );
+    await applyWrites(session, writes);
+    writes.forEach(([key]) => session.deferredWrites.delete(key));
+
+    if (session.isOpen) {
+      for (const [slice, change] of sliceChanges) {
+        dispatch(slice.actions.recordsChanged(change));
+      }
     }
-  }
-};
+  });
 
 export const changeWork = (session, slice, change) =>
   changeWorkSlices(session, [[slice, change]]);
 
 /**
- * Applies `{ saved, removedKeys }` to a slice of the cache. The server holds
- * this data too, so a full disk is reported and stops neither sends nor syncs.
+ * Stores `newWrites` along with those that a full disk deferred. Resolves to
+ * whether they are stored; if not, they are deferred to the next call.
  */
-export const changeCache =
-  (session, slice, change) => async (dispatch, getState) => {
-    if (!session.isOpen) {
-      return;
-    }
-    dispatch(slice.actions.recordsChanged(change));
+export const flushWrites =
+  (session, newWrites = []) =>
+  (dispatch, getState) =>
+    session.storageLock.runExclusive(async () => {
+      if (!session.isOpen) {
+        return false;
+      }
+      const { deferredWrites } = session;
+      newWrites.forEach(([key, record]) => deferredWrites.set(key, record));
 
-    let isStorageFull = false;
-    try {
-      await writeToStorage(session, [[slice, change]]);
-    } catch {
-      isStorageFull = true;
+      let isStorageFull = false;
+      try {
+        await applyWrites(session, [...deferredWrites]);
+        deferredWrites.clear();
+      } catch {
+        isStorageFull = true;
+      }
+      if (isStorageFull !== getState().sync.isStorageFull) {
+        dispatch(storageStateChanged(isStorageFull));
+      }
+      return !isStorageFull;
+    });
+
+/**
+ * Applies `{ saved, removedKeys }` that the server can give again: the cache, or
+ * the outcome of a send. A full disk is reported, and stops neither sends nor
+ * syncs. Resolves to whether the change is in storage.
+ */
+export const changeRecoverableRecords =
+  (session, slice, change) => dispatch => {
+    if (session.isOpen) {
+      dispatch(slice.actions.recordsChanged(change));
     }
-    if (isStorageFull !== getState().sync.isStorageFull) {
-      dispatch(storageStateChanged(isStorageFull));
-    }
+    return dispatch(flushWrites(session, listWrites(session, slice, change)));
   };

@@ -2,50 +2,73 @@ import { operations } from '../../API/Outbox/operations';
 import {
   selectFailedItems,
   selectOutboxItems,
-  selectTicketCreation,
 } from '../../Redux/outboxSelectors';
 import { syncRequested } from '../../Redux/syncSlice';
-import { removeItems, saveItems } from './itemStorage';
+import { selectTicket } from '../../Redux/ticketSelectors';
+import { allocateSequence, removeItems, saveItem } from './itemStorage';
 
-function resetItem(state, item) {
+/** Whether `item` needs the ticket or the time entry that `creation` creates. */
+function dependsOn(item, creation) {
+  const createdId = creation.body.id;
+  return (
+    item.id !== creation.id &&
+    createdId !== undefined &&
+    [item.ticketId, item.meta.entry?.id].includes(createdId)
+  );
+}
+
+export const selectDependentItems = (state, creation) =>
+  selectOutboxItems(state).filter(item => dependsOn(item, creation));
+
+function resetItem(state, session, item) {
   const { rebaseBody } = operations[item.type];
   return {
     ...item,
-    body: rebaseBody?.(item.body, state.ticket[item.ticketId]) ?? item.body,
     state: 'waiting',
     error: null,
     serverErrorCount: 0,
+    // A rebased item applies to the ticket as the user now sees it, so it is sent last.
+    ...(rebaseBody && {
+      body: rebaseBody(item.body, selectTicket(state, item.ticketId)),
+      sequence: allocateSequence(session),
+    }),
   };
 }
 
-/** Queues a failed item again. The items of a ticket that was never created go together. */
-export const retryItem =
-  item =>
-  async (dispatch, getState, { session }) => {
-    const state = getState();
-    const isTicketUnsent = Boolean(selectTicketCreation(state, item.ticketId));
-    const items = selectFailedItems(state).filter(
-      ({ id, ticketId }) =>
-        id === item.id || (isTicketUnsent && ticketId === item.ticketId),
-    );
+function selectRelatedFailures(state, chosenItems) {
+  const failedItems = selectFailedItems(state);
+  const requiredItems = failedItems.filter(item =>
+    chosenItems.some(
+      chosen => chosen.id === item.id || dependsOn(chosen, item),
+    ),
+  );
+  return failedItems.filter(item =>
+    requiredItems.some(
+      required => required === item || dependsOn(item, required),
+    ),
+  );
+}
 
-    await dispatch(
-      saveItems(
-        session,
-        items.map(failedItem => resetItem(state, failedItem)),
-      ),
-    );
-    dispatch(syncRequested());
-  };
+/** Queues failed items again, with the failed items that they need or that need them. */
+export const retryItems =
+  chosenItems =>
+  (dispatch, getState, { session }) =>
+    session.queueLock.runExclusive(async () => {
+      // One at a time, so that each is rebased on the ones before it.
+      for (const item of selectRelatedFailures(getState(), chosenItems)) {
+        await dispatch(saveItem(session, resetItem(getState(), session, item)));
+      }
+      dispatch(syncRequested());
+    });
 
-/** Removes a failed item for good. Discarding a new ticket discards everything on it. */
+/** Permanently removes a failed item and the items that depend on it. */
 export const discardItem =
   item =>
-  (dispatch, getState, { session }) => {
-    const items = operations[item.type].createsTicket
-      ? selectOutboxItems(getState()).filter(
-          ({ ticketId }) => ticketId === item.ticketId,
-        )
-      : [item];
-    return dispatch(removeItems(session, items));
-  };
+  (dispatch, getState, { session }) =>
+    session.queueLock.runExclusive(async () => {
+      // An item that was retried in the meantime may already be in flight.
+      if (getState().outbox[item.id]?.state === 'failed') {
+        const dependentItems = selectDependentItems(getState(), item);
+        await dispatch(removeItems(session, [item, ...dependentItems]));
+      }
+    });

@@ -1,13 +1,26 @@
 import { operations } from '../../API/Outbox/operations';
 import { localRecordSlice, outboxSlice } from '../../Redux/recordSlices';
-import { changeWork, changeWorkSlices } from '../recordWrites';
+import {
+  changeRecoverableRecords,
+  changeWork,
+  changeWorkSlices,
+} from '../recordWrites';
 
-export function saveItems(session, items, localRecords = {}) {
-  const saved = Object.fromEntries(items.map(item => [item.id, item]));
+/** Returns the next position in the queue. */
+export function allocateSequence(session) {
+  session.lastSequence += 1;
+  return session.lastSequence;
+}
+
+export function saveItem(session, item, localRecords = {}) {
   return changeWorkSlices(session, [
-    [outboxSlice, { saved }],
+    [outboxSlice, { saved: { [item.id]: item } }],
     [localRecordSlice, { saved: localRecords }],
   ]);
+}
+
+function releaseItem(session, item) {
+  return operations[item.type].releaseItem?.(item, session);
 }
 
 export const removeItems = (session, items) => async dispatch => {
@@ -15,6 +28,22 @@ export const removeItems = (session, items) => async dispatch => {
   await dispatch(changeWork(session, outboxSlice, { removedKeys }));
 
   for (const item of items) {
-    await operations[item.type].releaseItem?.(item, session);
+    await releaseItem(session, item);
+  }
+};
+
+export function saveSendFailure(session, item) {
+  return changeRecoverableRecords(session, outboxSlice, {
+    saved: { [item.id]: item },
+  });
+}
+
+export const removeSentItem = (session, item) => async dispatch => {
+  const isStored = await dispatch(
+    changeRecoverableRecords(session, outboxSlice, { removedKeys: [item.id] }),
+  );
+  // An item that is still in storage is sent again after a restart, and needs its file.
+  if (isStored) {
+    await releaseItem(session, item);
   }
 };

@@ -1,22 +1,20 @@
 import { operations } from '../../API/Outbox/operations';
 import { generateId } from '../../Core/generateId';
-import { selectOutboxItems } from '../../Redux/outboxSelectors';
 import { selectCurrentUser } from '../../Redux/selectors';
 import { syncRequested } from '../../Redux/syncSlice';
 import { selectTicket } from '../../Redux/ticketSelectors';
-import { saveItems } from './itemStorage';
+import { allocateSequence, saveItem } from './itemStorage';
 
 // Stored with each item, so a later release can tell which format it is reading.
 const ITEM_VERSION = 1;
 
-function buildItem(state, { type, ticketId = null, body, meta = {} }) {
+function buildItem(state, session, { type, ticketId = null, body, meta = {} }) {
   const ticket = selectTicket(state, ticketId);
-  const [lastItem] = selectOutboxItems(state).slice(-1);
 
   const item = {
     version: ITEM_VERSION,
     id: generateId(),
-    sequence: (lastItem?.sequence ?? 0) + 1,
+    sequence: allocateSequence(session),
     type,
     ticketId,
     // The ticket may leave the phone while the item is still listed.
@@ -47,8 +45,8 @@ export const queueOperation =
   operation =>
   (dispatch, getState, { session }) =>
     session.queueLock.runExclusive(async () => {
-      const item = buildItem(getState(), operation);
-      await dispatch(saveItems(session, [item], operation.localRecords));
+      const item = buildItem(getState(), session, operation);
+      await dispatch(saveItem(session, item, operation.localRecords));
       dispatch(syncRequested());
       return item;
     });

@@ -7,7 +7,7 @@ import {
 import { itemRefused } from '../../Redux/syncSlice';
 import { STALE_REVISION, storeTickets } from '../Sync/ticketCache';
 import { saveLastSeen } from '../lastSeen';
-import { removeItems, saveItems } from './itemStorage';
+import { removeSentItem, saveSendFailure } from './itemStorage';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -16,10 +16,18 @@ const TICKET_NOT_CREATED = {
   message: 'The new ticket that this belongs to couldn’t be saved',
 };
 
+function selectRequiredCreation(state, item) {
+  return operations[item.type].createsTicket
+    ? undefined
+    : selectTicketCreation(state, item.ticketId);
+}
+
 function markFailed(session, item, { code, message }) {
-  return saveItems(session, [
-    { ...item, state: 'failed', error: { code, message } },
-  ]);
+  return saveSendFailure(session, {
+    ...item,
+    state: 'failed',
+    error: { code, message },
+  });
 }
 
 // The response is stored before the item is removed, so a kill in between only repeats the send.
@@ -40,7 +48,7 @@ const completeItem =
         saveLastSeen(key, applyResponse(getState().lastSeen[key], response)),
       );
     }
-    await dispatch(removeItems(session, [item]));
+    await dispatch(removeSentItem(session, item));
   };
 
 // Rethrows a failure that every other item would meet too, which pauses the lane.
@@ -50,7 +58,7 @@ const handleFailure = (session, item, error) => async dispatch => {
   }
   const serverErrorCount = item.serverErrorCount + 1;
   if (error.status === 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
-    await dispatch(saveItems(session, [{ ...item, serverErrorCount }]));
+    await dispatch(saveSendFailure(session, { ...item, serverErrorCount }));
     return;
   }
   await dispatch(markFailed(session, item, error));
@@ -88,18 +96,17 @@ export const sendLane =
       selectWaitingItems(getState()).find(
         item =>
           Boolean(operations[item.type].isUpload) === isUpload &&
-          !blockedTicketIds.has(item.ticketId),
+          !blockedTicketIds.has(item.ticketId) &&
+          selectRequiredCreation(getState(), item)?.state !== 'waiting',
       );
 
     let attemptCount = 0;
     for (let item = findNextItem(); item; item = findNextItem()) {
-      const creation = selectTicketCreation(getState(), item.ticketId);
-
-      if (!creation || creation.id === item.id) {
+      if (selectRequiredCreation(getState(), item)?.state === 'failed') {
+        await dispatch(markFailed(session, item, TICKET_NOT_CREATED));
+      } else {
         attemptCount += 1;
         await dispatch(sendItem(session, item));
-      } else if (creation.state === 'failed') {
-        await dispatch(markFailed(session, item, TICKET_NOT_CREATED));
       }
       if (getState().outbox[item.id]?.state === 'waiting') {
         blockedTicketIds.add(item.ticketId);

@@ -37,27 +37,35 @@ async function clearCache(storage, keptPrefix) {
   );
 }
 
+export function removeStoredUser(storage) {
+  return storage.removeRecords([`${DEVICE_PREFIX}user`]);
+}
+
+// Each step runs even if another fails, and a signed-out start repeats them all.
+function eraseSignIn({ storage, services }) {
+  return Promise.allSettled([
+    removeStoredUser(storage),
+    services.keychain.clearRefreshToken(),
+    clearCache(storage),
+    clearFileCache(services.files),
+  ]);
+}
+
 /** Ends the sign-in on this phone and clears the cache. Unsent work stays in storage. */
 export const closeSession =
   ({ wasExpired }) =>
   async (dispatch, _getState, runtime) => {
-    const { session, storage, services } = runtime;
+    const { session } = runtime;
     if (!session?.isOpen) {
       return;
     }
     session.isOpen = false;
     session.client.close();
 
-    try {
-      await storage.removeRecords([`${DEVICE_PREFIX}user`]);
-      await services.keychain.clearRefreshToken();
-      await clearCache(storage);
-      await clearFileCache(services.files);
-    } finally {
-      dispatch(sessionClosed({ wasExpired }));
-      dispatch(deviceSettingsChanged({ user: null }));
-      dispatch(serverApi.util.resetApiState());
-    }
+    await eraseSignIn(runtime);
+    dispatch(sessionClosed({ wasExpired }));
+    dispatch(deviceSettingsChanged({ user: null }));
+    dispatch(serverApi.util.resetApiState());
   };
 
 /** Loads the stored records of `user`. It makes no request, so it works offline. */
@@ -74,6 +82,8 @@ export const openSession =
         await storage.readRecords(prefixes[name]),
       ]),
     );
+    const records = Object.fromEntries(recordEntries);
+    const sequences = Object.values(records.outbox).map(item => item.sequence);
 
     runtime.session = {
       isOpen: true,
@@ -81,6 +91,8 @@ export const openSession =
       services,
       prefixes,
       temporaryPassword,
+      lastSequence: Math.max(0, ...sequences),
+      deferredWrites: new Map(),
       client: createSignedInClient(dispatch(createServerClient()), {
         accessToken,
         keychain: services.keychain,
@@ -90,22 +102,26 @@ export const openSession =
       syncLock: new Mutex(),
       uploadLock: new Mutex(),
       queueLock: new Mutex(),
+      storageLock: new Mutex(),
       // Held between copying a file and queueing it, when it would look orphaned.
       fileLock: new Mutex(),
       downloads: {},
       timerLock: new Mutex(),
     };
-    dispatch(sessionOpened(Object.fromEntries(recordEntries)));
+    dispatch(sessionOpened(records));
   };
 
 /** Restores the installation's settings and its sign-in, if it has one. */
-export const restoreSession = () => async (dispatch, getState) => {
+export const restoreSession = () => async (dispatch, getState, runtime) => {
   try {
     await dispatch(loadDeviceSettings());
     const { user } = getState().device;
-    await dispatch(
-      user ? openSession(user) : sessionClosed({ wasExpired: false }),
-    );
+    if (user) {
+      await dispatch(openSession(user));
+    } else {
+      await eraseSignIn(runtime);
+      dispatch(sessionClosed({ wasExpired: false }));
+    }
   } catch (error) {
     console.error('Failed to read the stored session', error);
     dispatch(startFailed());

@@ -5,6 +5,7 @@ import {
   closeSession,
   createServerClient,
   openSession,
+  removeStoredUser,
 } from './sessionLifecycle';
 
 /** Checks `{ email, password }`, has a code emailed, and resolves to the challenge's id. */
@@ -29,7 +30,7 @@ export const forgetCredentials = () => (_dispatch, _getState, runtime) => {
 
 export const verifySignInCode =
   ({ challengeId, code }) =>
-  async (dispatch, _getState, { services, credentials }) => {
+  async (dispatch, _getState, { services, storage, credentials }) => {
     const { accessToken, refreshToken, user } = await postVerification(
       dispatch(createServerClient()),
       { challengeId, code, deviceName: services.config.deviceName },
@@ -38,6 +39,8 @@ export const verifySignInCode =
       ? credentials.password
       : null;
 
+    // A user that a failed sign-out left in storage must never get this token.
+    await removeStoredUser(storage);
     await services.keychain.setRefreshToken(refreshToken);
     await dispatch(saveDeviceSettings({ user, lastEmail: user.email }));
     await dispatch(openSession(user, accessToken, temporaryPassword));

@@ -3,7 +3,7 @@ import { computeSyncDigest } from '@kelpie/rules/syncDigest';
 import { fetchTicket, postSync } from '../../API/SyncAPI';
 import { listSlice } from '../../Redux/recordSlices';
 import { selectCurrentUser, selectHasSynced } from '../../Redux/selectors';
-import { changeCache } from '../recordWrites';
+import { changeRecoverableRecords } from '../recordWrites';
 import { STALE_REVISION, storeTickets } from './ticketCache';
 
 // Up to this many single fetches cost less than uploading every held revision.
@@ -61,7 +61,9 @@ export const pullChanges = session => async (dispatch, getState) => {
     );
     await dispatch(storeTickets(session, [...changed, ...archived], removed));
     if (Object.keys(lists).length > 0) {
-      await dispatch(changeCache(session, listSlice, { saved: lists }));
+      await dispatch(
+        changeRecoverableRecords(session, listSlice, { saved: lists }),
+      );
     }
     hasMore = more;
   }

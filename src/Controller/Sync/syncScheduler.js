@@ -7,7 +7,7 @@ import {
   syncFinished,
   syncRequested,
 } from '../../Redux/syncSlice';
-import { sendUploads, synchronize } from './synchronize';
+import { synchronizeAndUpload } from './synchronize';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -22,12 +22,9 @@ export const startSyncScheduler =
     let retryTimer;
     let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
-    async function runSync() {
+    function runSync() {
       clearTimeout(retryTimer);
-      await dispatch(synchronize());
-      if (selectIsOnline(getState())) {
-        await dispatch(sendUploads());
-      }
+      dispatch(synchronizeAndUpload());
     }
 
     function scheduleRetry({ payload: errorMessage }) {

@@ -1,6 +1,8 @@
 import { invalidateServerData } from '../../API/serverApi';
+import { selectIsOnline } from '../../Redux/selectors';
 import { syncFinished } from '../../Redux/syncSlice';
 import { sendLane } from '../Outbox/sendLane';
+import { flushWrites } from '../recordWrites';
 import { pullChanges, pullTicket } from './pullChanges';
 
 /**
@@ -14,6 +16,7 @@ export const synchronize =
     session.waitingSync ??= session.syncLock.runExclusive(async () => {
       session.waitingSync = null;
       try {
+        await dispatch(flushWrites(session));
         await dispatch(sendLane(session, { isUpload: false }));
         await dispatch(pullChanges(session));
         dispatch(invalidateServerData());
@@ -44,6 +47,14 @@ export const sendUploads =
       dispatch(syncFinished(session.isOpen ? error.message : null));
     }
   };
+
+/** Resolves after `synchronize`, and leaves the uploads running. Never rejects. */
+export const synchronizeAndUpload = () => async (dispatch, getState) => {
+  await dispatch(synchronize());
+  if (selectIsOnline(getState())) {
+    dispatch(sendUploads());
+  }
+};
 
 /** Fetches one ticket into the cache. Rejects with an ApiError. */
 export const refreshTicket =

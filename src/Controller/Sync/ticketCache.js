@@ -2,7 +2,7 @@ import { isInWorkingSet } from '@kelpie/rules/permissions';
 import { selectOutboxItems } from '../../Redux/outboxSelectors';
 import { ticketSlice } from '../../Redux/recordSlices';
 import { selectCurrentUser } from '../../Redux/selectors';
-import { changeCache } from '../recordWrites';
+import { changeRecoverableRecords } from '../recordWrites';
 
 // Tickets outside the working set: closed ones, and an admin's view of others'.
 const MAX_ARCHIVED_TICKET_COUNT = 50;
@@ -41,5 +41,7 @@ export const storeTickets =
       ...findEvictedIds(getState(), saved),
     ].filter(id => !(id in saved));
 
-    await dispatch(changeCache(session, ticketSlice, { saved, removedKeys }));
+    await dispatch(
+      changeRecoverableRecords(session, ticketSlice, { saved, removedKeys }),
+    );
   };
