@@ -31,6 +31,7 @@ import SavedReplyScreen from './Component/Reply/SavedReplyScreen';
 import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
 import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
 import SignInScreen from './Component/SignIn/SignInScreen';
+import SyncScreen from './Component/Sync/SyncScreen';
 import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
 import EditTicketScreen from './Component/TicketForm/EditTicketScreen';
 import NewTicketScreen from './Component/TicketForm/NewTicketScreen';
@@ -112,6 +113,7 @@ const USER_SCREENS = {
   // Notifications and sync
   Notifications: NotificationListScreen,
   NotificationSettings: NotificationSettingsScreen,
+  Sync: SyncScreen,
 };
 
 const ADMIN_SCREENS = {

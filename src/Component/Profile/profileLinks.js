@@ -25,7 +25,7 @@ export const PROFILE_SECTIONS = [
         title: 'Notification settings',
         route: 'NotificationSettings',
       },
-      // Sync
+      { icon: 'sync', title: 'Sync', route: 'Sync' },
     ],
   },
   {
