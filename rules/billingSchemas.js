@@ -13,6 +13,10 @@ export const draftInvoiceSchema = z.object({
     .array(idSchema)
     .max(MAX_LINE_COUNT, `Choose ${MAX_LINE_COUNT} time entries or fewer`)
     .default([]),
+  partIds: z
+    .array(idSchema)
+    .max(MAX_LINE_COUNT, `Choose ${MAX_LINE_COUNT} parts or fewer`)
+    .default([]),
   lines: linesSchema.default([]),
 });
 

@@ -10,6 +10,7 @@ import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
 import { scheduleFeature } from './schedule/index.js';
 import { notificationFeature } from './notifications/index.js';
+import { partFeature } from './parts/index.js';
 import { pushFeature } from './push/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
@@ -40,6 +41,7 @@ export const features = [
   attachmentFeature,
   timeFeature,
   scheduleFeature,
+  partFeature,
   billingFeature,
   syncFeature,
   notificationFeature,

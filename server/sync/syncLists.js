@@ -1,5 +1,6 @@
 import { getBusiness } from '../business/businessQueries.js';
 import { listSavedReplies } from '../messages/savedReplyQueries.js';
+import { listPriceItems } from '../parts/priceItemQueries.js';
 import { findUser, listColleagues } from '../users/userQueries.js';
 import { listListRevisions } from './syncQueries.js';
 
@@ -12,6 +13,7 @@ const LIST_LOADERS = {
   colleagues: ({ db }) => listColleagues(db),
   business: ({ db }) => getBusiness(db),
   savedReplies: ({ db }) => listSavedReplies(db),
+  priceItems: ({ db }) => listPriceItems(db),
 };
 
 /** `{ name: { revision, value } }` for each list whose revision is not in `knownLists`. */

@@ -2,6 +2,8 @@ import { attachmentSection } from '../attachments/attachmentQueries.js';
 import { accountSections } from '../billing/account/accountQueries.js';
 import { messageSection } from '../messages/messageQueries.js';
 import { noteSection } from '../notes/noteQueries.js';
+import { partSection } from '../parts/partQueries.js';
+import { quoteSection } from '../quotes/quoteQueries.js';
 import { timeEntrySection } from '../time/timeEntryQueries.js';
 import { eventSection } from './ticketEvents.js';
 
@@ -15,6 +17,8 @@ export const ticketSections = [
   noteSection,
   attachmentSection,
   timeEntrySection,
+  partSection,
+  quoteSection,
   ...accountSections,
   eventSection,
 ];

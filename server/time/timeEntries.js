@@ -4,6 +4,7 @@ import {
   canManageTime,
 } from '@kelpie/rules/timeEntry';
 import { errors } from '../errors.js';
+import { findCoveringInvoiceId } from '../quotes/quoteQueries.js';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
 import { findTicket } from '../tickets/ticketQueries.js';
 import { isEntryApproved } from './approvalQueries.js';
@@ -16,7 +17,7 @@ import {
   updateTimeEntry,
 } from './timeEntryQueries.js';
 
-export function createTimeEntry({ db, user, now }, ticketId, values) {
+export async function createTimeEntry({ db, user, now }, ticketId, values) {
   const entry = {
     billable: ticketId !== null,
     description: '',
@@ -27,7 +28,10 @@ export function createTimeEntry({ db, user, now }, ticketId, values) {
     updatedAt: now,
   };
   assertValidEntry(entry);
-  return insertTimeEntry(db, entry);
+  const invoiceId = entry.billable
+    ? await findCoveringInvoiceId(db, ticketId, entry.start)
+    : null;
+  return insertTimeEntry(db, { ...entry, invoiceId });
 }
 
 /** Locks a ticket and one of its entries. */

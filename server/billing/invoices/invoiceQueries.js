@@ -2,6 +2,7 @@ import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { isAnyOf } from '../../database/expressions.js';
 
 const DRAFT_RETENTION_MS = 7 * DAY_MS;
+const INVOICED_TABLES = ['timeEntries', 'parts', 'quotes'];
 
 const INVOICE_FIELDS = [
   'id',
@@ -69,14 +70,28 @@ export function updateInvoice(db, invoiceId, values) {
     .executeTakeFirstOrThrow();
 }
 
-/** Links the time entries of `lines` to `invoiceId`, or releases them when it is null. */
-export async function setTimeEntriesInvoice(db, lines, invoiceId) {
-  const entryIds = lines.flatMap(line => line.timeEntryId ?? []);
-  await db
-    .updateTable('timeEntries')
-    .set({ invoiceId })
-    .where(isAnyOf('id', entryIds))
-    .execute();
+/** `recordIds` maps names in INVOICED_TABLES to the ids of the rows to link. */
+export async function linkInvoiceRecords(db, invoiceId, recordIds) {
+  for (const table of INVOICED_TABLES) {
+    if (recordIds[table]?.length > 0) {
+      await db
+        .updateTable(table)
+        .set({ invoiceId })
+        .where(isAnyOf('id', recordIds[table]))
+        .execute();
+    }
+  }
+}
+
+export async function releaseInvoiceRecords(db, invoice) {
+  for (const table of INVOICED_TABLES) {
+    await db
+      .updateTable(table)
+      .set({ invoiceId: null })
+      .where('ticketId', '=', invoice.ticketId)
+      .where('invoiceId', '=', invoice.id)
+      .execute();
+  }
 }
 
 export async function deleteAbandonedDrafts({ db, clock }) {

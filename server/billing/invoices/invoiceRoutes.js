@@ -55,7 +55,7 @@ export const invoiceRoutes = [
   {
     method: 'POST',
     url: '/tickets/:id/invoices/:invoiceId/void',
-    summary: 'Void an unpaid invoice and release its time',
+    summary: 'Void an unpaid invoice and release its time, parts and quote',
     access: 'user',
     schema: { params: invoiceParamsSchema, body: reasonSchema },
     async handler(context) {

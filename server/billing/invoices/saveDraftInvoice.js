@@ -6,6 +6,7 @@ import {
   calculateTotals,
   priceLine,
 } from '@kelpie/rules/lineItems';
+import { assertPartNotInvoiced, buildPartLine } from '@kelpie/rules/parts';
 import { getBusiness } from '../../business/businessQueries.js';
 import { errors } from '../../errors.js';
 import { getRecord } from '../account/accountAccess.js';
@@ -30,14 +31,22 @@ export function getInvoiceableEntry(ticket, entryId) {
   return entry;
 }
 
-/** A draft reserves no time and no number, so abandoning it costs nothing. */
+/** A draft reserves no time, part or number, so abandoning it costs nothing. */
 export async function saveDraftInvoice({ db, now }, ticket, input) {
   const business = await getBusiness(db);
   const timeLines = [...new Set(input.timeEntryIds)]
     .map(entryId => getInvoiceableEntry(ticket, entryId))
     .sort((left, right) => Date.parse(left.start) - Date.parse(right.start))
     .map(entry => buildTimeLine(entry, business));
-  const lines = [...timeLines, ...input.lines.map(priceLine)];
+  const parts = [...new Set(input.partIds)].map(partId =>
+    getRecord(ticket.parts, partId, 'part'),
+  );
+  parts.forEach(assertPartNotInvoiced);
+  const lines = [
+    ...timeLines,
+    ...parts.map(buildPartLine),
+    ...input.lines.map(priceLine),
+  ];
 
   assertBusinessSetUp(business, lines);
   assertValidLines(lines);

@@ -1,6 +1,7 @@
 import { RuleError } from '@kelpie/rules/RuleError';
 import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
 import { assertBusinessSetUp } from '@kelpie/rules/invoice';
+import { assertPartNotInvoiced } from '@kelpie/rules/parts';
 import { getBusiness } from '../../business/businessQueries.js';
 import { getRecord } from '../account/accountAccess.js';
 import { settleTicket } from '../account/settleTicket.js';
@@ -8,7 +9,7 @@ import { canEmailAddress } from '../billingMail.js';
 import { takeDocumentNumber } from '../documentNumbers.js';
 import { buildParties } from '../parties.js';
 import { queueInvoiceMail } from './invoiceMail.js';
-import { setTimeEntriesInvoice, updateInvoice } from './invoiceQueries.js';
+import { linkInvoiceRecords, updateInvoice } from './invoiceQueries.js';
 import { getInvoiceableEntry } from './saveDraftInvoice.js';
 
 /** The fields that an invoice would be given if it were issued at `now`. */
@@ -45,9 +46,16 @@ export async function sendInvoice(context, ticket, invoice) {
   const business = await getBusiness(db);
   assertBusinessSetUp(business, invoice.lines);
   assertTimeUnchanged(ticket, invoice);
+  const partIds = invoice.lines.flatMap(line => line.partId ?? []);
+  for (const partId of partIds) {
+    assertPartNotInvoiced(getRecord(ticket.parts, partId, 'part'));
+  }
 
   const issueFields = buildIssueFields(business, ticket, now);
-  await setTimeEntriesInvoice(db, invoice.lines, invoice.id);
+  await linkInvoiceRecords(db, invoice.id, {
+    timeEntries: invoice.lines.flatMap(line => line.timeEntryId ?? []),
+    parts: partIds,
+  });
   await updateInvoice(db, invoice.id, {
     ...issueFields,
     number: await takeDocumentNumber(db, 'INV', issueFields.issueDate),

@@ -4,7 +4,7 @@ import { formatCents } from '@kelpie/rules/money';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { settleTicket } from '../account/settleTicket.js';
-import { setTimeEntriesInvoice, updateInvoice } from './invoiceQueries.js';
+import { releaseInvoiceRecords, updateInvoice } from './invoiceQueries.js';
 
 export async function voidInvoice(context, ticket, invoice, reason) {
   const { db, user, now } = context;
@@ -23,7 +23,7 @@ export async function voidInvoice(context, ticket, invoice, reason) {
     voidedBy: user.id,
     voidReason: reason,
   });
-  await setTimeEntriesInvoice(db, invoice.lines, null);
+  await releaseInvoiceRecords(db, invoice);
   await withdrawDocumentMail(db, invoice, 'The invoice was voided.');
   await settleTicket(context, ticket.id);
   await recordAuditEvent(

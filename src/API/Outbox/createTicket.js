@@ -7,6 +7,8 @@ const EMPTY_SECTIONS = {
   notes: [],
   attachments: [],
   timeEntries: [],
+  parts: [],
+  quotes: [],
   invoices: [],
   adjustmentNotes: [],
   payments: [],

@@ -2,6 +2,7 @@ import { addAttachment } from './addAttachment';
 import { addNote } from './addNote';
 import { createTicket } from './createTicket';
 import { editTicket } from './editTicket';
+import { addPart, removePart } from './partOperations';
 import { recordPayment } from './recordPayment';
 import { correctTime, logTime, removeTime } from './timeOperations';
 
@@ -32,4 +33,6 @@ export const operations = {
   logTime,
   correctTime,
   removeTime,
+  addPart,
+  removePart,
 };
