@@ -1,6 +1,9 @@
 import { createSmtpMailer } from '../server/mail/smtpMailer.js';
 import { readSettings } from '../server/settings.js';
 import { startServer } from '../server/startServer.js';
+import { registerHostedPage } from './cardProcessor/hostedPage.js';
+import { openPaymentFile } from './cardProcessor/paymentFile.js';
+import { startCardProcessor } from './cardProcessor/startCardProcessor.js';
 import { writeCertificate } from './certificate.js';
 import { buildCustomerMail, postInboundMail } from './mail/customerMail.js';
 import { startSmtpServer } from './mail/smtpServer.js';
@@ -17,6 +20,12 @@ import { startWebServer } from './web/server.js';
 export async function startStack({ variables, directory, logger, clock, web }) {
   const { certificate, certFile, keyFile } = await writeCertificate(directory);
   const smtp = await startSmtpServer(certificate);
+  const paymentFile = await openPaymentFile(directory);
+  const processor = await startCardProcessor({
+    certificate,
+    clock,
+    payments: paymentFile.payments,
+  });
 
   const settings = readSettings({
     ...variables,
@@ -34,16 +43,24 @@ export async function startStack({ variables, directory, logger, clock, web }) {
     mailer: createSmtpMailer(settings.smtpUrl, {
       trustedCertificate: certificate.cert,
     }),
+    cardProcessor: processor.adapter,
   });
 
   const webServer = await startWebServer({
     ...web,
     apiUrl: server.url,
     apiCertificate: certificate.cert,
+    async registerRoutes(app) {
+      // A browser would warn about the stand-in processor's own certificate.
+      await app.register(registerHostedPage, { processor });
+      await web.registerRoutes?.(app);
+    },
   });
   const { url } = webServer;
   // Links must lead to the web server, whose port is known only once it listens.
   settings.publicUrl = url;
+  processor.pageOrigin = url;
+  processor.webhookUrl = `${url}/webhooks/card`;
   await server.startJobWorker();
 
   const sendRawMail = rawMail =>
@@ -56,6 +73,7 @@ export async function startStack({ variables, directory, logger, clock, web }) {
     url,
     services: server.services,
     smtp,
+    processor,
     warmUpBundle: webServer.warmUpBundle,
     sendRawMail,
     sendCustomerMail: async fields =>
@@ -64,6 +82,8 @@ export async function startStack({ variables, directory, logger, clock, web }) {
       await webServer.close();
       await server.close();
       await smtp.stop();
+      await processor.stop();
+      await paymentFile.save();
     },
   };
 }

@@ -63,8 +63,15 @@ export const bankPaymentSchema = z.object({
   reference: createTextSchema(100).optional(),
 });
 
+// The amount is always the invoice's balance.
+const cardPaymentSchema = z.object({
+  id: paymentFields.id,
+  invoiceId: paymentFields.invoiceId,
+  method: z.literal('card'),
+});
+
 export const paymentSchema = z.discriminatedUnion(
   'method',
-  [cashPaymentSchema, bankPaymentSchema],
+  [cashPaymentSchema, bankPaymentSchema, cardPaymentSchema],
   'Choose how the customer paid',
 );

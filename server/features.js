@@ -3,6 +3,7 @@ import { auditFeature } from './audit/index.js';
 import { authFeature } from './auth/index.js';
 import { billingFeature } from './billing/index.js';
 import { businessFeature } from './business/index.js';
+import { cardFeature } from './card/index.js';
 import { customerFeature } from './customers/index.js';
 import { fileFeature } from './files/index.js';
 import { mailFeature } from './mail/index.js';
@@ -43,6 +44,7 @@ export const features = [
   scheduleFeature,
   partFeature,
   billingFeature,
+  cardFeature,
   syncFeature,
   notificationFeature,
   pushFeature,

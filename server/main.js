@@ -1,3 +1,4 @@
+import { createHttpCardProcessor } from './card/httpCardProcessor.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runCommand } from './runCommand.js';
@@ -14,6 +15,8 @@ await runCommand(async () => {
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(settings.smtpUrl, { oauth: settings.mailOAuth }),
+    cardProcessor:
+      settings.cardProcessor && createHttpCardProcessor(settings.cardProcessor),
   });
   await server.startJobWorker();
 

@@ -65,6 +65,7 @@ function getRateLimit(route) {
  * - `allowsTemporaryPassword`: callable before the forced password change.
  * - `streamsBody`: `body` is the unparsed request stream, of any content type.
  *   The handler enforces its own size limit.
+ * - `hasRawBody`: `body` is a Buffer of the exact bytes, for checking a signature.
  * - `requestsPerMinute`: per user, or per IP address on a public route.
  * - `fastifyOptions`: passed to Fastify, such as `compress` or `wsHandler`.
  */
@@ -75,6 +76,14 @@ export function registerRoute(app, services, route) {
     if (route.streamsBody) {
       scope.removeAllContentTypeParsers();
       scope.addContentTypeParser('*', async (_request, stream) => stream);
+    }
+    if (route.hasRawBody) {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser(
+        '*',
+        { parseAs: 'buffer' },
+        async (_request, body) => body,
+      );
     }
     scope.route({
       method: route.method,

@@ -1,5 +1,5 @@
 import { describeSmtpError, isPermanentSmtpError } from '../mail/mailErrors.js';
-import { findTicket } from '../tickets/ticketQueries.js';
+import { writeToTicket } from '../tickets/writeToTicket.js';
 import { buildCustomerMail } from './buildCustomerMail.js';
 import { failMessage } from './failMessage.js';
 import { findDelivery, updateMessage } from './messageQueries.js';
@@ -23,13 +23,6 @@ async function submitMail(services, message, recipients) {
       recipients.map(recipient => ({ recipient, error }))
     );
   }
-}
-
-function writeToTicket(services, ticketId, write) {
-  return services.db.transaction().execute(async db => {
-    const context = { ...services, db, now: services.clock.now() };
-    await write(context, await findTicket(db, ticketId));
-  });
 }
 
 /** A refused To fails the message. A refused CC is only noted on it. */

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { settleAccount } from '@kelpie/rules/account';
 import { getStatusAfterSettlement } from '@kelpie/rules/ticketStatus';
+import { failOutdatedCardPayments } from '../../card/failCardPayment.js';
 import { findTicketDocument } from '../../tickets/ticketDocument.js';
 import { updateTicket } from '../../tickets/updateTicket.js';
 import { updateInvoice } from '../invoices/invoiceQueries.js';
@@ -25,6 +26,7 @@ export async function settleTicket(context, ticketId) {
   for (const { id, status, adjustedCents, paidCents } of changedInvoices) {
     await updateInvoice(context.db, id, { status, adjustedCents, paidCents });
   }
+  await failOutdatedCardPayments(context.db, account);
 
   const status = getStatusAfterSettlement(ticket.status, account.invoices);
   await updateTicket({ ...context, user: undefined }, ticket, { status });

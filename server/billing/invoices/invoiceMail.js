@@ -5,6 +5,7 @@ import {
 } from '@kelpie/rules/documentText';
 import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/invoice';
 import { formatCents } from '@kelpie/rules/money';
+import { addPayUrl } from '../../card/payLinks.js';
 import { queueBillingMail, toMailDetails } from '../billingMail.js';
 import { renderInvoicePdf } from './invoicePdf.js';
 import { buildPaymentInstructions } from './paymentInstructions.js';
@@ -26,6 +27,7 @@ export function buildInvoiceMailContent(invoice) {
       `${formatCents(invoice.balanceCents)} is due by ${formatLongDate(invoice.dueDate)}. ${instructions.text}`,
     ],
     details: [...details, ...instructions.details],
+    button: instructions.url && { label: 'Pay now', url: instructions.url },
   };
 }
 
@@ -38,12 +40,13 @@ export async function queueInvoiceMail(context, ticket, invoice) {
       409,
     );
   }
+  const linkedInvoice = await addPayUrl(context, invoice);
   return queueBillingMail(context, ticket, {
     kind: 'invoice',
     documentId: invoice.id,
     address: getBuyerEmail(ticket, invoice),
     subject: `Tax invoice ${invoice.number} from ${invoice.seller.name}`,
-    content: buildInvoiceMailContent(invoice),
-    files: [await renderInvoicePdf(invoice)],
+    content: buildInvoiceMailContent(linkedInvoice),
+    files: [await renderInvoicePdf(linkedInvoice)],
   });
 }

@@ -1,6 +1,7 @@
 import { draftInvoiceSchema, reasonSchema } from '@kelpie/rules/billingSchemas';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import { getBusiness } from '../../business/businessQueries.js';
+import { addPayUrl } from '../../card/payLinks.js';
 import {
   getVisibleAccount,
   getVisibleInvoice,
@@ -76,10 +77,11 @@ export const invoiceRoutes = [
       const previewFields =
         invoice.status === 'draft' &&
         buildIssueFields(await getBusiness(db), ticket, now);
+      const linkedInvoice = await addPayUrl(context, invoice);
 
       return sendPdf(
         reply,
-        await renderInvoicePdf({ ...invoice, ...previewFields }),
+        await renderInvoicePdf({ ...linkedInvoice, ...previewFields }),
       );
     },
   },

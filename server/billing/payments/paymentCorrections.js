@@ -6,6 +6,7 @@ import {
   getReversalError,
 } from '@kelpie/rules/payment';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { addJob } from '../../jobs/addJob.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { settleTicket } from '../account/settleTicket.js';
 import { getBusinessDate } from '../businessDate.js';
@@ -55,6 +56,9 @@ export async function refundPayment(context, ticket, payment, input) {
     recordedBy: user.id,
     createdAt: now,
   });
+  if (refund.status === 'pending') {
+    await addJob(db, 'send_card_refund', { refundId: refund.id });
+  }
   await settleTicket(context, ticket.id);
   await recordAuditEvent(
     context,

@@ -5,6 +5,7 @@ import {
 } from '@kelpie/rules/billingSchemas';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import { canSeeTicket } from '@kelpie/rules/permissions';
+import { openCardPayment } from '../../card/openCardPayment.js';
 import { errors } from '../../errors.js';
 import { getTicketForQueuedWork } from '../../tickets/ticketAccess.js';
 import { findTicket } from '../../tickets/ticketQueries.js';
@@ -14,7 +15,7 @@ import { findPayment } from './paymentQueries.js';
 import { queueReceiptMail } from './receiptMail.js';
 import { recordPayment } from './recordPayment.js';
 
-const paymentParamsSchema = idParamsSchema.extend({
+export const paymentParamsSchema = idParamsSchema.extend({
   paymentId: idSchema,
 });
 
@@ -22,13 +23,20 @@ export const paymentRoutes = [
   {
     method: 'POST',
     url: '/tickets/:id/payments',
-    summary: 'Record a payment',
+    summary: 'Record a payment, or open a card payment',
     access: 'user',
+    managesTransaction: true,
     requestsPerMinute: 600,
     schema: { params: idParamsSchema, body: paymentSchema },
-    async handler(context) {
-      const ticket = await getTicketForQueuedWork(context, context.params.id);
-      return recordPayment(context, ticket.id, context.body);
+    handler(context) {
+      const { params, body } = context;
+      if (body.method === 'card') {
+        return openCardPayment(context, params.id, body);
+      }
+      return context.runWrite(async writeContext => {
+        const ticket = await getTicketForQueuedWork(writeContext, params.id);
+        return recordPayment(writeContext, ticket.id, body);
+      });
     },
   },
   {

@@ -2,7 +2,7 @@ import { RuleError } from '@kelpie/rules/RuleError';
 import { listPaymentDetails } from '@kelpie/rules/documentText';
 import { formatCents } from '@kelpie/rules/money';
 import { getPayerEmail, isReceivedPayment } from '@kelpie/rules/payment';
-import { queueBillingMail } from '../billingMail.js';
+import { canEmailAddress, queueBillingMail } from '../billingMail.js';
 
 /** Queues a receipt for a payment on a settled `ticket`, and resolves to the Message. */
 export function queueReceiptMail(context, ticket, payment) {
@@ -32,4 +32,14 @@ export function queueReceiptMail(context, ticket, payment) {
       ],
     },
   });
+}
+
+/** Queues a receipt if the payer can be emailed, and never refuses the payment. */
+export async function queueAutomaticReceipt(context, ticket, payment) {
+  if (
+    !ticket.deleted &&
+    canEmailAddress(context, getPayerEmail(ticket, payment))
+  ) {
+    await queueReceiptMail(context, ticket, payment);
+  }
 }

@@ -1,12 +1,10 @@
 import { RuleError } from '@kelpie/rules/RuleError';
-import { getPayerEmail } from '@kelpie/rules/payment';
 import { errors } from '../../errors.js';
 import { settleTicket } from '../account/settleTicket.js';
-import { canEmailAddress } from '../billingMail.js';
 import { getBusinessDate } from '../businessDate.js';
 import { isInvoiceOnTicket } from '../invoices/invoiceQueries.js';
 import { insertPayment } from './paymentQueries.js';
-import { queueReceiptMail } from './receiptMail.js';
+import { queueAutomaticReceipt } from './receiptMail.js';
 
 // A cash payment's date comes from the phone's clock, which must not get money refused.
 function getPaymentDate({ method, paidOn }, today) {
@@ -43,12 +41,8 @@ export async function recordPayment(context, ticketId, input) {
   });
 
   const ticket = await settleTicket(context, ticketId);
-  if (
-    emailReceipt &&
-    !ticket.deleted &&
-    canEmailAddress(context, getPayerEmail(ticket, payment))
-  ) {
-    await queueReceiptMail(context, ticket, payment);
+  if (emailReceipt) {
+    await queueAutomaticReceipt(context, ticket, payment);
   }
   return payment;
 }

@@ -6,6 +6,7 @@ const ICONS_BY_TYPE = {
   new_ticket: 'clipboard-plus-outline',
   mail_failed: 'email-alert-outline',
   mailbox: 'email-alert-outline',
+  card_problem: 'credit-card-remove-outline',
   account_locked: 'lock-alert-outline',
 };
 

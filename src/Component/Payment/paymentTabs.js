@@ -1,3 +1,4 @@
+import CardTab from './Page/CardTab';
 import CashTab from './Page/CashTab';
 import InvoiceTab from './Page/InvoiceTab';
 
@@ -9,6 +10,7 @@ import InvoiceTab from './Page/InvoiceTab';
 export const PAYMENT_TABS = [
   { value: 'invoice', label: 'Invoice', component: InvoiceTab },
   { value: 'cash', label: 'Cash', component: CashTab },
+  { value: 'card', label: 'Card', component: CardTab },
 ];
 
 export function getInitialTab(ticket) {

@@ -12,7 +12,12 @@ export async function startPhones(appUrl) {
   const browser = await launchChromium();
   const pageErrors = [];
 
-  async function openPhone({ signIn, config, ...contextOptions }) {
+  async function openPhone({
+    signIn,
+    config,
+    url = appUrl,
+    ...contextOptions
+  }) {
     const context = await browser.newContext({
       ...PHONE_OPTIONS,
       ...contextOptions,
@@ -32,7 +37,7 @@ export async function startPhones(appUrl) {
       // Fails the test's pending action now, and not at its timeout.
       page.close({ reason: `Uncaught error in the app: ${error.stack}` });
     });
-    await page.goto(appUrl);
+    await page.goto(url);
     return page;
   }
 

@@ -1,8 +1,8 @@
-import { startTestServer } from '../../support/testServer.js';
+import { startServerWithProcessor } from '../../support/cardFixtures.js';
 
 /** A server on which every route can succeed, with one caller for each role. */
 export async function startAccessServer() {
-  const server = await startTestServer();
+  const server = await startServerWithProcessor();
   const callers = {
     nobody: server.anonymous,
     disabled: await server.createUser({ role: 'admin', active: false }),

@@ -5,8 +5,8 @@ import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 /** A server for one test file, whose business settings and clock are reset before each test. */
-export async function startBillingServer() {
-  const server = await startTestServer();
+export async function startBillingServer(startServer = startTestServer) {
+  const server = await startServer();
   const admin = await server.createUser({ role: 'admin' });
   const technician = await server.createUser();
 

@@ -37,6 +37,7 @@ const InvoiceFooter = ({ ticket, invoice }) => {
     ['bank_transfer', 'bank-outline', setBankMethod],
     ['eftpos', 'contactless-payment', setBankMethod],
     ['cash', 'cash-multiple', openPaymentTab],
+    ['card', 'qrcode', openPaymentTab],
   ].map(([method, icon, chooseMethod]) => ({
     label: PAYMENT_METHOD_LABELS[method],
     icon,

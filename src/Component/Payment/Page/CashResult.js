@@ -1,33 +1,15 @@
-import { isLiveInvoice } from '@kelpie/rules/invoice';
 import { formatCents } from '@kelpie/rules/money';
-import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../Control/AppText';
 import Banner from '../../../Control/Banner';
-import Button from '../../../Control/Button';
 import AmountCard from '../../Invoice/Control/AmountCard';
-import InvoiceList from '../Control/InvoiceList';
-import MarkResolvedButton from '../Control/MarkResolvedButton';
-import PaymentFrame from '../Control/PaymentFrame';
+import ResultFrame from '../Control/ResultFrame';
 
 const CashResult = ({ ticket, cash, frame }) => {
-  const navigation = useNavigation();
   const syncState = ticket.payments.find(({ id }) => id === cash.id)?.syncState;
   const amount = formatCents(cash.amountCents);
 
-  const footer = (
-    <>
-      <MarkResolvedButton ticket={ticket} />
-      <Button
-        title="Done"
-        variant="secondary"
-
-        onPress={navigation.goBack}
-      />
-    </>
-  );
-
   return (
-    <PaymentFrame {...frame} footer={footer}>
+    <ResultFrame frame={frame}>
       {syncState === 'failed' ? (
         <Banner
           isInline
@@ -54,13 +36,7 @@ const CashResult = ({ ticket, cash, frame }) => {
           from {formatCents(cash.receivedCents)} received
         </AppText>
       </AmountCard>
-      {!ticket.isUnavailable && (
-        <InvoiceList
-          ticket={ticket}
-          invoices={ticket.invoices.filter(isLiveInvoice)}
-        />
-      )}
-    </PaymentFrame>
+    </ResultFrame>
   );
 };
 
