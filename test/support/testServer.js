@@ -89,9 +89,14 @@ async function runJobs(services, { includeDelayed = false } = {}) {
  * Starts the real server on loopback with its own database. Jobs run only in
  * `runJobs()`, or after `startJobWorker()`. `settings` overrides parsed
  * settings, and other options replace the services of the same name.
+ * `environment`, from `createTestEnvironment`, lets a test fill the database first.
  */
-export async function startTestServer({ settings, ...overrides } = {}) {
-  const environment = await createTestEnvironment();
+export async function startTestServer({
+  environment: preparedEnvironment,
+  settings,
+  ...overrides
+} = {}) {
+  const environment = preparedEnvironment ?? (await createTestEnvironment());
   const server = await startServer({
     settings: { ...readSettings(environment.variables), ...settings },
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
