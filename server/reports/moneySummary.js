@@ -1,0 +1,56 @@
+import { addDays, getWeekStart, toLocalDate } from '@kelpie/rules/businessTime';
+import { INVOICE_AGES, getDueDateRange } from '@kelpie/rules/invoiceAge';
+import { sumCents } from '@kelpie/rules/money';
+import { getBusiness } from '../business/businessQueries.js';
+import { listCashHolders } from './cash/cashQueries.js';
+import { listDailyTakings } from './takingsQueries.js';
+import { priceWork } from './uninvoiced/priceWork.js';
+import { getUninvoicedTotal } from './uninvoiced/uninvoicedQueries.js';
+import { getUnpaidTotal } from './unpaid/unpaidQueries.js';
+
+const TAKINGS_WEEK_COUNT = 8;
+
+function listUnpaidByAge(db, today) {
+  return Promise.all(
+    Object.keys(INVOICE_AGES).map(async age => ({
+      age,
+      ...(await getUnpaidTotal(db, getDueDateRange(age, today))),
+    })),
+  );
+}
+
+/** The current week first. */
+async function listWeeklyTakings(db, today) {
+  const weeks = Array.from({ length: TAKINGS_WEEK_COUNT }, (_, index) => {
+    const from = addDays(getWeekStart(today), -7 * index);
+    return { from, to: addDays(from, 6) };
+  });
+  const days = await listDailyTakings(db, { from: weeks.at(-1).from });
+
+  return weeks.map(({ from, to }) => {
+    const weekDays = days.filter(({ date }) => from <= date && date <= to);
+    return {
+      weekStart: from,
+      cashCents: sumCents(weekDays, 'cashCents'),
+      electronicCents: sumCents(weekDays, 'electronicCents'),
+    };
+  });
+}
+
+export async function getMoneySummary({ db, now }) {
+  const business = await getBusiness(db);
+  const today = toLocalDate(now, business.timeZone);
+  const [unpaid, uninvoiced, takings, cashHolders] = await Promise.all([
+    listUnpaidByAge(db, today),
+    getUninvoicedTotal(db),
+    listWeeklyTakings(db, today),
+    listCashHolders(db),
+  ]);
+
+  return {
+    unpaid,
+    uninvoiced: priceWork(uninvoiced, business),
+    takings,
+    cashHolders,
+  };
+}
