@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   bankPaymentSchema,
   reasonSchema,
+  refundSchema,
   requireEnoughCash,
 } from './billingSchemas.js';
 import { createLineSchema, quantityTextSchema } from './lineItems.js';
@@ -44,7 +45,7 @@ export const bankPaymentFormSchema = bankPaymentSchema.extend({
   amountCents: amountTextSchema,
 });
 
-export const refundFormSchema = reasonSchema.extend({
+export const refundFormSchema = refundSchema.extend({
   amountCents: amountTextSchema,
 });
 

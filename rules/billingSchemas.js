@@ -31,6 +31,8 @@ export const adjustmentNoteSchema = reasonSchema.extend({
 export const refundSchema = reasonSchema.extend({
   id: idSchema.optional(),
   amountCents: positiveCentsSchema,
+  // Paid out of the cash that the payment's taker holds, and not by the office.
+  fromHeldCash: z.boolean().optional(),
 });
 
 const paymentFields = {

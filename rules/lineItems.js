@@ -36,13 +36,22 @@ export function priceLine(line) {
   };
 }
 
+/** Whether quantity times price gives the line's amount with no rounding. */
+export function hasExactAmount({ qty, unitCents, amountCents }) {
+  return toScaledQuantity(qty) * unitCents === amountCents * QUANTITY_SCALE;
+}
+
+export function priceMinutes(minutes, hourlyRateCents) {
+  return scaleCents(hourlyRateCents, minutes, MINUTES_PER_HOUR);
+}
+
 /** The amount comes from `minutes`. `qty` is the rounded hours, and decides nothing. */
 export function buildTimeLine(entry, { hourlyRateCents, timeZone }) {
   return {
     description: entry.description || 'Labour',
     qty: toScaledQuantity(entry.minutes / MINUTES_PER_HOUR) / QUANTITY_SCALE,
     unitCents: hourlyRateCents,
-    amountCents: scaleCents(hourlyRateCents, entry.minutes, MINUTES_PER_HOUR),
+    amountCents: priceMinutes(entry.minutes, hourlyRateCents),
     timeEntryId: entry.id,
     minutes: entry.minutes,
     workDate: toLocalDate(entry.start, timeZone),

@@ -5,6 +5,7 @@ import { billingFeature } from './billing/index.js';
 import { businessFeature } from './business/index.js';
 import { cardFeature } from './card/index.js';
 import { customerFeature } from './customers/index.js';
+import { exportFeature } from './exports/index.js';
 import { fileFeature } from './files/index.js';
 import { mailFeature } from './mail/index.js';
 import { messageFeature } from './messages/index.js';
@@ -13,6 +14,7 @@ import { scheduleFeature } from './schedule/index.js';
 import { notificationFeature } from './notifications/index.js';
 import { partFeature } from './parts/index.js';
 import { pushFeature } from './push/index.js';
+import { reportFeature } from './reports/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
@@ -45,6 +47,8 @@ export const features = [
   partFeature,
   billingFeature,
   cardFeature,
+  reportFeature,
+  exportFeature,
   syncFeature,
   notificationFeature,
   pushFeature,

@@ -1,6 +1,11 @@
+import { z } from 'zod';
 import { errors } from '../errors.js';
 
 export const PAGE_SIZE = 50;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+});
 
 /** Decodes the sort key of a page's last row, validated by `keySchema`. */
 export function decodeCursor(cursor, keySchema) {

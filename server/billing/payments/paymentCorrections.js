@@ -8,6 +8,7 @@ import {
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { addJob } from '../../jobs/addJob.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';
+import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';
 import { getBusinessDate } from '../businessDate.js';
 import { insertRefund, updatePayment } from './paymentQueries.js';
@@ -29,6 +30,10 @@ export async function reversePayment(context, ticket, payment, reason) {
     reversedBy: user.id,
     reversalReason: reason,
   });
+  await changeHeldCash(context, payment, {
+    kind: 'reversal',
+    amountCents: -payment.amountCents,
+  });
   await withdrawDocumentMail(db, payment, 'The payment was reversed.');
   await settleTicket(context, ticket.id);
   await recordAuditEvent(
@@ -42,13 +47,14 @@ export async function reversePayment(context, ticket, payment, reason) {
 /** Records money returned to the customer. A card refund is pending until the processor confirms it. */
 export async function refundPayment(context, ticket, payment, input) {
   const { db, user, now } = context;
+  const { fromHeldCash, ...fields } = input;
   const errorMessage = getRefundError(ticket, payment, input.amountCents);
   if (errorMessage) {
     throw new RuleError('invalid_refund', errorMessage);
   }
 
   const refund = await insertRefund(db, {
-    ...input,
+    ...fields,
     ticketId: ticket.id,
     paymentId: payment.id,
     status: payment.method === 'card' ? 'pending' : 'succeeded',
@@ -56,6 +62,12 @@ export async function refundPayment(context, ticket, payment, input) {
     recordedBy: user.id,
     createdAt: now,
   });
+  if (fromHeldCash) {
+    await changeHeldCash(context, payment, {
+      kind: 'refund',
+      amountCents: -refund.amountCents,
+    });
+  }
   if (refund.status === 'pending') {
     await addJob(db, 'send_card_refund', { refundId: refund.id });
   }

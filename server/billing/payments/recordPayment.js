@@ -1,5 +1,6 @@
 import { RuleError } from '@kelpie/rules/RuleError';
 import { errors } from '../../errors.js';
+import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';
 import { getBusinessDate } from '../businessDate.js';
 import { isInvoiceOnTicket } from '../invoices/invoiceQueries.js';
@@ -38,6 +39,10 @@ export async function recordPayment(context, ticketId, input) {
     paidOn: getPaymentDate(input, await getBusinessDate(context)),
     recordedBy: user.id,
     createdAt: now,
+  });
+  await changeHeldCash(context, payment, {
+    kind: 'payment',
+    amountCents: payment.amountCents,
   });
 
   const ticket = await settleTicket(context, ticketId);
