@@ -35,9 +35,8 @@ export async function startServer(externalServices) {
   return {
     url,
     services,
-    async startJobWorker() {
-      const worker = await startJobWorker(services, features);
-      stopCallbacks.push(worker.stop);
+    startJobWorker() {
+      stopCallbacks.push(startJobWorker(services, features).stop);
     },
     async close() {
       await Promise.all([

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
+import { deleteExpiredLeases } from '../jobs/jobLeases.js';
 
 export const systemFeature = {
   routes: [
@@ -22,6 +23,12 @@ export const systemFeature = {
       handler: ({ request }) => request.server.swagger(),
     },
   ],
-  jobs: { delete_expired_idempotency_keys: deleteExpiredIdempotencyKeys },
-  cronItems: [{ task: 'delete_expired_idempotency_keys', match: '0 16 * * *' }],
+  jobs: {
+    delete_expired_idempotency_keys: deleteExpiredIdempotencyKeys,
+    delete_expired_job_leases: deleteExpiredLeases,
+  },
+  cronItems: [
+    { task: 'delete_expired_idempotency_keys', match: '0 16 * * *' },
+    { task: 'delete_expired_job_leases', match: '0 16 * * *' },
+  ],
 };
