@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { TimeoutClient } from './TimeoutClient.js';
 
 // Bounds PostgreSQL's memory when query text varies, as in a multi-row insert.
 const MAX_STATEMENT_COUNT = 500;
@@ -8,7 +8,7 @@ const MAX_PARAMETER_COUNT = 50;
  * Names each parameterised query, so that PostgreSQL parses and plans it once
  * per connection. Kysely sends only unnamed statements.
  */
-export class PreparingClient extends pg.Client {
+export class PreparingClient extends TimeoutClient {
   #statementNames = new Map();
 
   query(text, values, ...rest) {

@@ -26,7 +26,10 @@ async function getMigrations() {
 
 /** Migrates the job queue's schema and ours. Concurrent callers take turns. */
 export async function migrateDatabase(databaseUrl, logger) {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, {
+    statement_timeout: 0,
+    query_timeout: 0,
+  });
   const lockClient = await pool.connect();
 
   try {
