@@ -7,5 +7,14 @@ function serializeError(error) {
 }
 
 export function createLogger(level, destination) {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      serializers: { err: serializeError },
+      // Fastify and its plugins log these, and a URL can hold a token or a search.
+      redact: { paths: ['req', 'path', 'url'], remove: true },
+    },
+    destination,
+  );
 }

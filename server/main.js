@@ -6,6 +6,8 @@ import { readSettings } from './settings.js';
 import { startServer } from './startServer.js';
 import { systemClock } from './systemClock.js';
 
+const DRAIN_TIMEOUT_MS = 30_000;
+
 await runCommand(async () => {
   const settings = readSettings(process.env);
   const logger = createLogger(settings.logLevel);
@@ -18,11 +20,15 @@ await runCommand(async () => {
     cardProcessor:
       settings.cardProcessor && createHttpCardProcessor(settings.cardProcessor),
   });
-  await server.startJobWorker();
+  server.startJobWorker();
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
       logger.info({ signal }, 'Draining requests and jobs');
+      setTimeout(() => {
+        logger.error('Drain timed out');
+        process.exit(1);
+      }, DRAIN_TIMEOUT_MS).unref();
       await server.close();
     });
   }

@@ -6,6 +6,15 @@ function describeFailure(error) {
   if (error instanceof SettingsError || error instanceof RuleError) {
     return error.message;
   }
+  if (error.syscall === 'listen') {
+    return `Cannot listen on HOST and PORT: ${error.message}`;
+  }
+  if (error.syscall === 'mkdir') {
+    return `Cannot write to FILES_DIR: ${error.message}`;
+  }
+  if (error.code === 'ERR_OSSL_X509_KEY_VALUES_MISMATCH') {
+    return 'TLS_KEY_FILE is not the key of TLS_CERT_FILE';
+  }
   if (isConnectionError(error)) {
     return `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`;
   }

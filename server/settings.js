@@ -1,6 +1,9 @@
+import { X509Certificate, createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import proxyAddr from '@fastify/proxy-addr';
 import { z } from 'zod';
+import { getConnectionOptions } from './database/createPool.js';
 import {
   REQUIRED_MAIL_OAUTH_SETTINGS,
   mailSettingFields,
@@ -11,10 +14,28 @@ const httpsUrlSchema = z
   .url({ protocol: /^https$/, error: 'must be an https:// URL' })
   .transform(url => url.replace(/\/+$/, ''));
 
+function isAcceptedBy(parse) {
+  return value => {
+    try {
+      parse(value);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
 const databaseFields = {
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    .regex(/^postgres(ql)?:\/\//, {
+      error: 'must be a postgres:// URL',
+      abort: true,
+    })
+    .refine(
+      isAcceptedBy(getConnectionOptions),
+      'must percent-encode its password, and name only readable certificate files',
+    ),
 };
 
 const fileContentSchema = z.string().transform((filePath, context) => {
@@ -36,9 +57,26 @@ const serverFields = {
     .min(0)
     .max(65_535)
     .default(8443),
-  TLS_CERT_FILE: fileContentSchema.optional(),
-  TLS_KEY_FILE: fileContentSchema.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TLS_CERT_FILE: fileContentSchema
+    .refine(
+      isAcceptedBy(cert => new X509Certificate(cert)),
+      'must hold a PEM certificate',
+    )
+    .optional(),
+  TLS_KEY_FILE: fileContentSchema
+    .refine(
+      isAcceptedBy(createPrivateKey),
+      'must hold an unencrypted PEM private key',
+    )
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(address => address.trim()))
+    .refine(
+      isAcceptedBy(proxyAddr.compile),
+      'must be IP addresses or CIDR ranges, separated by commas',
+    )
+    .optional(),
   SECRET_KEY: z.string().min(32, 'must have 32 characters or more'),
   FILES_DIR: z.string(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

@@ -7,16 +7,17 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { API_HEADER, API_VERSION } from '@kelpie/rules/protocol';
 import Fastify, { LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { errors } from '../errors.js';
 import { sendError } from './errorHandler.js';
+import { getOpenApiOptions } from './openApi.js';
 import { registerRoute } from './registerRoute.js';
+import { createHttpsHook } from './requireHttps.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
+// A phone that loses signal never closes its socket.
+const IDLE_TIMEOUT_MS = 120_000;
 
 // The route pattern is logged, not the URL, which can hold a token or a search.
 function logResponse(request, reply, done) {
@@ -42,6 +43,14 @@ function setCommonHeaders(request, reply, done) {
   done();
 }
 
+// A keep-alive connection that is busy when the server closes would delay the exit.
+function closeConnectionWhenDraining(request, reply, _payload, done) {
+  if (!request.server.server.listening) {
+    reply.header('connection', 'close');
+  }
+  done();
+}
+
 export async function createHttpServer(services, routes) {
   const { settings, logger } = services;
   const app = Fastify({
@@ -51,6 +60,8 @@ export async function createHttpServer(services, routes) {
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
+    connectionTimeout: IDLE_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
 
@@ -61,6 +72,7 @@ export async function createHttpServer(services, routes) {
     throw errors.notFound('page');
   });
   app.addHook('onRequest', setCommonHeaders);
+  app.addHook('onSend', closeConnectionWhenDraining);
   app.addHook('onResponse', logResponse);
 
   await app.register(helmet);
@@ -74,15 +86,8 @@ export async function createHttpServer(services, routes) {
     keyGenerator: request => request.session?.user.id ?? request.ip,
     errorResponseBuilder: errors.rateLimited,
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Kelpie', version: API_VERSION },
-      components: {
-        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await app.register(swagger, getOpenApiOptions(settings));
+  app.addHook('onRequest', createHttpsHook(settings.trustProxy));
 
   for (const route of routes) {
     registerRoute(app, services, route);

@@ -1,7 +1,6 @@
 import { RuleError } from '@kelpie/rules/RuleError';
 import {
-  isConnectionError,
-  isDeadlock,
+  isTransientError,
   isUniqueViolation,
 } from '../database/databaseErrors.js';
 import { errors } from '../errors.js';
@@ -35,7 +34,7 @@ function toRuleError(error) {
   if (isUniqueViolation(error)) {
     return errors.alreadyExists();
   }
-  if (isConnectionError(error) || isDeadlock(error)) {
+  if (isTransientError(error)) {
     return errors.unavailable();
   }
   return errors.internal();

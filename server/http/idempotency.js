@@ -3,7 +3,7 @@ import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { isConnectionError } from '../database/databaseErrors.js';
 import { errors } from '../errors.js';
 
-const MAX_KEY_LENGTH = 200;
+export const MAX_KEY_LENGTH = 200;
 const KEY_RETENTION_MS = 180 * DAY_MS;
 
 function hashRequest({ request, body }, route) {

@@ -88,12 +88,8 @@ export function registerRoute(app, services, route) {
     scope.route({
       method: route.method,
       url: route.url,
-      schema: {
-        summary: route.summary,
-        security: isPublic ? [] : [{ accessToken: [] }],
-        ...route.schema,
-      },
-      config: { rateLimit: getRateLimit(route), services },
+      schema: { ...route.schema },
+      config: { rateLimit: getRateLimit(route), services, route },
       onRequest: isPublic ? [] : [createAccessHook(services, route)],
       handler: createHandler(services, route),
       ...route.fastifyOptions,
