@@ -1,6 +1,7 @@
 import { listAttachments } from '../attachments/attachmentQueries.js';
 import { getBusiness } from '../business/businessQueries.js';
 import { renderMail } from '../mail/mailLayout.js';
+import { listMessageFiles } from './messageQueries.js';
 
 const toMailboxes = addresses => addresses.map(address => ({ address }));
 
@@ -11,15 +12,16 @@ function appendSignature({ bodyHtml, signatureHtml }) {
 }
 
 async function loadAttachments({ db, fileStore }, message) {
-  const { ticketId, attachmentIds, files } = message;
+  const { id, ticketId, attachmentIds } = message;
+  const generatedFiles = await listMessageFiles(db, id);
   const ticketFiles = await listAttachments(db, ticketId, attachmentIds);
 
   return Promise.all(
-    [...files, ...ticketFiles].map(async file => ({
+    [...generatedFiles, ...ticketFiles].map(async file => ({
       filename: file.fileName,
       contentType: file.mimeType,
       contentDisposition: 'attachment',
-      content: await fileStore.readFile(file.storageKey),
+      content: file.content ?? (await fileStore.readFile(file.storageKey)),
     })),
   );
 }

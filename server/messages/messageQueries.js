@@ -22,7 +22,7 @@ const MESSAGE_FIELDS = [
   'createdAt',
 ];
 
-const DELIVERY_FIELDS = ['files', 'acceptedRecipients', 'threadMessageIds'];
+const DELIVERY_FIELDS = ['acceptedRecipients', 'threadMessageIds'];
 
 export const messageSection = {
   name: 'messages',
@@ -36,6 +36,23 @@ export function insertMessage(db, values) {
     .values(values)
     .returning(MESSAGE_FIELDS)
     .executeTakeFirstOrThrow();
+}
+
+export async function insertMessageFiles(db, messageId, files) {
+  for (const { fileName, mimeType, content } of files) {
+    await db
+      .insertInto('messageFiles')
+      .values({ messageId, fileName, mimeType, content })
+      .execute();
+  }
+}
+
+export function listMessageFiles(db, messageId) {
+  return db
+    .selectFrom('messageFiles')
+    .select(['fileName', 'mimeType', 'content'])
+    .where('messageId', '=', messageId)
+    .execute();
 }
 
 export function updateMessage(db, messageId, values) {

@@ -7,6 +7,7 @@ import { tagSubject } from '../mail/subjectTag.js';
 import {
   getCustomerEmail,
   insertMessage,
+  insertMessageFiles,
   listThreadMessageIds,
   updateMessage,
 } from './messageQueries.js';
@@ -45,16 +46,6 @@ function shortenReferences(messageIds) {
   ];
 }
 
-function storeFiles(fileStore, files) {
-  return Promise.all(
-    files.map(async ({ fileName, mimeType, content }) => ({
-      fileName,
-      mimeType,
-      storageKey: await fileStore.saveFile(content),
-    })),
-  );
-}
-
 /**
  * Adds an outbound Message to the locked `ticket`, and a job that sends it once
  * the caller's transaction commits.
@@ -65,7 +56,7 @@ function storeFiles(fileStore, files) {
  * and `files` as `[{ fileName, mimeType, content }]`.
  */
 export async function queueCustomerMail(context, ticket, mail) {
-  const { db, fileStore, settings, user, now } = context;
+  const { db, settings, user, now } = context;
   const { id = randomUUID(), cc = [], files = [] } = mail;
   const to = mail.to ?? (await getDefaultRecipients(db, ticket));
 
@@ -83,7 +74,6 @@ export async function queueCustomerMail(context, ticket, mail) {
     bodyHtml: mail.bodyHtml ?? renderMailContent(mail.content),
     signatureHtml: mail.signatureHtml,
     attachmentIds: mail.attachmentIds,
-    files: JSON.stringify(await storeFiles(fileStore, files)),
     sendState: 'queued',
     providerMessageId: buildMessageId(settings.mailFrom, 'customer', id),
     threadMessageIds: shortenReferences(
@@ -91,6 +81,7 @@ export async function queueCustomerMail(context, ticket, mail) {
     ),
     createdAt: now,
   });
+  await insertMessageFiles(db, id, files);
   await addJob(db, 'send_message', { messageId: id });
   return message;
 }

@@ -17,8 +17,6 @@ create table messages (
   text text not null default '',
   quoted_text text not null default '',
   attachment_ids uuid[] not null default '{}',
-  -- Generated attachments, as [{fileName, mimeType, storageKey}].
-  files jsonb not null default '[]',
   send_state text not null check (send_state in ('queued', 'sent', 'failed')),
   failure_reason text,
   -- Its document was cancelled before delivery, so it can't be retried.
@@ -38,6 +36,15 @@ create table messages (
 create index on messages (provider_message_id);
 
 call track_ticket_records('messages');
+
+-- Generated attachments, such as an invoice's PDF. As rows, they roll back with their message.
+create table message_files (
+  message_id uuid not null references messages,
+  file_name text not null,
+  mime_type text not null,
+  content bytea not null,
+  primary key (message_id, file_name)
+);
 
 create table drafts (
   ticket_id uuid not null references tickets,
