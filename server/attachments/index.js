@@ -2,17 +2,10 @@ import {
   attachmentParamsSchema,
   uploadQuerySchema,
 } from '@kelpie/rules/attachments';
-import { MINUTE_MS } from '@kelpie/rules/duration';
 import { downloadAttachment, downloadThumbnail } from './downloadAttachment.js';
 import { uploadAttachment } from './uploadAttachment.js';
 
 const ATTACHMENT_URL = '/tickets/:id/attachments/:attachmentId';
-const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
-
-// A phone that loses signal never closes its socket, which would hold a file open.
-async function setIdleTimeout(request) {
-  request.raw.setTimeout(IDLE_TIMEOUT_MS);
-}
 
 export const attachmentFeature = {
   routes: [
@@ -28,7 +21,6 @@ export const attachmentFeature = {
       streamsBody: true,
       managesTransaction: true,
       requestsPerMinute: 600,
-      fastifyOptions: { preHandler: setIdleTimeout },
       handler: uploadAttachment,
     },
     {
@@ -38,7 +30,6 @@ export const attachmentFeature = {
       access: 'user',
       schema: { params: attachmentParamsSchema },
       requestsPerMinute: 600,
-      fastifyOptions: { preHandler: setIdleTimeout },
       handler: downloadAttachment,
     },
     {

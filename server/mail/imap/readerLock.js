@@ -24,10 +24,6 @@ export async function withReaderLock(databaseUrl, stopSignal, read) {
 
   try {
     await client.connect();
-    // By default PostgreSQL keeps the session of a vanished host for two hours.
-    await client.query(
-      'set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3',
-    );
     while (!(await tryLock(client))) {
       await delay(LOCK_POLL_INTERVAL_MS, undefined, { signal });
     }

@@ -1,18 +1,10 @@
-import {
-  isConnectionError,
-  isDeadlock,
-} from '../../database/databaseErrors.js';
+import { isTransientError } from '../../database/databaseErrors.js';
 import { acquireTransactionLock } from '../../database/expressions.js';
 import { keepFiles, runWithPendingFiles } from '../../files/pendingFiles.js';
 import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 import { findInboundMail, upsertInboundMail } from './inboundMailQueries.js';
 import { storeRawMail, unpackRawMail } from './rawMail.js';
 import { routeMail, setAside } from './routeMail.js';
-
-// These say nothing about the mail, so its source must deliver it again.
-function isTransientError(error) {
-  return isConnectionError(error) || isDeadlock(error) || 'syscall' in error;
-}
 
 /** Runs `route` and stores its result in one transaction, unless `record` is a duplicate. */
 function recordOnce(services, { isRetry, ...record }, route) {
@@ -52,6 +44,7 @@ async function processRawMail(services, saveFile, rawMail) {
     if (error instanceof UnreadableMailError) {
       return recordOnce(services, record, () => setAside(error.message));
     }
+    // The mail's source must deliver it again.
     if (isTransientError(error)) {
       throw error;
     }
