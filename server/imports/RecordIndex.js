@@ -1,0 +1,52 @@
+function addToGroup(groups, key, record) {
+  groups.set(key, (groups.get(key) ?? new Set()).add(record));
+}
+
+function listGroup(groups, key) {
+  return [...(groups.get(key) ?? [])];
+}
+
+/**
+ * Finds the records that a row describes. `getKeys(values)` lists identifying
+ * keys, strongest first. A row and a record match when the strongest key of
+ * either is a key of the other, so a shared phone never joins two emails.
+ */
+export class RecordIndex {
+  #getKeys;
+  #recordsByStrongestKey = new Map();
+  #recordsByWeakerKey = new Map();
+
+  constructor(getKeys) {
+    this.#getKeys = getKeys;
+  }
+
+  addRecord(record) {
+    const [strongestKey, ...weakerKeys] = this.#getKeys(record);
+    addToGroup(this.#recordsByStrongestKey, strongestKey, record);
+    for (const key of weakerKeys) {
+      addToGroup(this.#recordsByWeakerKey, key, record);
+    }
+  }
+
+  /** Assigns `changes` to `record`, and moves it to its new keys. */
+  updateRecord(record, changes) {
+    for (const key of this.#getKeys(record)) {
+      this.#recordsByStrongestKey.get(key)?.delete(record);
+      this.#recordsByWeakerKey.get(key)?.delete(record);
+    }
+    this.addRecord(Object.assign(record, changes));
+  }
+
+  /** The records with the same strongest key as `values` or, without any, the other matches. */
+  findMatches(values) {
+    const [strongestKey, ...weakerKeys] = this.#getKeys(values);
+    const exactMatches = listGroup(this.#recordsByStrongestKey, strongestKey);
+    if (exactMatches.length > 0) {
+      return exactMatches;
+    }
+    return [
+      ...listGroup(this.#recordsByWeakerKey, strongestKey),
+      ...weakerKeys.flatMap(key => listGroup(this.#recordsByStrongestKey, key)),
+    ];
+  }
+}
