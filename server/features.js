@@ -7,6 +7,7 @@ import { cardFeature } from './card/index.js';
 import { customerFeature } from './customers/index.js';
 import { exportFeature } from './exports/index.js';
 import { fileFeature } from './files/index.js';
+import { importFeature } from './imports/index.js';
 import { mailFeature } from './mail/index.js';
 import { messageFeature } from './messages/index.js';
 import { noteFeature } from './notes/index.js';
@@ -36,6 +37,7 @@ export const features = [
   businessFeature,
   auditFeature,
   customerFeature,
+  importFeature,
   ticketFeature,
   mailFeature,
   messageFeature,

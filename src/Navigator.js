@@ -9,6 +9,7 @@ import BusinessScreen from './Component/Business/BusinessScreen';
 import CustomerScreen from './Component/Customers/CustomerScreen';
 import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
 import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
+import ImportScreen from './Component/Import/ImportScreen';
 import InvoiceScreen from './Component/Invoice/InvoiceScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
 import BlockedSendersScreen from './Component/Mailbox/BlockedSendersScreen';
@@ -126,6 +127,7 @@ const ADMIN_SCREENS = {
   EditUser: EditUserScreen,
   Business: BusinessScreen,
   AuditLog: AuditLogScreen,
+  Import: ImportScreen,
   // Mailbox
   Mailbox: MailboxScreen,
   SetAsideMail: SetAsideMailScreen,

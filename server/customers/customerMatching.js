@@ -11,7 +11,7 @@ import {
 } from './customerQueries.js';
 
 // An admin's merge vouches for contact details that a contractor entered.
-const IS_MATCHABLE = sql`(not has_unverified_contact or merged_into_id is not null)`;
+export const IS_MATCHABLE = sql`(not has_unverified_contact or merged_into_id is not null)`;
 
 // Households and offices share a phone, so a match by phone needs the name too.
 function findMatchingCustomer(db, { name, email, phone }) {

@@ -97,7 +97,7 @@ export function listCustomerTickets(db, customerId) {
     .execute();
 }
 
-function toCustomerRow(fields) {
+export function toCustomerRow(fields) {
   return fields.phone === undefined
     ? fields
     : { ...fields, phoneDigits: getPhoneDigits(fields.phone) };

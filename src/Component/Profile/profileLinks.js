@@ -45,6 +45,7 @@ export const PROFILE_SECTIONS = [
       },
       // Prices
       // Import
+      { icon: 'file-upload-outline', title: 'Import', route: 'Import' },
     ],
   },
 ];
