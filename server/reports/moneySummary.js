@@ -5,7 +5,7 @@ import { getBusiness } from '../business/businessQueries.js';
 import { listCashHolders } from './cash/cashQueries.js';
 import { listDailyTakings } from './takingsQueries.js';
 import { priceWork } from './uninvoiced/priceWork.js';
-import { getUninvoicedTotal } from './uninvoiced/uninvoicedQueries.js';
+import { listUninvoicedWork } from './uninvoiced/uninvoicedQueries.js';
 import { getUnpaidTotal } from './unpaid/unpaidQueries.js';
 
 const TAKINGS_WEEK_COUNT = 8;
@@ -17,6 +17,17 @@ function listUnpaidByAge(db, today) {
       ...(await getUnpaidTotal(db, getDueDateRange(age, today))),
     })),
   );
+}
+
+async function getUninvoicedTotal(db, business) {
+  const tickets = await listUninvoicedWork(db);
+  return {
+    ticketCount: tickets.length,
+    subtotalCents: sumCents(
+      tickets.map(ticket => priceWork(ticket, business)),
+      'subtotalCents',
+    ),
+  };
 }
 
 /** The current week first. */
@@ -42,15 +53,10 @@ export async function getMoneySummary({ db, now }) {
   const today = toLocalDate(now, business.timeZone);
   const [unpaid, uninvoiced, takings, cashHolders] = await Promise.all([
     listUnpaidByAge(db, today),
-    getUninvoicedTotal(db),
+    getUninvoicedTotal(db, business),
     listWeeklyTakings(db, today),
     listCashHolders(db),
   ]);
 
-  return {
-    unpaid,
-    uninvoiced: priceWork(uninvoiced, business),
-    takings,
-    cashHolders,
-  };
+  return { unpaid, uninvoiced, takings, cashHolders };
 }

@@ -6,19 +6,14 @@ import {
   decodeCursor,
   pageQuerySchema,
 } from '../../database/pagination.js';
-import { errors } from '../../errors.js';
-import { findUser } from '../../users/userQueries.js';
+import { getManagedUser } from '../../users/userAccess.js';
 import { listCashEntries } from './cashQueries.js';
 import { recordHandIn, undoHandIn } from './heldCash.js';
 
 const entryIdSchema = z.coerce.number().int().positive();
 
-async function getHolder({ db, params }) {
-  const holder = await findUser(db, params.id);
-  if (!holder) {
-    throw errors.notFound('user');
-  }
-  return holder;
+function getHolder(context) {
+  return getManagedUser(context, context.params.id);
 }
 
 export const cashRoutes = [

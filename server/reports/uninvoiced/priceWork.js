@@ -1,16 +1,19 @@
-import { priceMinutes } from '@kelpie/rules/lineItems';
+import { priceLine, priceMinutes } from '@kelpie/rules/lineItems';
+import { sumCents } from '@kelpie/rules/money';
+import { sumMinutes } from '@kelpie/rules/timesheet';
 
-/**
- * Replaces a row's `entryMinutes` with their total `minutes`, and the
- * `subtotalCents` of an invoice that has a line for each entry.
- */
-export function priceWork({ entryMinutes, ...row }, { hourlyRateCents }) {
+/** Prices a ticket's uninvoiced work as its invoice would, before GST. A quote replaces time and parts. */
+export function priceWork({ entryMinutes, parts, ...ticket }, business) {
+  const timeLines = (entryMinutes ?? []).map(minutes => ({
+    minutes,
+    amountCents: priceMinutes(minutes, business.hourlyRateCents),
+  }));
+  const partLines = (parts ?? []).map(priceLine);
+
   return {
-    ...row,
-    minutes: entryMinutes.reduce((total, minutes) => total + minutes, 0),
-    subtotalCents: entryMinutes.reduce(
-      (total, minutes) => total + priceMinutes(minutes, hourlyRateCents),
-      0,
-    ),
+    ...ticket,
+    minutes: sumMinutes(timeLines, 'minutes'),
+    partCount: partLines.length,
+    subtotalCents: ticket.quotedCents ?? sumCents([...timeLines, ...partLines]),
   };
 }

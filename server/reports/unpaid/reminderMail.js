@@ -3,21 +3,18 @@ import { toLocalDate } from '@kelpie/rules/businessTime';
 import { formatLongDate } from '@kelpie/rules/documentText';
 import { getBuyerEmail, isOverdue } from '@kelpie/rules/invoice';
 import { formatCents } from '@kelpie/rules/money';
+import { isTodaysReminder } from '@kelpie/rules/reminders';
 import { queueBillingMail } from '../../billing/billingMail.js';
 import { buildInvoiceMailContent } from '../../billing/invoices/invoiceMail.js';
 import { renderInvoicePdf } from '../../billing/invoices/invoicePdf.js';
 import { buildPaymentInstructions } from '../../billing/invoices/paymentInstructions.js';
 import { getBusiness } from '../../business/businessQueries.js';
+import { addPayUrl } from '../../card/payLinks.js';
 
-function listReminderDates({ messages }, invoice, timeZone) {
-  return messages
-    .filter(
-      ({ kind, documentId, sendState }) =>
-        kind === 'reminder' &&
-        documentId === invoice.id &&
-        sendState !== 'failed',
-    )
-    .map(({ createdAt }) => toLocalDate(createdAt, timeZone));
+function listReminders({ messages }, invoice) {
+  return messages.filter(
+    ({ kind, documentId }) => kind === 'reminder' && documentId === invoice.id,
+  );
 }
 
 function buildReminderContent(invoice, today) {
@@ -41,19 +38,25 @@ export async function queueReminderMail(context, ticket, invoice) {
   if (invoice.status !== 'sent') {
     throw new RuleError('nothing_owed', 'Nothing is owed on this invoice', 409);
   }
-  if (listReminderDates(ticket, invoice, timeZone).includes(today)) {
+  if (
+    listReminders(ticket, invoice).some(reminder =>
+      isTodaysReminder(reminder, today, timeZone),
+    )
+  ) {
     throw new RuleError(
       'already_reminded',
       'A reminder for this invoice has already been sent today',
       409,
     );
   }
+
+  const payableInvoice = await addPayUrl(context, invoice);
   return queueBillingMail(context, ticket, {
     kind: 'reminder',
     documentId: invoice.id,
     address: getBuyerEmail(ticket, invoice),
     subject: `Reminder: invoice ${invoice.number} from ${invoice.seller.name}`,
-    content: buildReminderContent(invoice, today),
-    files: [await renderInvoicePdf(invoice)],
+    content: buildReminderContent(payableInvoice, today),
+    files: [await renderInvoicePdf(payableInvoice)],
   });
 }

@@ -1,0 +1,27 @@
+import { listUninvoicedWork } from '../../API/ReportAPI';
+import { useServerList } from '../../Hooks/useServerList';
+import ListFrame from './Control/ListFrame';
+import UninvoicedTicketCard from './Items/UninvoicedTicketCard';
+
+const renderTicket = ({ item }) => <UninvoicedTicketCard ticket={item} />;
+
+const UninvoicedWorkScreen = () => {
+  const query = useServerList(listUninvoicedWork);
+
+  return (
+    <ListFrame
+      title="Not invoiced"
+      subtitle="Amounts are before GST"
+      query={query}
+      renderItem={renderTicket}
+      empty={{
+        icon: 'check-circle-outline',
+        title: 'Nothing to invoice',
+        message:
+          'A job with billable time or parts stays here until it is invoiced or closed.',
+      }}
+    />
+  );
+};
+
+export default UninvoicedWorkScreen;
