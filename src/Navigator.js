@@ -15,6 +15,11 @@ import LaunchScreen from './Component/Launch/LaunchScreen';
 import BlockedSendersScreen from './Component/Mailbox/BlockedSendersScreen';
 import MailboxScreen from './Component/Mailbox/MailboxScreen';
 import SetAsideMailScreen from './Component/Mailbox/SetAsideMailScreen';
+import CashEntriesScreen from './Component/Money/CashEntriesScreen';
+import ExportScreen from './Component/Money/ExportScreen';
+import MoneyScreen from './Component/Money/MoneyScreen';
+import UninvoicedWorkScreen from './Component/Money/UninvoicedWorkScreen';
+import UnpaidInvoicesScreen from './Component/Money/UnpaidInvoicesScreen';
 import NoteScreen from './Component/Notes/NoteScreen';
 import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
@@ -72,6 +77,12 @@ const TABS = [
   { name: 'Schedule', icon: 'calendar-outline', component: ScheduleScreen },
   { name: 'Timesheet', icon: 'clock-outline', component: TimesheetScreen },
   // Admins
+  {
+    name: 'Money',
+    icon: 'cash-multiple',
+    component: MoneyScreen,
+    isAdminOnly: true,
+  },
   // Settings
   { name: 'Profile', icon: 'account-circle-outline', component: ProfileScreen },
 ];
@@ -135,6 +146,10 @@ const ADMIN_SCREENS = {
   SavedReplies: SavedReplyListScreen,
   SavedReply: SavedReplyScreen,
   // Accounts
+  UnpaidInvoices: UnpaidInvoicesScreen,
+  UninvoicedWork: UninvoicedWorkScreen,
+  CashEntries: CashEntriesScreen,
+  Export: ExportScreen,
   Payroll: PayrollScreen,
   PayrollTimesheet: TimesheetScreen,
 };

@@ -22,7 +22,7 @@ const DataList = ({
   ...listProps
 }) => (
   <FlashList
-    keyExtractor={item => item.id}
+    keyExtractor={item => String(item.id)}
     ItemSeparatorComponent={RowGap}
     ListHeaderComponent={header}
     ListHeaderComponentStyle={styles.header}

@@ -42,7 +42,6 @@ const AuditLogScreen = () => {
         {events => (
           <DataList
             data={events}
-            keyExtractor={event => String(event.id)}
             renderItem={renderEvent}
             onRefresh={query.refetch}
             onLoadMore={query.loadMore}

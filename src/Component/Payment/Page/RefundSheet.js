@@ -1,12 +1,15 @@
 import { refundFormSchema } from '@kelpie/rules/billingFormSchemas';
 import { formatDecimal } from '@kelpie/rules/money';
 import { getRefundError, getRefundableCents } from '@kelpie/rules/payment';
+import { useSelector } from 'react-redux';
 import { refundPayment } from '../../../API/BillingAPI';
 import AmountField from '../../../Control/AmountField';
 import AppText from '../../../Control/AppText';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';
+import SwitchRow from '../../../Control/SwitchRow';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
+import { selectUserName } from '../../../Redux/selectors';
 
 function getExplanation(payment, refundableCents) {
   if (refundableCents === 0) {
@@ -19,6 +22,9 @@ function getExplanation(payment, refundableCents) {
 
 const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
   const writeRefund = useServerWrite(refundPayment, { createsRecord: true });
+  const takerName = useSelector(state =>
+    selectUserName(state, payment.recordedBy),
+  );
   const refundableCents = getRefundableCents(ticket, payment);
 
   const recordRefund = (values, form) => {
@@ -41,6 +47,7 @@ const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
       defaultValues={{
         amountCents: formatDecimal(refundableCents),
         reason: '',
+        fromHeldCash: false,
       }}
       submitButton={{
         title: 'Record refund',
@@ -59,6 +66,15 @@ const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
             label="Amount to refund"
           />
           <FormField control={control} name="reason" label="Reason" />
+          {payment.method === 'cash' && (
+            <FormField
+              as={SwitchRow}
+              control={control}
+              name="fromHeldCash"
+              label={`Paid from the cash held by ${takerName}`}
+              hint="Leave this off if the office pays the refund."
+            />
+          )}
         </>
       )}
     </FormSheet>

@@ -3,7 +3,7 @@ import { sumMinutes } from '@kelpie/rules/timesheet';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';
-import Icon from '../../../Control/Icon';
+import LegendItem from '../../../Control/LegendItem';
 import { spacing } from '../../../Themes';
 import { SERIES } from '../series';
 
@@ -12,12 +12,7 @@ const TotalCards = ({ rows }) => (
   <View style={styles.cards}>
     {SERIES.map(({ field, label, color }) => (
       <Card key={field} accessible style={styles.card}>
-        <View style={styles.legend}>
-          <Icon name="square-rounded" size={14} color={color} />
-          <AppText variant="caption" color="muted">
-            {label}
-          </AppText>
-        </View>
+        <LegendItem label={label} color={color} />
         <AppText variant="title">
           {formatDuration(sumMinutes(rows, field))}
         </AppText>
@@ -29,7 +24,6 @@ const TotalCards = ({ rows }) => (
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, minWidth: '47%' },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
 
 export default TotalCards;

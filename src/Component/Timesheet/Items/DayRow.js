@@ -3,10 +3,11 @@ import moment from 'moment';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Icon from '../../../Control/Icon';
+import StackedBar from '../../../Control/StackedBar';
 import Touchable from '../../../Control/Touchable';
 import { spacing } from '../../../Themes';
 import { formatHours } from '../../../Utils/formatTimeEntry';
-import HoursBar from '../Control/HoursBar';
+import { SERIES } from '../series';
 
 const DAY_COLUMN_WIDTH = 62;
 const HOURS_COLUMN_WIDTH = 46;
@@ -37,7 +38,12 @@ const DayRow = ({ day, scaleMinutes, isToday, onPress }) => {
       >
         {moment(date).format('ddd D')}
       </AppText>
-      <HoursBar day={day} scaleMinutes={scaleMinutes} />
+      <StackedBar
+        series={SERIES}
+        values={day}
+        scale={scaleMinutes}
+        style={styles.bar}
+      />
       <AppText variant="bodyStrong" {...hoursProps}>
         {formatCell(billableMinutes)}
       </AppText>
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  bar: { flex: 1 },
   chevron: { marginRight: -spacing.xs },
 });
 
