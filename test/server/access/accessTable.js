@@ -26,11 +26,16 @@ export async function prepareRequest(row, actors) {
   return { ...prepared, params: { id: ticket.id, ...prepared.params } };
 }
 
-export function sendRequest(caller, row, { params, query, body, headers }) {
-  const [method, pattern] = row.route.split(' ');
+export function buildPath(row, { params, query }) {
+  const [, pattern] = row.route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name) =>
     encodeURIComponent(params[name]),
   );
-  const search = query ? `?${new URLSearchParams(query)}` : '';
-  return caller.request(method, path + search, body, headers);
+  return query ? `${path}?${new URLSearchParams(query)}` : path;
+}
+
+export function sendRequest(caller, row, request) {
+  const [method] = row.route.split(' ');
+  const { body, headers } = request;
+  return caller.request(method, buildPath(row, request), body, headers);
 }
