@@ -7,13 +7,13 @@ import { syncRequested } from '../../Redux/syncSlice';
 import { selectTicket } from '../../Redux/ticketSelectors';
 import { allocateSequence, removeItems, saveItem } from './itemStorage';
 
-/** Whether `item` needs the ticket or the time entry that `creation` creates. */
+/** Whether `item` needs the ticket, time entry or part that `creation` creates. */
 function dependsOn(item, creation) {
   const createdId = creation.body.id;
   return (
     item.id !== creation.id &&
     createdId !== undefined &&
-    [item.ticketId, item.meta.entry?.id].includes(createdId)
+    [item.ticketId, item.meta.entry?.id, item.meta.part?.id].includes(createdId)
   );
 }
 
