@@ -1,0 +1,56 @@
+import { formatDecimal } from '@kelpie/rules/money';
+import { StyleSheet, View } from 'react-native';
+import AmountField from '../../../Control/AmountField';
+import FormField from '../../../Control/FormField';
+import { spacing } from '../../../Themes';
+import PriceSuggestions from '../../Parts/Control/PriceSuggestions';
+
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+/** The `description`, `qty` and `unitCents` fields of a line's or a part's `form`. */
+const LineFields = ({ form: { control, setFocus, setValue }, autoFocus }) => {
+  const applyPriceItem = ({ description, unitCents }) => {
+    setValue('description', description, SET_VALUE_OPTIONS);
+    setValue('unitCents', formatDecimal(unitCents), SET_VALUE_OPTIONS);
+    setFocus('qty');
+  };
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        autoFocus={autoFocus}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('unitCents')}
+      />
+      <PriceSuggestions control={control} onSelect={applyPriceItem} />
+      <View style={styles.row}>
+        <FormField
+          control={control}
+          name="qty"
+          label="Quantity"
+          inputMode="decimal"
+          selectTextOnFocus
+          style={styles.quantity}
+        />
+        <FormField
+          as={AmountField}
+          control={control}
+          name="unitCents"
+          label="Unit price before GST"
+          style={styles.unitPrice}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  quantity: { flex: 2 },
+  unitPrice: { flex: 3 },
+});
+
+export default LineFields;
