@@ -58,6 +58,11 @@ export function buildTimeLine(entry, { hourlyRateCents, timeZone }) {
   };
 }
 
+/** The id of the time entry, part or quote that `line` came from. Undefined for a typed line. */
+export function getLineSourceId(line) {
+  return line.timeEntryId ?? line.partId ?? line.quoteId;
+}
+
 export function formatQuantity(line) {
   return line.minutes ? formatDuration(line.minutes) : String(line.qty);
 }

@@ -16,6 +16,7 @@ import { notificationFeature } from './notifications/index.js';
 import { partFeature } from './parts/index.js';
 import { pushFeature } from './push/index.js';
 import { reportFeature } from './reports/index.js';
+import { quoteFeature } from './quotes/index.js';
 import { syncFeature } from './sync/index.js';
 import { systemFeature } from './system/index.js';
 import { ticketFeature } from './tickets/index.js';
@@ -47,6 +48,7 @@ export const features = [
   timeFeature,
   scheduleFeature,
   partFeature,
+  quoteFeature,
   billingFeature,
   cardFeature,
   reportFeature,

@@ -24,12 +24,16 @@ import NoteScreen from './Component/Notes/NoteScreen';
 import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
 import NotificationSettingsScreen from './Component/Notifications/NotificationSettingsScreen';
+import PartsScreen from './Component/Parts/PartsScreen';
+import PriceListScreen from './Component/Parts/PriceListScreen';
 import PaymentDetailScreen from './Component/Payment/PaymentDetailScreen';
 import PaymentScreen from './Component/Payment/PaymentScreen';
 import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
 import DevicesScreen from './Component/Profile/DevicesScreen';
 import ProfileScreen from './Component/Profile/ProfileScreen';
 import SignatureScreen from './Component/Profile/SignatureScreen';
+import NewQuoteScreen from './Component/Quotes/NewQuoteScreen';
+import QuoteScreen from './Component/Quotes/QuoteScreen';
 import ScheduleScreen from './Component/Schedule/ScheduleScreen';
 import ReplyScreen from './Component/Reply/ReplyScreen';
 import SavedReplyListScreen from './Component/Reply/SavedReplyListScreen';
@@ -114,6 +118,10 @@ const USER_SCREENS = {
   Timer: TimerScreen,
   TimeEntry: TimeEntryScreen,
   TimesheetDay: TimesheetDayScreen,
+  // Parts and quotes
+  Parts: PartsScreen,
+  NewQuote: NewQuoteScreen,
+  Quote: QuoteScreen,
   // Money
   Payment: PaymentScreen,
   PaymentDetail: PaymentDetailScreen,
@@ -137,6 +145,7 @@ const ADMIN_SCREENS = {
   NewUser: NewUserScreen,
   EditUser: EditUserScreen,
   Business: BusinessScreen,
+  PriceList: PriceListScreen,
   AuditLog: AuditLogScreen,
   Import: ImportScreen,
   // Mailbox

@@ -3,7 +3,7 @@ import { sendStaffMail } from '../mail/sendStaffMail.js';
 import { hasReceipt, listDeliveries } from './notificationQueries.js';
 import { buildTicketLink } from './ticketLink.js';
 
-const EMAILED_TYPES = ['assignment', 'reply'];
+const EMAILED_TYPES = ['assignment', 'reply', 'quote'];
 const ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 20;
 // With the worker's backoff, the last attempt is about 3.5 hours after the first.
 const MAX_ATTEMPTS = 10;

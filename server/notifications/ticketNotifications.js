@@ -38,9 +38,18 @@ export function notifyUnassignedTicket(context, ticket) {
 }
 
 /** A closed ticket can have a disabled assignee, and is then treated as unassigned. */
-export async function notifyCustomerReply(context, ticket) {
-  const title = `The customer replied on #${ticket.number}`;
+async function notifyAssigneeOrAdmins(context, ticket, type, title) {
   const assignee = await findUser(context.db, ticket.assigneeId);
   const userFilter = assignee?.active ? buildAssigneeFilter(ticket) : ADMINS;
-  await notifyAboutTicket(context, userFilter, ticket, 'reply', title);
+  await notifyAboutTicket(context, userFilter, ticket, type, title);
+}
+
+export function notifyCustomerReply(context, ticket) {
+  const title = `The customer replied on #${ticket.number}`;
+  return notifyAssigneeOrAdmins(context, ticket, 'reply', title);
+}
+
+export function notifyQuoteAnswer(context, ticket, quote) {
+  const title = `The customer ${quote.status} the quote on #${ticket.number}`;
+  return notifyAssigneeOrAdmins(context, ticket, 'quote', title);
 }

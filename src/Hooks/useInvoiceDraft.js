@@ -1,9 +1,9 @@
-import { isInvoiceableTime } from '@kelpie/rules/invoice';
 import {
-  buildTimeLine,
   calculateTotals,
+  getLineSourceId,
   priceLine,
 } from '@kelpie/rules/lineItems';
+import { isInvoiceableQuote } from '@kelpie/rules/quote';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   getPdfFile,
@@ -16,53 +16,51 @@ import {
   updateInvoiceDraft,
 } from '../Controller/Billing/invoiceDraft';
 import { openServerFile } from '../Controller/Files/serverFiles';
-import { useServerWrite } from './useServerWrite';
 import { selectInvoiceDraft } from '../Redux/billingSelectors';
-import { selectBusiness } from '../Redux/selectors';
+import { useServerWrite } from './useServerWrite';
+import { useUninvoicedLines } from './useUninvoicedLines';
 
-function listTimeLines(ticket, business) {
-  return ticket.timeEntries
-    .filter(entry => isInvoiceableTime(entry) && entry.syncState !== 'failed')
-    .map(entry => buildTimeLine(entry, business));
-}
+const NO_LINES = { timeLines: [], partLines: [] };
 
 /**
- * A ticket's next invoice. `timeLines` is all the time on offer, `lines` is what
- * was typed, and `pricedLines` is what the invoice would hold.
+ * A ticket's next invoice. `timeLines` and `partLines` are the work on offer,
+ * which is none while an `acceptedQuote` covers it. `lines` is what was typed,
+ * and `pricedLines` is what the invoice would hold.
  */
 export const useInvoiceDraft = ticket => {
   const ticketId = ticket.id;
   const dispatch = useDispatch();
-  const business = useSelector(selectBusiness);
   const { lines, excludedIds } = useSelector(state =>
     selectInvoiceDraft(state, ticketId),
   );
   const writeDraft = useServerWrite(saveDraftInvoice, { createsRecord: true });
   const writeSend = useServerWrite(sendDraftInvoice);
+  const uninvoicedLines = useUninvoicedLines(ticket);
 
-  const timeLines = business ? listTimeLines(ticket, business) : [];
-  const chosenTimeLines = timeLines.filter(
-    line => !excludedIds.includes(line.timeEntryId),
+  const acceptedQuote = ticket.quotes.find(isInvoiceableQuote);
+  const { timeLines, partLines } = acceptedQuote ? NO_LINES : uninvoicedLines;
+  const chosenLines = [...timeLines, ...partLines].filter(
+    line => !excludedIds.includes(getLineSourceId(line)),
   );
-  const pricedLines = [...chosenTimeLines, ...lines.map(priceLine)];
+  const pricedLines = [...chosenLines, ...lines.map(priceLine)];
   const totals = calculateTotals(pricedLines);
 
   const updateDraft = changes =>
     dispatch(updateInvoiceDraft(ticketId, changes));
 
-  const setIncluded = (recordId, isIncluded) =>
-    updateDraft({
-      excludedIds: isIncluded
-        ? excludedIds.filter(id => id !== recordId)
-        : [...excludedIds, recordId],
-    });
-
   const uploadDraft = async () => {
-    const timeEntryIds = chosenTimeLines.map(line => line.timeEntryId);
+    const timeEntryIds = chosenLines.flatMap(line => line.timeEntryId ?? []);
+    const partIds = chosenLines.flatMap(line => line.partId ?? []);
     const { id } = await updateDraft({});
-    await dispatch(sendQueuedWork(ticketId, timeEntryIds));
+    await dispatch(sendQueuedWork(ticketId, [...timeEntryIds, ...partIds]));
 
-    const draft = await writeDraft({ ticketId, id, timeEntryIds, lines });
+    const draft = await writeDraft({
+      ticketId,
+      id,
+      timeEntryIds,
+      partIds,
+      lines,
+    });
     if (draft && draft.totalCents !== totals.totalCents) {
       throw new Error(
         'The hourly rate or the time has changed. Check the new total',
@@ -89,13 +87,14 @@ export const useInvoiceDraft = ticket => {
   };
 
   return {
+    acceptedQuote,
     timeLines,
+    partLines,
     lines,
     excludedIds,
     pricedLines,
     totals,
     updateDraft,
-    setIncluded,
     previewInvoice,
     sendInvoice,
   };

@@ -3,6 +3,7 @@ const ICONS_BY_TYPE = {
   tickets_reassigned: 'account-arrow-left-outline',
   booking: 'calendar-clock-outline',
   reply: 'email-outline',
+  quote: 'file-sign',
   new_ticket: 'clipboard-plus-outline',
   mail_failed: 'email-alert-outline',
   mailbox: 'email-alert-outline',

@@ -44,6 +44,7 @@ export const PROFILE_SECTIONS = [
         route: 'SavedReplies',
       },
       // Prices
+      { icon: 'tag-multiple-outline', title: 'Price list', route: 'PriceList' },
       // Import
       { icon: 'file-upload-outline', title: 'Import', route: 'Import' },
     ],

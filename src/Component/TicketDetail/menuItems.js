@@ -4,6 +4,8 @@
  */
 export const MENU_ITEMS = [
   // Parts and quotes
+  { label: 'Add a part', icon: 'package-variant-closed', route: 'Parts' },
+  { label: 'Write a quote', icon: 'file-sign', route: 'NewQuote' },
 
   // The ticket itself
   { label: 'Edit ticket', icon: 'pencil-outline', route: 'EditTicket' },

@@ -1,7 +1,9 @@
 import AdjustmentNoteRow from '../Invoice/Items/AdjustmentNoteRow';
 import InvoiceRow from '../Invoice/Items/InvoiceRow';
+import PartRow from '../Parts/Items/PartRow';
 import PaymentRow from '../Payment/Items/PaymentRow';
 import RefundRow from '../Payment/Items/RefundRow';
+import QuoteRow from '../Quotes/Items/QuoteRow';
 import AttachmentRow from '../Attachments/Items/AttachmentRow';
 import TimeEntryRow from '../TimeLog/Items/TimeEntryRow';
 import MessageRow from '../Reply/Items/MessageRow';
@@ -17,8 +19,10 @@ export const TIMELINE_ROWS = {
 
   // Time and parts
   timeEntries: TimeEntryRow,
+  parts: PartRow,
 
   // Money
+  quotes: QuoteRow,
   invoices: InvoiceRow,
   adjustmentNotes: AdjustmentNoteRow,
   payments: PaymentRow,

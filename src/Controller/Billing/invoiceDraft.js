@@ -1,3 +1,4 @@
+import { getLineSourceId } from '@kelpie/rules/lineItems';
 import { generateId } from '../../Core/generateId';
 import {
   getInvoiceDraftName,
@@ -24,12 +25,12 @@ export const updateInvoiceDraft =
     return draft;
   };
 
-/** Fills an empty draft with a void invoice's typed lines. Its time is on offer again by itself. */
+/** Fills an empty draft with a void invoice's typed lines. Its time, parts and quote are already on offer again. */
 export const copyInvoiceToDraft =
   ({ ticketId, lines }) =>
   async (dispatch, getState) => {
     if (selectInvoiceDraft(getState(), ticketId).lines.length === 0) {
-      const typedLines = lines.filter(line => !line.timeEntryId);
+      const typedLines = lines.filter(line => !getLineSourceId(line));
       await dispatch(updateInvoiceDraft(ticketId, { lines: typedLines }));
     }
   };
@@ -38,18 +39,19 @@ export function removeInvoiceDraft(ticketId) {
   return saveLocalRecord(getInvoiceDraftName(ticketId), null);
 }
 
-/** Sends a ticket's queued work, which the server needs before it can invoice `timeEntryIds`. */
+/** Sends a ticket's queued work, which the server needs before it can invoice the time and parts in `recordIds`. */
 export const sendQueuedWork =
-  (ticketId, timeEntryIds) => async (dispatch, getState) => {
+  (ticketId, recordIds) => async (dispatch, getState) => {
     if (
       selectWaitingItems(getState()).some(item => item.ticketId === ticketId)
     ) {
       await dispatch(synchronize());
     }
-    const hasUnsentTime = selectTicket(getState(), ticketId)?.timeEntries.some(
-      entry => entry.syncState && timeEntryIds.includes(entry.id),
-    );
-    if (hasUnsentTime) {
-      throw new Error('Some of this time hasn’t synced yet. Try again shortly');
+    const ticket = selectTicket(getState(), ticketId);
+    const records = ticket ? [...ticket.timeEntries, ...ticket.parts] : [];
+    if (
+      records.some(({ id, syncState }) => syncState && recordIds.includes(id))
+    ) {
+      throw new Error('Some of this work hasn’t synced yet. Try again shortly');
     }
   };

@@ -1,12 +1,10 @@
 import { lineFormSchema } from '@kelpie/rules/billingFormSchemas';
 import { formatDecimal } from '@kelpie/rules/money';
-import { StyleSheet, View } from 'react-native';
-import AmountField from '../../../Control/AmountField';
 import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';
 import SwitchRow from '../../../Control/SwitchRow';
-import { spacing } from '../../../Themes';
+import LineFields from './LineFields';
 
 const NEW_LINE_VALUES = {
   description: '',
@@ -32,36 +30,12 @@ const LineSheet = ({ line, onRemove, ...sheetProps }) => (
     submitButton={{ title: 'Save line' }}
     {...sheetProps}
   >
-    {({ control, setFocus }) => (
+    {form => (
       <>
-        <FormField
-          control={control}
-          name="description"
-          label="Description"
-          autoFocus={!line}
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('unitCents')}
-        />
-        <View style={styles.row}>
-          <FormField
-            control={control}
-            name="qty"
-            label="Quantity"
-            inputMode="decimal"
-            selectTextOnFocus
-            style={styles.quantity}
-          />
-          <FormField
-            as={AmountField}
-            control={control}
-            name="unitCents"
-            label="Unit price before GST"
-            style={styles.unitPrice}
-          />
-        </View>
+        <LineFields form={form} autoFocus={!line} />
         <FormField
           as={SwitchRow}
-          control={control}
+          control={form.control}
           name="isDiscount"
           label="Discount"
           hint="Takes this amount off the total"
@@ -78,11 +52,5 @@ const LineSheet = ({ line, onRemove, ...sheetProps }) => (
     )}
   </FormSheet>
 );
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  quantity: { flex: 2 },
-  unitPrice: { flex: 3 },
-});
 
 export default LineSheet;

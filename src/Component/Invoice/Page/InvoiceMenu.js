@@ -86,7 +86,7 @@ const InvoiceMenu = ({ ticket, invoice, ...sheetProps }) => {
       />
       <ReasonSheet
         title={`Void ${invoice.number}?`}
-        message="Its number stays used, and its time can go on a new invoice. Anything already paid goes towards the next one."
+        message="Its number stays used, and its time and parts can go on a new invoice. Anything already paid goes towards the next one."
         confirmLabel="Void invoice"
         onSubmit={values => writeVoid({ ...params, ...values })}
         isVisible={openSheet === 'void'}

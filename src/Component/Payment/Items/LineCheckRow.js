@@ -1,3 +1,4 @@
+import { getLineSourceId } from '@kelpie/rules/lineItems';
 import { useSelector } from 'react-redux';
 import CheckRow from '../../../Control/CheckRow';
 import { useSingleFlight } from '../../../Hooks/useSingleFlight';
@@ -5,11 +6,16 @@ import { selectTimeZone } from '../../../Redux/selectors';
 import { formatLineDetail } from '../../../Utils/formatLineDetail';
 import Amount from '../../Invoice/Control/Amount';
 
-/** A priced line for the ticket's record `recordId`, which the user can leave off the `draft`. */
-const LineCheckRow = ({ line, recordId, draft }) => {
+/** The line of a time entry or part, ticked unless its id is in `excludedIds`. `onChange` gets the new list. */
+const LineCheckRow = ({ line, excludedIds, onChange }) => {
+  const sourceId = getLineSourceId(line);
   const timeZone = useSelector(selectTimeZone);
   const [setIncluded] = useSingleFlight(isIncluded =>
-    draft.setIncluded(recordId, isIncluded),
+    onChange(
+      isIncluded
+        ? excludedIds.filter(id => id !== sourceId)
+        : [...excludedIds, sourceId],
+    ),
   );
 
   return (
@@ -17,7 +23,7 @@ const LineCheckRow = ({ line, recordId, draft }) => {
       label={line.description}
       hint={formatLineDetail(line, timeZone)}
       trailing={<Amount cents={line.amountCents} />}
-      value={!draft.excludedIds.includes(recordId)}
+      value={!excludedIds.includes(sourceId)}
       onChange={setIncluded}
     />
   );

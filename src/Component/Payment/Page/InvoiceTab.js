@@ -8,6 +8,8 @@ import { useInvoiceDraft } from '../../../Hooks/useInvoiceDraft';
 import { selectBusiness } from '../../../Redux/selectors';
 import LineEditor from '../../Invoice/Control/LineEditor';
 import MailStatusCard from '../../Invoice/Control/MailStatusCard';
+import InvoiceQuoteButton from '../../Quotes/Control/InvoiceQuoteButton';
+import AcceptedQuote from '../../Quotes/Page/AcceptedQuote';
 import InvoiceList from '../Control/InvoiceList';
 import PaymentFrame from '../Control/PaymentFrame';
 import SetupBanner from '../Control/SetupBanner';
@@ -18,6 +20,7 @@ import InvoiceTabFooter from './InvoiceTabFooter';
 const InvoiceTab = ({ ticket, frame }) => {
   const business = useSelector(selectBusiness);
   const draft = useInvoiceDraft(ticket);
+  const { acceptedQuote, timeLines, partLines } = draft;
   const { email } = ticket.customer;
   const setupError =
     business && getBusinessSetupError(business, draft.pricedLines);
@@ -26,6 +29,16 @@ const InvoiceTab = ({ ticket, frame }) => {
   );
   const [lastInvoice] = issuedInvoices.slice(-1);
   const hasLines = draft.pricedLines.length > 0;
+  const hasWork =
+    Boolean(acceptedQuote) || timeLines.length > 0 || partLines.length > 0;
+
+  const renderOfferedLine = line => (
+    <LineCheckRow
+      line={line}
+      excludedIds={draft.excludedIds}
+      onChange={excludedIds => draft.updateDraft({ excludedIds })}
+    />
+  );
 
   const renderFooter = () => {
     if (hasLines) {
@@ -36,6 +49,9 @@ const InvoiceTab = ({ ticket, frame }) => {
           isDisabled={Boolean(setupError)}
         />
       );
+    }
+    if (acceptedQuote) {
+      return <InvoiceQuoteButton ticket={ticket} quote={acceptedQuote} />;
     }
     return (
       ticket.balanceCents > 0 && (
@@ -50,24 +66,31 @@ const InvoiceTab = ({ ticket, frame }) => {
   return (
     <PaymentFrame {...frame} footer={renderFooter()}>
       {setupError && <SetupBanner message={setupError} />}
-      <TimerBanner ticket={ticket} />
+      {acceptedQuote ? (
+        <AcceptedQuote quote={acceptedQuote} />
+      ) : (
+        <TimerBanner ticket={ticket} />
+      )}
       <InvoiceList ticket={ticket} invoices={issuedInvoices} />
       {lastInvoice && (
         <MailStatusCard ticket={ticket} documentId={lastInvoice.id} />
       )}
-      {!lastInvoice && !hasLines && draft.timeLines.length === 0 && (
+      {!lastInvoice && !hasLines && !hasWork && (
         <EmptyState
           icon="file-document-outline"
           title="Nothing to invoice yet"
-          message="Log billable time on this ticket, or add a line item."
+          message="Log billable time or a part on this ticket, or add a line item."
         />
       )}
       <RowSection
         title="Billable time"
-        items={draft.timeLines}
-        renderRow={line => (
-          <LineCheckRow line={line} recordId={line.timeEntryId} draft={draft} />
-        )}
+        items={timeLines}
+        renderRow={renderOfferedLine}
+      />
+      <RowSection
+        title="Parts"
+        items={partLines}
+        renderRow={renderOfferedLine}
       />
       <LineEditor
         lines={draft.lines}
