@@ -5,6 +5,13 @@ const MIN_CARD_CENTS = 50;
 export const NO_PROCESSOR_MESSAGE =
   'An admin must add a card processor to the server’s settings';
 
+export const FAILURE_REASON_LABELS = {
+  cancelled: 'Cancelled',
+  balance_changed: 'The amount due changed',
+  expired: 'The link expired',
+  not_opened: 'The card processor didn’t answer',
+};
+
 /** Why the balance of `invoice` can't be paid by card, or null if it can. */
 export function getCardPaymentError(invoice) {
   if (invoice?.status !== 'sent') {

@@ -11,9 +11,10 @@ const DECLINED_HTML =
 function buildFormContent({ amountCents, description, declined }) {
   return {
     heading: description,
+    paragraphs: ['Use one of these test cards.'],
     details: [
-      ['Test card that pays', TEST_CARDS.approved],
-      ['Test card that is declined', TEST_CARDS.declined],
+      ['Pays', TEST_CARDS.approved],
+      ['Declines', TEST_CARDS.declined],
     ],
     html: `<form method="post">
       <label>Card number<input name="cardNumber" inputmode="numeric" autocomplete="off" required></label>

@@ -3,13 +3,9 @@ import {
   listInvoiceTotalRows,
 } from '@kelpie/rules/documentText';
 import { formatCents } from '@kelpie/rules/money';
-import escapeHtml from 'escape-html';
 import { toMailDetails } from '../billing/billingMail.js';
 import { buildPaymentInstructions } from '../billing/invoices/paymentInstructions.js';
-
-function renderLink(label, url) {
-  return `<a class="button secondary" href="${escapeHtml(url)}">${escapeHtml(label)}</a>`;
-}
+import { renderLink } from '../pages/pageLayout.js';
 
 function buildUnpaidContent(invoice, isPayableByCard) {
   const balance = formatCents(invoice.balanceCents);

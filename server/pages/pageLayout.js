@@ -15,6 +15,10 @@ export function renderDetails(details) {
   return `<dl>${rows.join('')}</dl>`;
 }
 
+export function renderLink(label, url) {
+  return `<a class="button secondary" href="${escapeHtml(url)}">${escapeHtml(label)}</a>`;
+}
+
 function renderContent({
   isSuccess,
   heading,

@@ -1,9 +1,8 @@
 import Banner from '../../../Control/Banner';
 import AmountCard from '../../Invoice/Control/AmountCard';
-import MailStatusCard from '../../Invoice/Control/MailStatusCard';
 import ResultFrame from '../Control/ResultFrame';
 
-const CardPaid = ({ ticket, payment, frame }) => (
+const CardPaid = ({ payment, frame }) => (
   <ResultFrame frame={frame}>
     <Banner
       isInline
@@ -16,7 +15,6 @@ const CardPaid = ({ ticket, payment, frame }) => (
       cents={payment.amountCents}
       color="success"
     />
-    <MailStatusCard ticket={ticket} documentId={payment.id} />
   </ResultFrame>
 );
 

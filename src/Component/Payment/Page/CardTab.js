@@ -33,7 +33,8 @@ const CardTab = props => {
     setPaymentId(payment.id);
   }
 
-  if (!payment || ticket.isUnavailable) {
+  const isOpening = payment?.status === 'pending' && !payment.payUrl;
+  if (!payment || isOpening || ticket.isUnavailable) {
     return <CardStart {...props} onCreated={setPaymentId} />;
   }
   if (payment.status === 'succeeded') {
@@ -49,11 +50,7 @@ const CardTab = props => {
       />
     );
   }
-  return payment.payUrl ? (
-    <CardWaiting {...props} payment={payment} />
-  ) : (
-    <CardStart {...props} onCreated={setPaymentId} />
-  );
+  return <CardWaiting {...props} payment={payment} />;
 };
 
 export default CardTab;
