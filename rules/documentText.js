@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { FAILURE_REASON_LABELS } from './cardPayment.js';
 import { GST_PERCENT, formatCents } from './money.js';
 import {
   PAYMENT_METHOD_LABELS,
@@ -59,8 +60,9 @@ export function listPaymentDetails(account, payment) {
   return [
     ['Date', payment.paidOn && formatLongDate(payment.paidOn)],
     ['Paid by', PAYMENT_METHOD_LABELS[payment.method]],
-    ['Reference', payment.reference],
+    ['Reference', payment.reference || payment.processorRef],
     ...amounts.map(([label, cents]) => [label, cents && formatCents(cents)]),
+    ['Reason for failure', FAILURE_REASON_LABELS[payment.failureReason]],
     ['Reason for reversal', payment.reversalReason],
   ].filter(([, value]) => value);
 }

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { TEST_CARDS } from '../cardProcessor/ledger.js';
 
 /** Runs `request`, then waits for its mail, so that the customer can reply to it. */
 async function runAndAwaitMail({ stack, job }, request) {
@@ -126,6 +127,17 @@ export const recordTransfer =
       amountCents: amountCents ?? job.invoice.totalCents,
       reference: job.invoice.number,
     });
+
+export const payByCard = () => async context => {
+  const { stack, job, technician } = context;
+  const { processorRef } = await technician.post(`${job.ticketPath}/payments`, {
+    method: 'card',
+    invoiceId: job.invoice.id,
+  });
+  await runAndAwaitMail(context, () =>
+    stack.processor.submitCard(processorRef, TEST_CARDS.approved),
+  );
+};
 
 export const recordCash =
   receivedCents =>

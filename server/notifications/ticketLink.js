@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@kelpie/rules/fields';
 import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
-import { renderMail, renderMailContent } from '../mail/mailLayout.js';
+import { renderLink, renderPage } from '../pages/pageLayout.js';
 
 const PATH_PREFIX = '/open/tickets/';
 
@@ -18,13 +18,13 @@ export const ticketLinkRoute = {
   schema: { params: idParamsSchema },
   handler({ params, reply }) {
     const url = TICKET_LINK_PREFIX + params.id;
-    const bodyHtml = renderMailContent({
+    const content = {
       heading: 'Open this ticket',
-      button: { label: 'Open in Kelpie', url },
+      html: renderLink('Open in Kelpie', url),
       footnotes: ['This works on a phone that has the Kelpie app.'],
-    });
+    };
 
     reply.type('text/html; charset=utf-8').header('refresh', `0; url=${url}`);
-    return renderMail({ name: 'Kelpie' }, bodyHtml).html;
+    return renderPage({ name: 'Kelpie' }, content);
   },
 };

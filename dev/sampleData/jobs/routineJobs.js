@@ -4,6 +4,7 @@ import {
   bookVisit,
   changeStatus,
   logTime,
+  payByCard,
   receiveCall,
   recordTransfer,
   sendInvoice,
@@ -13,6 +14,7 @@ import { CUSTOMERS } from '../customers.js';
 
 const WORKDAY_COUNT = 15;
 const CONTRACTOR_DAY_INTERVAL = 3;
+const CARD_JOB_INTERVAL = 4;
 
 const createWork = (subject, enquiry, description, qty, unitCents) => ({
   subject,
@@ -79,7 +81,9 @@ function createJob({ day, technician }, index) {
       ],
       [getWorkdayTime(day, '16:05'), sendInvoice([line])],
       [getWorkdayTime(day, '16:06'), changeStatus('resolved')],
-      [getWorkdayTime(day + 1, '16:30'), recordTransfer()],
+      index % CARD_JOB_INTERVAL === 0
+        ? [getWorkdayTime(day, '16:10'), payByCard()]
+        : [getWorkdayTime(day + 1, '16:30'), recordTransfer()],
     ],
   };
 }

@@ -19,7 +19,7 @@ import AccountFrame from './Control/AccountFrame';
 import { getPaymentChipProps } from './Control/getPaymentChipProps';
 import PaymentCorrections from './Page/PaymentCorrections';
 
-const PaymentDetailScreen = ({ route }) => {
+const PaymentDetailScreen = ({ navigation, route }) => {
   const { ticketId, paymentId } = route.params;
   const ticket = useAccount(ticketId);
   const payment = ticket?.payments.find(({ id }) => id === paymentId);
@@ -38,19 +38,31 @@ const PaymentDetailScreen = ({ route }) => {
     }
   };
 
+  const openCardTab = () =>
+    navigation.navigate('Payment', {
+      ticketId,
+      invoiceId: payment.invoiceId,
+      tab: 'card',
+    });
+
+  const footer =
+    payment.status === 'pending' ? (
+      <Button title="Show QR code" icon="qrcode" onPress={openCardTab} />
+    ) : (
+      canEmailReceipt && (
+        <Button
+          title="Email receipt"
+          icon="email-outline"
+          onPress={sendReceipt}
+        />
+      )
+    );
+
   return (
     <AccountFrame
       ticket={ticket}
       title={`${PAYMENT_METHOD_LABELS[payment.method]} payment`}
-      footer={
-        canEmailReceipt && (
-          <Button
-            title="Email receipt"
-            icon="email-outline"
-            onPress={sendReceipt}
-          />
-        )
-      }
+      footer={footer}
     >
       <AmountCard label="Amount" cents={payment.amountCents}>
         <Chip {...getPaymentChipProps(ticket, payment)} />

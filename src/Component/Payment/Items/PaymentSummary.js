@@ -1,3 +1,4 @@
+import { FAILURE_REASON_LABELS } from '@kelpie/rules/cardPayment';
 import { formatLongDate } from '@kelpie/rules/documentText';
 import { formatCents } from '@kelpie/rules/money';
 import {
@@ -14,7 +15,9 @@ function getDetail(ticket, payment) {
     return `${formatCents(creditCents)} held as credit`;
   }
   return (
-    payment.reversalReason ?? (payment.paidOn && formatLongDate(payment.paidOn))
+    FAILURE_REASON_LABELS[payment.failureReason] ??
+    payment.reversalReason ??
+    (payment.paidOn && formatLongDate(payment.paidOn))
   );
 }
 
