@@ -1,4 +1,4 @@
-create index time_entries_uninvoiced on time_entries (ticket_id) include (minutes, start)
+create index time_entries_uninvoiced on time_entries (ticket_id) include (created_at, start, minutes)
   where billable and invoice_id is null;
 
 create index invoices_voided on invoices (voided_at) where voided_at is not null;

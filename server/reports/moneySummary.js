@@ -19,8 +19,8 @@ function listUnpaidByAge(db, today) {
   );
 }
 
-async function getUninvoicedTotal(db, business) {
-  const tickets = await listUninvoicedWork(db);
+async function getUninvoicedTotal(context, business) {
+  const tickets = await listUninvoicedWork(context);
   return {
     ticketCount: tickets.length,
     subtotalCents: sumCents(
@@ -48,12 +48,13 @@ async function listWeeklyTakings(db, today) {
   });
 }
 
-export async function getMoneySummary({ db, now }) {
+export async function getMoneySummary(context) {
+  const { db, now } = context;
   const business = await getBusiness(db);
   const today = toLocalDate(now, business.timeZone);
   const [unpaid, uninvoiced, takings, cashHolders] = await Promise.all([
     listUnpaidByAge(db, today),
-    getUninvoicedTotal(db, business),
+    getUninvoicedTotal(context, business),
     listWeeklyTakings(db, today),
     listCashHolders(db),
   ]);

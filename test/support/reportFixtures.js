@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 
 export async function getCashHolder(admin, user) {
@@ -24,4 +25,24 @@ export async function downloadExport(admin, type, query) {
   return parseCsv(
     await admin.get(`/exports/${type}/csv?${new URLSearchParams(query)}`),
   );
+}
+
+/** The items of every page of the list at `path`. */
+export async function listAllItems(user, path, cursor = '') {
+  const { items, nextCursor } = await user.get(`${path}?cursor=${cursor}`);
+  return nextCursor
+    ? [...items, ...(await listAllItems(user, path, nextCursor))]
+    : items;
+}
+
+/** Inserts `copyCount` copies of an unpaid invoice, without rendering or emailing them. */
+export function copyInvoice({ db }, invoice, copyCount) {
+  const columns = sql`ticket_id, status, lines, subtotal_cents, gst_cents, total_cents,
+    seller, buyer, reference, issue_date, due_date, sent_at, created_at`;
+  return sql`
+    insert into invoices (number, ${columns})
+    select number || copy_index, ${columns}
+    from invoices, generate_series(1, ${copyCount}::integer) as copy_index
+    where id = ${invoice.id}
+  `.execute(db);
 }

@@ -1,24 +1,48 @@
 import { sql } from 'kysely';
 import { PAGE_SIZE } from '../../database/pagination.js';
 
-const UNINVOICED_WORK = sql`(
-  select ticket_id, start as worked_at, minutes, null::json as part, null::integer as quoted_cents
+const LATE_WORK_DAYS = 90;
+const IS_ACTIVE = sql`status not in ('resolved', 'closed')`;
+const WORK_ITEMS = sql`(
+  select ticket_id, created_at, start as worked_at, minutes, null::json as part, null::integer as quoted_cents
   from time_entries where billable and invoice_id is null
   union all
-  select ticket_id, fitted_at, null, json_build_object('qty', qty, 'unitCents', unit_cents), null
+  select ticket_id, created_at, fitted_at, null, json_build_object('qty', qty, 'unitCents', unit_cents), null
   from parts where invoice_id is null
   union all
-  select ticket_id, null, null, null, subtotal_cents
+  select ticket_id, created_at, null, null, null, subtotal_cents
   from quotes where status = 'accepted' and invoice_id is null
 )`;
-const IS_ACTIVE = sql`tickets.status <> 'resolved'`;
 
-// Closing a ticket writes off its remaining work, as for a free job. An accepted
-// quote counts once its ticket has time or parts, or is resolved.
-function selectWorkByTicket(db) {
-  return db
-    .selectFrom(UNINVOICED_WORK.as('work'))
-    .innerJoin('tickets', 'tickets.id', 'work.ticketId')
+// Closing a ticket writes off its remaining work, as for a free job. Work that
+// reaches the server afterwards is listed for LATE_WORK_DAYS.
+function selectInvoiceableItems({ db, now }) {
+  const items = db
+    .selectFrom(WORK_ITEMS.as('items'))
+    .innerJoin('tickets', 'tickets.id', 'items.ticketId')
+    .selectAll('items')
+    .select(['number', 'status'])
+    .where(sql`not deleted`);
+
+  const lateItems = items
+    .where(sql`status = 'closed'`)
+    .where(
+      'items.createdAt',
+      '>',
+      sql`${now}::timestamptz - make_interval(days => ${LATE_WORK_DAYS})`,
+    ).where(sql`not exists (
+      select from ticket_events
+      where ticket_id = tickets.id and field = 'status' and to_value = 'closed'
+        and created_at >= items.created_at
+    )`);
+
+  return items.where(sql`status <> 'closed'`).unionAll(lateItems);
+}
+
+// An accepted quote counts once its ticket has time or parts, or is resolved.
+function selectWorkByTicket(context) {
+  return context.db
+    .selectFrom(selectInvoiceableItems(context).as('items'))
     .select([
       sql`json_agg(minutes) filter (where minutes is not null)`.as(
         'entryMinutes',
@@ -26,28 +50,24 @@ function selectWorkByTicket(db) {
       sql`json_agg(part) filter (where part is not null)`.as('parts'),
       sql`sum(quoted_cents)`.as('quotedCents'),
     ])
-    .where(sql`not deleted and status <> 'closed'`)
-    .groupBy('tickets.id')
+    .groupBy(['number', 'status'])
     .having(sql`count(worked_at) > 0 or status = 'resolved'`);
 }
 
 /** One row for each ticket, with only what priceWork needs. */
-export function listUninvoicedWork(db) {
-  return selectWorkByTicket(db).execute();
+export function listUninvoicedWork(context) {
+  return selectWorkByTicket(context).execute();
 }
 
 /**
- * Resolved tickets first, then oldest first, with one row more than a page
+ * Finished tickets first, then oldest first, with one row more than a page
  * holds. `after` is `[isActive, number]`.
  */
-export function listUninvoicedTickets(db, after) {
-  const page = selectWorkByTicket(db)
+export function listUninvoicedTickets(context, after) {
+  const page = selectWorkByTicket(context)
     .select([
-      'tickets.id',
       'number',
-      'subject',
       'status',
-      'customerId',
       IS_ACTIVE.as('isActive'),
       sql`max(worked_at)`.as('lastWorkedAt'),
     ])
@@ -58,12 +78,13 @@ export function listUninvoicedTickets(db, after) {
     .orderBy('number')
     .limit(PAGE_SIZE + 1);
 
-  return db
+  return context.db
     .selectFrom(page.as('page'))
-    .innerJoin('customers', 'customers.id', 'page.customerId')
+    .innerJoin('tickets', 'tickets.number', 'page.number')
+    .innerJoin('customers', 'customers.id', 'tickets.customerId')
     .selectAll('page')
-    .select('customers.name as customerName')
+    .select(['tickets.id', 'subject', 'customers.name as customerName'])
     .orderBy('isActive')
-    .orderBy('number')
+    .orderBy('page.number')
     .execute();
 }

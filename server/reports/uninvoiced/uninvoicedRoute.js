@@ -16,10 +16,11 @@ export const uninvoicedRoute = {
   summary: 'List tickets with billable work that is on no invoice',
   access: 'admin',
   schema: { querystring: pageQuerySchema },
-  async handler({ db, query: { cursor } }) {
+  async handler(context) {
+    const { cursor } = context.query;
     const after = cursor && decodeCursor(cursor, sortKeySchema);
-    const business = await getBusiness(db);
-    const tickets = await listUninvoicedTickets(db, after);
+    const business = await getBusiness(context.db);
+    const tickets = await listUninvoicedTickets(context, after);
     return buildPage(
       tickets.map(ticket => priceWork(ticket, business)),
       ({ isActive, number }) => [isActive, number],

@@ -34,7 +34,7 @@ const CashEntriesScreen = ({ route }) => {
         title: 'No cash taken',
         message: 'Cash payments that they record show here.',
       }}
-      footer={balanceCents > 0 && <HandInButton holder={holder} />}
+      footer={lastEntryId && <HandInButton holder={holder} />}
     />
   );
 };

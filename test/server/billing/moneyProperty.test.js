@@ -9,6 +9,7 @@ import {
   setUpBusiness,
 } from '../../support/billingFixtures.js';
 import { fc } from '../../support/property.js';
+import { assertExports, getExportTotals } from './assertExports.js';
 import {
   ACTIONS,
   HOURLY_RATE_CENTS,
@@ -118,6 +119,7 @@ async function runActions(actions) {
   const admin = await server.createUser({ role: 'admin' });
   const model = { invoices: [], payments: [] };
   await setUpBusiness(admin, { hourlyRateCents: HOURLY_RATE_CENTS });
+  const initialExportTotals = await getExportTotals(admin);
   let ticket = await createAssignedTicket();
 
   for (const action of actions) {
@@ -131,9 +133,10 @@ async function runActions(actions) {
     }
   }
   await assertDocuments(admin, ticket, model);
+  await assertExports(admin, model, initialExportTotals);
 }
 
-test('after any invoices, payments and corrections, the balances, screen, email and PDF agree to the cent', async () => {
+test('after any invoices, payments and corrections, the balances, screen, email, PDF and exports agree to the cent', async () => {
   const anyActions = fc.array(anyAction, { minLength: 10, maxLength: 25 });
 
   await fc.assert(fc.asyncProperty(anyActions, runActions), {

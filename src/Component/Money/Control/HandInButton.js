@@ -11,9 +11,9 @@ import { showErrorToast, showSuccessToast } from '../../../Utils/toast';
 
 /**
  * Records cash handed in by `holder`, which is `{ id, name, balanceCents,
- * lastEntryId }`. The button is hidden while they hold none.
+ * lastEntryId }`. `isHidden` hides the button, and still lets its sheet close.
  */
-const HandInButton = ({ holder, variant }) => {
+const HandInButton = ({ holder, variant, isHidden }) => {
   const [isOpen, setIsOpen] = useState(false);
   // Fixed while the sheet is open, so that the server detects another admin's hand-in.
   const [shownHolder, setShownHolder] = useState(holder);
@@ -25,6 +25,8 @@ const HandInButton = ({ holder, variant }) => {
       }
     },
   });
+
+  const heldCents = Math.max(shownHolder.balanceCents, 0);
 
   const openSheet = () => {
     setShownHolder(holder);
@@ -42,7 +44,7 @@ const HandInButton = ({ holder, variant }) => {
 
   return (
     <>
-      {holder.balanceCents > 0 && (
+      {!isHidden && (
         <Button
           title="Handed in"
           aria-label={`Handed in by ${holder.name}`}
@@ -54,9 +56,11 @@ const HandInButton = ({ holder, variant }) => {
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
         title="Cash handed in"
-        subtitle={`${shownHolder.name} holds ${formatCents(shownHolder.balanceCents)}`}
+        subtitle={`${shownHolder.name} holds ${formatCents(heldCents)}`}
         schema={handInFormSchema}
-        defaultValues={{ amountCents: formatDecimal(shownHolder.balanceCents) }}
+        defaultValues={{
+          amountCents: heldCents > 0 ? formatDecimal(heldCents) : '',
+        }}
         submitButton={{ title: 'Record hand-in' }}
         onSubmit={saveHandIn}
       >

@@ -30,9 +30,11 @@ const CashHolders = ({ holders }) => {
         }
         style={styles.holder}
       />
-      {holder.balanceCents > 0 && (
-        <HandInButton holder={holder} variant="text" />
-      )}
+      <HandInButton
+        holder={holder}
+        variant="text"
+        isHidden={holder.balanceCents <= 0}
+      />
     </View>
   );
 
