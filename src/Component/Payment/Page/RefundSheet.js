@@ -71,8 +71,8 @@ const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
               as={SwitchRow}
               control={control}
               name="fromHeldCash"
-              label={`Paid from the cash held by ${takerName}`}
-              hint="Leave this off if the office pays the refund."
+              label="Paid from cash not yet handed in"
+              hint={`${takerName} will have this much less to hand in.`}
             />
           )}
         </>
