@@ -26,6 +26,8 @@ create table quotes (
   constraint quotes_invoiced_is_accepted check (invoice_id is null or status = 'accepted')
 );
 
+create index quotes_uninvoiced on quotes (ticket_id) where status = 'accepted' and invoice_id is null;
+
 call track_ticket_records('quotes');
 
 create trigger keep_immutable

@@ -16,3 +16,8 @@ for (const [query, expectedItems] of [
     assert.deepEqual(searchPriceItems([ELEMENT, VALVE], query), expectedItems);
   });
 }
+
+test('a description that starts with the query is listed first', () => {
+  const cap = { code: '', description: 'Valve cap' };
+  assert.deepEqual(searchPriceItems([VALVE, cap], 'valve'), [cap, VALVE]);
+});

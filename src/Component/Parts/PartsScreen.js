@@ -10,7 +10,6 @@ import { queuePart } from '../../Controller/Billing/parts';
 import { useAction } from '../../Hooks/useAction';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatTicketLabel } from '../../Utils/formatTicketNumber';
-import { showSuccessToast } from '../../Utils/toast';
 import PriceItemList from './Control/PriceItemList';
 import PartSummary from './Items/PartSummary';
 import PartSheet from './Page/PartSheet';
@@ -27,7 +26,6 @@ const PartsScreen = ({ route }) => {
     const isSaved = await runAction(queuePart(ticketId, values));
     if (isSaved) {
       setQuery('');
-      showSuccessToast('Part added', values.description);
     }
     return isSaved;
   };
@@ -65,6 +63,8 @@ const PartsScreen = ({ route }) => {
       }
     >
       <PriceItemList
+        // Returns to the top of the list, where a new part is shown.
+        key={parts.length}
         query={query}
         header={header}
         empty={

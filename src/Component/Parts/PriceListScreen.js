@@ -20,7 +20,7 @@ const NO_MATCHES = {
   message: 'Try another word or code.',
 };
 
-const PriceListScreen = () => {
+const PriceListScreen = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const [editedItem, setEditedItem] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,10 +30,20 @@ const PriceListScreen = () => {
     setIsSheetOpen(true);
   };
 
+  const openImport = () =>
+    navigation.navigate('Import', { kindName: 'prices' });
+
   return (
     <Screen
       title="Price list"
       subtitle="Prices are before GST"
+      actions={[
+        {
+          icon: 'file-upload-outline',
+          label: 'Import prices',
+          onPress: openImport,
+        },
+      ]}
       banner={<SyncBanner />}
       toolbar={
         <SearchField
@@ -47,7 +57,16 @@ const PriceListScreen = () => {
       <PriceItemList
         query={query}
         hasFloatingButton
-        empty={<EmptyState {...(query ? NO_MATCHES : NO_ITEMS)} />}
+        empty={
+          query ? (
+            <EmptyState {...NO_MATCHES} />
+          ) : (
+            <EmptyState
+              {...NO_ITEMS}
+              action={{ title: 'Import a CSV file', onPress: openImport }}
+            />
+          )
+        }
         onSelect={openSheet}
       />
       <FloatingButton label="Add an item" onPress={() => openSheet(null)} />

@@ -5,16 +5,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../Control/AppText';
 import DateField from '../../Control/DateField';
 import EmptyState from '../../Control/EmptyState';
+import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
 import { updateQuoteDraft } from '../../Controller/Billing/quoteDraft';
 import { useAction } from '../../Hooks/useAction';
 import { useTicket } from '../../Hooks/useTicket';
 import { selectQuoteDraft } from '../../Redux/quoteSelectors';
 import { selectBusiness, selectTimeZone } from '../../Redux/selectors';
 import { getToday } from '../../Utils/formatDate';
+import { formatTicketLabel } from '../../Utils/formatTicketNumber';
 import LineEditor from '../Invoice/Control/LineEditor';
 import SetupBanner from '../Payment/Control/SetupBanner';
 import MissingTicketScreen from '../TicketDetail/MissingTicketScreen';
-import QuoteFrame from './Control/QuoteFrame';
 import NewQuoteFooter from './Page/NewQuoteFooter';
 
 const NewQuoteScreen = ({ route }) => {
@@ -38,9 +40,10 @@ const NewQuoteScreen = ({ route }) => {
       : addDays(today, DEFAULT_VALIDITY_DAYS);
 
   return (
-    <QuoteFrame
-      ticket={ticket}
+    <Screen
       title="New quote"
+      subtitle={formatTicketLabel(ticket)}
+      banner={<SyncBanner />}
       footer={
         hasLines && (
           <NewQuoteFooter
@@ -80,7 +83,7 @@ const NewQuoteScreen = ({ route }) => {
           </AppText>
         </>
       )}
-    </QuoteFrame>
+    </Screen>
   );
 };
 

@@ -4,15 +4,17 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Card from '../../Control/Card';
 import RowSection from '../../Control/RowSection';
+import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
 import { copyQuoteToDraft } from '../../Controller/Billing/quoteDraft';
 import { useTicket } from '../../Hooks/useTicket';
+import { formatTicketLabel } from '../../Utils/formatTicketNumber';
 import AmountCard from '../Invoice/Control/AmountCard';
 import MailStatusCard from '../Invoice/Control/MailStatusCard';
 import TotalRows from '../Invoice/Control/TotalRows';
 import LineRow from '../Invoice/Items/LineRow';
 import MissingTicketScreen from '../TicketDetail/MissingTicketScreen';
 import QuoteChip from './Control/QuoteChip';
-import QuoteFrame from './Control/QuoteFrame';
 import AnswerSheet from './Page/AnswerSheet';
 import CoveredWork from './Page/CoveredWork';
 import QuoteDetails from './Page/QuoteDetails';
@@ -39,8 +41,7 @@ const QuoteScreen = ({ navigation, route }) => {
   };
 
   return (
-    <QuoteFrame
-      ticket={ticket}
+    <Screen
       title={quote.number}
       actions={[
         {
@@ -49,6 +50,8 @@ const QuoteScreen = ({ navigation, route }) => {
           onPress: () => setOpenSheet('menu'),
         },
       ]}
+      subtitle={formatTicketLabel(ticket)}
+      banner={<SyncBanner />}
       footer={
         <QuoteFooter
           ticket={ticket}
@@ -90,7 +93,7 @@ const QuoteScreen = ({ navigation, route }) => {
         isVisible={openSheet === 'answer'}
         onClose={closeSheet}
       />
-    </QuoteFrame>
+    </Screen>
   );
 };
 
