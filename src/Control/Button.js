@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSingleFlight } from '../Hooks/useSingleFlight';
 import { useStyles } from '../Hooks/useStyles';
 import { MIN_TARGET_SIZE, opacities, radii, spacing } from '../Themes';
+import { recordTap } from '../Utils/recentTap';
 import AppText from './AppText';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -30,10 +31,15 @@ const Button = ({
   ...buttonProps
 }) => {
   const styles = useStyles(createStyles);
-  const [handlePress, isPending] = useSingleFlight(isLoading ? null : onPress);
+  const [runAction, isPending] = useSingleFlight(isLoading ? null : onPress);
   const { type, fillColor, titleColor } = VARIANTS[variant];
   const isBusy = isLoading || isPending;
   const color = isDisabled ? 'muted' : titleColor;
+
+  const handlePress = event => {
+    recordTap(event);
+    runAction();
+  };
 
   return (
     <RneuiButton
@@ -43,7 +49,7 @@ const Button = ({
       color={fillColor}
       radius={radii.card}
       disabled={isDisabled}
-      onPress={() => handlePress()}
+      onPress={handlePress}
       android_ripple={null}
       style={getPressedStyle}
       containerStyle={style}

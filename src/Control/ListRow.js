@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '55%' },
   chevron: { marginHorizontal: -spacing.xs },
 });
 

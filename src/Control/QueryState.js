@@ -4,11 +4,7 @@ import EmptyState from './EmptyState';
 import Spinner from './Spinner';
 
 /** Renders an RTK Query result: `children(data)` whenever there is data, else its error or progress. */
-const QueryState = ({
-  query,
-  errorTitle = 'Could not load this',
-  children,
-}) => {
+const QueryState = ({ query, errorTitle = 'Couldn’t load this', children }) => {
   const { data, error, isLoading, refetch } = query;
 
   if (data !== undefined) {

@@ -13,7 +13,7 @@ const buildEditorStyle = (palette, fontScale) => {
     placeholderColor: palette.muted,
     contentCSSText: `padding: ${spacing.md}px; font: ${fontSize * scale}px/${lineHeight * scale}px Inter, system-ui, sans-serif;`,
     // pell cannot change cssText later, so links follow the text's colour across themes.
-    cssText: `a { color: inherit; } ul, ol { margin: ${spacing.xs}px 0; padding-left: 1.6em; }`,
+    cssText: `a { color: inherit; } p, ul, ol { margin: ${spacing.xs}px 0; } ul, ol { padding-left: 1.6em; }`,
   };
 };
 

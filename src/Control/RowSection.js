@@ -3,11 +3,11 @@ import Card from './Card';
 import Divider from './Divider';
 import SectionTitle from './SectionTitle';
 
-/** A titled card with one row for each of `items`. Renders nothing without any. */
+/** A card with one row for each of `items`, under an optional `title`. Renders nothing without any. */
 const RowSection = ({ title, items, renderRow }) =>
   items.length > 0 && (
     <>
-      <SectionTitle>{title}</SectionTitle>
+      {Boolean(title) && <SectionTitle>{title}</SectionTitle>}
       <Card isList>
         {items.map((item, index) => (
           <Fragment key={item.id ?? index}>

@@ -8,6 +8,7 @@ import {
   markSheetClosing,
   runAfterSheetsClose,
 } from '../Utils/sheetQueue';
+import DoubleTapGuard from './DoubleTapGuard';
 import SheetContent from './SheetContent';
 
 // UIKit finishes dismissing a modal after React unmounts it, and sends no event by then.
@@ -83,6 +84,7 @@ const SheetModal = ({
           onUnmount={() => setTimeout(handleClosed, DISMISSAL_DELAY_MS)}
         >
           {overlay}
+          <DoubleTapGuard />
         </UnmountObserver>
       }
       disableElevation

@@ -12,6 +12,7 @@ const WeekStepper = ({
 }) => (
   <View style={styles.row}>
     <IconButton
+      isRepeatable
       icon="chevron-left"
       label={`Previous ${unit}`}
       onPress={onPrevious}
@@ -25,6 +26,7 @@ const WeekStepper = ({
       {label}
     </AppText>
     <IconButton
+      isRepeatable
       icon="chevron-right"
       label={`Next ${unit}`}
       isDisabled={isNextDisabled}

@@ -13,7 +13,9 @@ export const useFormSubmit = (form, saveValues, onSaved) => {
 
   return form.handleSubmit(async values => {
     // A screen that is sliding away after a save can still be tapped.
-    if (navigation.isFocused() && (await saveValues(values))) {
+    const isSaved = navigation.isFocused() && (await saveValues(values));
+    // The user may have left during a slow save.
+    if (isSaved && navigation.isFocused()) {
       allowLeaving();
       leaveScreen();
     }

@@ -1,5 +1,4 @@
 import { isActiveStatus } from '@kelpie/rules/ticketStatus';
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { markAsSpamEndpoint } from '../API/MailboxAPI';
 import { buildOnMyWayText } from '../Controller/Reply/onMyWay';
@@ -11,12 +10,13 @@ import {
 } from '../Redux/selectors';
 import { openMessagingApp } from '../Utils/contactLinks';
 import { showSuccessToast } from '../Utils/toast';
+import { useCloseScreen } from './useCloseScreen';
 import { useConfirm } from './useConfirm';
 import { useServerWrite } from './useServerWrite';
 
 /** Two OptionSheet options for a ticket's menu. Each is falsy where it doesn't apply. */
 export const useMailMenuOptions = ticket => {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const user = useSelector(selectCurrentUser);
   const isAdmin = useSelector(selectIsAdmin);
@@ -37,7 +37,7 @@ export const useMailMenuOptions = ticket => {
         'Marked as spam',
         'You can unblock the sender in Mailbox.',
       );
-      navigation.goBack();
+      closeScreen();
     }
   };
 

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../Control/Screen';
 import Spinner from '../../Control/Spinner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { useServices } from '../../Hooks/useServices';
 import { useTicket } from '../../Hooks/useTicket';
@@ -16,10 +17,11 @@ import ReviewControls from './Page/ReviewControls';
 import { useAttachFiles } from './useAttachFiles';
 import { useCameraPermission } from './useCameraPermission';
 
-const CameraScreen = ({ navigation, route }) => {
+const CameraScreen = ({ route }) => {
   const { ticketId } = route.params;
   const ticket = useTicket(ticketId);
   const { camera } = useServices();
+  const closeScreen = useCloseScreen();
   const permission = useCameraPermission();
   const { attachPhotos } = useAttachFiles(ticketId);
   const previewRef = useRef(null);
@@ -62,7 +64,7 @@ const CameraScreen = ({ navigation, route }) => {
       reviewLastPhoto(refusedPhotos);
     } else {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
   };
 
@@ -78,9 +80,7 @@ const CameraScreen = ({ navigation, route }) => {
       );
     }
     if (isUnavailable && photos.length === 0) {
-      return (
-        <PickerButtons ticketId={ticketId} onAttached={navigation.goBack} />
-      );
+      return <PickerButtons ticketId={ticketId} onAttached={closeScreen} />;
     }
     return (
       <CaptureControls

@@ -43,6 +43,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
       {photos.length > 1 && (
         <>
           <IconButton
+            isRepeatable
             icon="chevron-left"
             label="Previous photo"
             isOutlined
@@ -53,6 +54,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
             {index + 1} of {photos.length}
           </AppText>
           <IconButton
+            isRepeatable
             icon="chevron-right"
             label="Next photo"
             isOutlined

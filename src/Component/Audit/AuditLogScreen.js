@@ -38,7 +38,7 @@ const AuditLogScreen = () => {
         />
       }
     >
-      <QueryState query={query} errorTitle="Could not load the log">
+      <QueryState query={query} errorTitle="Couldn’t load the log">
         {events => (
           <DataList
             data={events}

@@ -7,6 +7,7 @@ import EmptyState from '../../Control/EmptyState';
 import Screen from '../../Control/Screen';
 import SearchField from '../../Control/SearchField';
 import SyncBanner from '../../Control/SyncBanner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useConfirm } from '../../Hooks/useConfirm';
 import { useCustomerSearch } from '../../Hooks/useCustomerSearch';
 import { useServerWrite } from '../../Hooks/useServerWrite';
@@ -15,8 +16,9 @@ import { showSuccessToast } from '../../Utils/toast';
 import CustomerRow from './Items/CustomerRow';
 
 /** Finds a duplicate of the route param `customer`, and merges it into that customer. */
-const MergeCustomerScreen = ({ navigation, route }) => {
+const MergeCustomerScreen = ({ route }) => {
   const { customer } = route.params;
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const requestMerge = useServerWrite(mergeCustomers);
   const [searchText, setSearchText] = useState(customer.name.split(' ')[0]);
@@ -37,7 +39,7 @@ const MergeCustomerScreen = ({ navigation, route }) => {
       }))
     ) {
       showSuccessToast('Customers merged');
-      navigation.goBack();
+      closeScreen();
     }
   });
 

@@ -43,7 +43,7 @@ const BlockedSendersScreen = () => {
       banner={<SyncBanner />}
       isScrollable={false}
     >
-      <QueryState query={query} errorTitle="Could not load blocked senders">
+      <QueryState query={query} errorTitle="Couldn’t load blocked senders">
         {({ items }) => (
           <DataList
             data={items}

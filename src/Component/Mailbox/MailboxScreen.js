@@ -33,7 +33,7 @@ const MailboxScreen = ({ navigation }) => {
         <Button title="Send me a test email" icon="send" onPress={handleTest} />
       }
     >
-      <QueryState query={query} errorTitle="Could not load the mailbox">
+      <QueryState query={query} errorTitle="Couldn’t load the mailbox">
         {mailbox => (
           <>
             <MailboxStatus mailbox={mailbox} />

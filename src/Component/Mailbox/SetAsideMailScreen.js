@@ -21,7 +21,7 @@ const SetAsideMailScreen = () => {
 
   return (
     <Screen title="Set-aside mail" banner={<SyncBanner />} isScrollable={false}>
-      <QueryState query={query} errorTitle="Could not load set-aside mail">
+      <QueryState query={query} errorTitle="Couldn’t load set-aside mail">
         {mails => (
           <DataList
             data={mails}

@@ -1,15 +1,18 @@
 import AppText from '../../Control/AppText';
 import Button from '../../Control/Button';
 import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { usePasswordForm } from '../../Hooks/usePasswordForm';
 import PasswordFields from '../SignIn/Page/PasswordFields';
 
-const ChangePasswordScreen = ({ navigation }) => {
+const ChangePasswordScreen = () => {
+  const closeScreen = useCloseScreen();
   const form = usePasswordForm({
     onChanged() {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
@@ -17,6 +20,8 @@ const ChangePasswordScreen = ({ navigation }) => {
   return (
     <Screen
       title="Change password"
+      leading="close"
+      banner={<SyncBanner />}
       footer={
         <Button
           title="Save password"

@@ -22,7 +22,7 @@ const DevicesScreen = ({ route }) => {
       banner={<SyncBanner />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} errorTitle="Could not load the devices">
+      <QueryState query={query} errorTitle="Couldn’t load the devices">
         {({ items: sessions }) =>
           sessions.length > 0 ? (
             sessions.map(session => (

@@ -7,6 +7,7 @@ import { sendReplyEndpoint } from '../../API/MessageAPI';
 import Card from '../../Control/Card';
 import RichTextEditor from '../../Control/RichTextEditor';
 import Screen from '../../Control/Screen';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useReplyDraft } from '../../Hooks/useReplyDraft';
 import { useRichTextEditor } from '../../Hooks/useRichTextEditor';
 import { useServerWrite } from '../../Hooks/useServerWrite';
@@ -22,9 +23,10 @@ import ReplyFooter from './Page/ReplyFooter';
 import SavedRepliesSheet from './Page/SavedRepliesSheet';
 import SignatureBlock from './Page/SignatureBlock';
 
-const ReplyScreen = ({ route, navigation }) => {
+const ReplyScreen = ({ route }) => {
   const { ticketId } = route.params;
   const ticket = useTicket(ticketId);
+  const closeScreen = useCloseScreen();
   const editor = useRichTextEditor();
   const postReply = useServerWrite(sendReplyEndpoint, { createsRecord: true });
   const { draft, storedDraft, editorKey, changeDraft, submitDraft } =
@@ -59,10 +61,8 @@ const ReplyScreen = ({ route, navigation }) => {
       setErrorMessage(error.issues[0].message);
       return;
     }
-    const message = await submitDraft(() => postReply({ ...reply, ticketId }));
-    // The user may have left during a slow send.
-    if (message && navigation.isFocused()) {
-      navigation.goBack();
+    if (await submitDraft(() => postReply({ ...reply, ticketId }))) {
+      closeScreen();
     }
   };
 

@@ -9,18 +9,20 @@ import FormField from '../../Control/FormField';
 import RichTextField from '../../Control/RichTextField';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useConfirm } from '../../Hooks/useConfirm';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 
 /** Edits `route.params.savedReply`, or adds one when that is undefined. */
-const SavedReplyScreen = ({ route, navigation }) => {
+const SavedReplyScreen = ({ route }) => {
   const {
     id: savedReplyId,
     title = '',
     bodyHtml = '',
   } = route.params.savedReply ?? {};
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const createReply = useServerWrite(createSavedReplyEndpoint, {
     createsRecord: true,
@@ -36,7 +38,7 @@ const SavedReplyScreen = ({ route, navigation }) => {
   const closeAfter = async write => {
     if (await write) {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
   };
 

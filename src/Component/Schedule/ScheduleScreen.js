@@ -1,5 +1,5 @@
 import { listWeekDates } from '@kelpie/rules/businessTime';
-import moment from 'moment';
+import { formatWeek } from '@kelpie/rules/formatWeek';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Button from '../../Control/Button';
@@ -9,20 +9,13 @@ import QueryState from '../../Control/QueryState';
 import Screen from '../../Control/Screen';
 import Sheet from '../../Control/Sheet';
 import SyncBanner from '../../Control/SyncBanner';
-import Tabs from '../../Control/Tabs';
-import WeekSelector from '../../Control/WeekSelector';
 import { synchronize } from '../../Controller/Sync/synchronize';
 import { useSchedule } from '../../Hooks/useSchedule';
 import { useViewedDate } from '../../Hooks/useViewedDate';
 import { useViewedUser } from '../../Hooks/useViewedUser';
 import MonthCalendar from './Control/MonthCalendar';
-import WeekStrip from './Control/WeekStrip';
 import Agenda from './Page/Agenda';
-
-const VIEW_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-];
+import ScheduleToolbar from './Page/ScheduleToolbar';
 
 const EMPTY_STATE = (
   <EmptyState
@@ -42,7 +35,6 @@ const ScheduleScreen = () => {
   const days = schedule.days.filter(
     day => view === 'week' || day.date === date,
   );
-  const month = moment(date).format('MMMM YYYY');
 
   const chooseDate = chosenDate => {
     setDate(chosenDate);
@@ -61,7 +53,7 @@ const ScheduleScreen = () => {
   return (
     <Screen
       title={viewedUser.colleagueName ?? 'Schedule'}
-      subtitle={month}
+      subtitle={formatWeek(schedule.days[0].date)}
       actions={[
         viewedUser.action,
         {
@@ -72,19 +64,14 @@ const ScheduleScreen = () => {
       ]}
       banner={<SyncBanner />}
       toolbar={
-        <>
-          <Tabs options={VIEW_OPTIONS} value={view} onChange={setView} />
-          {view === 'week' ? (
-            <WeekSelector date={date} onChange={setDate} />
-          ) : (
-            <WeekStrip
-              days={schedule.days}
-              selectedDate={date}
-              today={today}
-              onSelect={setDate}
-            />
-          )}
-        </>
+        <ScheduleToolbar
+          view={view}
+          days={schedule.days}
+          date={date}
+          today={today}
+          onViewChange={setView}
+          onDateChange={setDate}
+        />
       }
       isScrollable={false}
     >

@@ -48,7 +48,7 @@ const EditTicketScreen = ({ route }) => {
       footer={<Button title="Save" onPress={saveTicket} />}
     >
       <FormField control={form.control} name="subject" label="Subject" />
-      <SiteFields control={form.control} hint="For this ticket only" />
+      <SiteFields control={form.control} hint="For this ticket only." />
       <SectionTitle>Customer</SectionTitle>
       <CustomerFields form={form} />
     </Screen>

@@ -4,6 +4,7 @@ import AppText from '../../Control/AppText';
 import EmptyState from '../../Control/EmptyState';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useConfirm } from '../../Hooks/useConfirm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 import { useSingleFlight } from '../../Hooks/useSingleFlight';
@@ -17,9 +18,10 @@ import TicketSearchField from './Control/TicketSearchField';
 import TicketCardList from './Page/TicketCardList';
 
 /** Finds the original of a ticket, and closes the ticket as its duplicate. */
-const DuplicateTicketScreen = ({ navigation, route }) => {
+const DuplicateTicketScreen = ({ route }) => {
   const { ticketId } = route.params;
   const ticket = useTicket(ticketId);
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const requestClosing = useServerWrite(closeAsDuplicate);
   const [searchText, setSearchText] = useState(ticket?.customer.name ?? '');
@@ -41,7 +43,7 @@ const DuplicateTicketScreen = ({ navigation, route }) => {
       isConfirmed &&
       (await requestClosing({ ticketId, duplicateOfId: original.id }))
     ) {
-      navigation.goBack();
+      closeScreen();
     }
   });
 

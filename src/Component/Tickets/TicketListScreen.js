@@ -63,7 +63,7 @@ const TicketListScreen = ({ navigation }) => {
   const footer = isSelecting ? (
     <Button
       title={`Delete ${selectedIds.length}`}
-      icon="delete-outline"
+      icon="trash-can-outline"
       variant="danger"
       isDisabled={selectedIds.length === 0}
       onPress={deleteSelected}

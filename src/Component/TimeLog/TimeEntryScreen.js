@@ -79,6 +79,7 @@ const TimeEntryScreen = ({ route }) => {
           <TimeEntryFields form={form} entry={entry} />
           <Button
             title="Remove this time"
+            icon="trash-can-outline"
             variant="dangerText"
             onPress={handleRemove}
           />

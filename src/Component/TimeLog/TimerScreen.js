@@ -61,6 +61,7 @@ const TimerScreen = ({ route }) => {
       <TimeEntryFields form={form} entry={entry} />
       <Button
         title="Discard timer"
+        icon="trash-can-outline"
         variant="dangerText"
         onPress={handleDiscard}
       />

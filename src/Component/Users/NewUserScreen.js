@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { createUser } from '../../API/UserAPI';
 import Button from '../../Control/Button';
 import Screen from '../../Control/Screen';
+import SyncBanner from '../../Control/SyncBanner';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
@@ -12,8 +14,9 @@ import { showMissingPasswordError, showUserFormError } from './userErrors';
 
 const EMPTY_USER = { name: '', email: '', role: 'tech', isContractor: false };
 
-const NewUserScreen = ({ navigation }) => {
+const NewUserScreen = () => {
   const form = useSchemaForm(userDetailsSchema, EMPTY_USER);
+  const closeScreen = useCloseScreen();
   const [createdUser, setCreatedUser] = useState(null);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const writeUser = useServerWrite(createUser, {
@@ -31,7 +34,7 @@ const NewUserScreen = ({ navigation }) => {
       setCreatedUser(user);
     } else {
       showMissingPasswordError();
-      navigation.goBack();
+      closeScreen();
     }
   });
 
@@ -40,7 +43,7 @@ const NewUserScreen = ({ navigation }) => {
       <TemporaryPasswordPage
         user={createdUser}
         temporaryPassword={createdUser.temporaryPassword}
-        onDone={navigation.goBack}
+        onDone={closeScreen}
       />
     );
   }
@@ -48,6 +51,7 @@ const NewUserScreen = ({ navigation }) => {
     <Screen
       title="New user"
       leading="close"
+      banner={<SyncBanner />}
       footer={<Button title="Create user" onPress={saveUser} />}
     >
       <UserFields form={form} />

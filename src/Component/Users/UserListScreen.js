@@ -41,7 +41,7 @@ const UserListScreen = ({ navigation }) => {
         />
       }
     >
-      <QueryState query={query} errorTitle="Could not load the users">
+      <QueryState query={query} errorTitle="Couldn’t load the users">
         {({ items }) => (
           <DataList
             data={filterUsers(items, searchText)}

@@ -8,6 +8,7 @@ import { editBusiness } from '../../../API/BusinessAPI';
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
 import Screen from '../../../Control/Screen';
+import SyncBanner from '../../../Control/SyncBanner';
 import { useFormSubmit } from '../../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
@@ -36,6 +37,8 @@ const BusinessForm = ({ title, business }) => {
   return (
     <Screen
       title={title}
+      leading="close"
+      banner={<SyncBanner />}
       footer={<Button title="Save" onPress={saveSettings} />}
     >
       {!isBusinessSetUp(business) && (

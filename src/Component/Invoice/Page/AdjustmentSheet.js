@@ -65,7 +65,7 @@ const AdjustmentSheet = ({ ticket, invoice, ...sheetProps }) => {
             control={control}
             name="reason"
             label="Reason"
-            hint="The customer sees this"
+            hint="The customer sees this."
           />
           <TotalRows
             rows={listAdjustmentRows(

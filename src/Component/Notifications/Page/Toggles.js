@@ -1,9 +1,7 @@
 import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications';
-import { Fragment } from 'react';
 import { notificationToggles } from '../../../API/NotificationAPI';
-import Card from '../../../Control/Card';
-import Divider from '../../../Control/Divider';
 import QueryState from '../../../Control/QueryState';
+import RowSection from '../../../Control/RowSection';
 import { useServerData } from '../../../Hooks/useServerData';
 import ToggleRow from '../Items/ToggleRow';
 import { getNotificationIcon } from '../notificationIcons';
@@ -37,18 +35,16 @@ const Toggles = () => {
   return (
     <QueryState query={query} errorTitle="Couldn’t load your settings">
       {values => (
-        <Card isList>
-          {TOGGLES.map((toggle, index) => (
-            <Fragment key={toggle.name}>
-              {index > 0 && <Divider />}
-              <ToggleRow
-                {...toggle}
-                icon={getNotificationIcon(TYPES_BY_TOGGLE[toggle.name])}
-                savedValue={values[toggle.name]}
-              />
-            </Fragment>
-          ))}
-        </Card>
+        <RowSection
+          items={TOGGLES}
+          renderRow={toggle => (
+            <ToggleRow
+              {...toggle}
+              icon={getNotificationIcon(TYPES_BY_TOGGLE[toggle.name])}
+              savedValue={values[toggle.name]}
+            />
+          )}
+        />
       )}
     </QueryState>
   );

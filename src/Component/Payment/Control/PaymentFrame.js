@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
 import Tabs from '../../../Control/Tabs';
 import { useConfirmDiscard } from '../../../Hooks/useConfirmDiscard';
 import { useDiscardGuard } from '../../../Hooks/useDiscardGuard';
-import { useDoubleTapGuard } from '../../../Hooks/useDoubleTapGuard';
 import AccountFrame from './AccountFrame';
 
 /** The Payment screen around one tab. While `isDirty`, it asks before the tab is left. Other props go to Screen. */
@@ -14,8 +12,6 @@ const PaymentFrame = ({
   ...frameProps
 }) => {
   const confirmDiscard = useConfirmDiscard();
-  // The footer's button appears where the one that opened it was.
-  const isGuarded = useDoubleTapGuard();
   useDiscardGuard(isDirty);
 
   const changeTab = async nextTab => {
@@ -28,12 +24,10 @@ const PaymentFrame = ({
     <AccountFrame
       title="Payment"
       toolbar={<Tabs options={tabs} value={tab} onChange={changeTab} />}
-      footerStyle={isGuarded && styles.inert}
+
       {...frameProps}
     />
   );
 };
-
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
 
 export default PaymentFrame;

@@ -8,7 +8,7 @@ import ListRow from '../../../Control/ListRow';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectTimeZone } from '../../../Redux/selectors';
-import { formatTimestamp } from '../../../Utils/formatDate';
+import { formatDayAndTime } from '../../../Utils/formatDate';
 import { showSuccessToast } from '../../../Utils/toast';
 
 const DeviceCard = ({ userId, session }) => {
@@ -17,8 +17,8 @@ const DeviceCard = ({ userId, session }) => {
   const writeSignOut = useServerWrite(endSession);
   const deviceLabel = getDeviceLabel(session);
   const lastActiveText = session.isCurrent
-    ? 'Now'
-    : formatTimestamp(session.lastUsedAt, timeZone);
+    ? 'Active now'
+    : `Last active: ${formatDayAndTime(session.lastUsedAt, timeZone)}`;
 
   const signDeviceOut = async () => {
     const isConfirmed = await confirm({
@@ -42,7 +42,7 @@ const DeviceCard = ({ userId, session }) => {
         icon="cellphone"
         title={deviceLabel}
         titleVariant="bodyStrong"
-        subtitle={`Last active: ${lastActiveText}`}
+        subtitle={lastActiveText}
         trailing={
           session.isCurrent ? (
             <Chip label="This phone" tone="success" />

@@ -4,6 +4,7 @@ import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';
 import RichTextField from '../../../Control/RichTextField';
 import Screen from '../../../Control/Screen';
+import SyncBanner from '../../../Control/SyncBanner';
 import { useFormSubmit } from '../../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
@@ -27,6 +28,8 @@ const SignatureForm = ({ user }) => {
     <Screen
       title="Email signature"
       subtitle={user.name}
+      leading="close"
+      banner={<SyncBanner />}
       footer={<Button title="Save" onPress={saveSignature} />}
     >
       <FormField

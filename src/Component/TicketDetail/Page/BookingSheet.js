@@ -18,14 +18,17 @@ import {
   queueTicketEdit,
 } from '../../../Controller/Tickets/ticketEdits';
 import { useAction } from '../../../Hooks/useAction';
+import { useConfirm } from '../../../Hooks/useConfirm';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 import { formatTicketLabel } from '../../../Utils/formatTicketNumber';
+import { formatVisit } from '../../../Utils/formatVisit';
 import ClashWarning from '../Control/ClashWarning';
 
 /** Books, moves or cancels the ticket's visit. With `setsStatus`, saving also makes it Scheduled. */
 const BookingSheet = ({ ticket, setsStatus, isVisible, onClose }) => {
   const runAction = useAction();
+  const confirm = useConfirm();
   const timeZone = useSelector(selectTimeZone);
   const [editedBooking, setEditedBooking] = useState(null);
   const booking =
@@ -40,23 +43,25 @@ const BookingSheet = ({ ticket, setsStatus, isVisible, onClose }) => {
     }
   };
 
+  const cancelVisit = async () => {
+    const isConfirmed = await confirm({
+      title: 'Cancel this visit?',
+      message: `${formatVisit(ticket, timeZone)} comes off the schedule.`,
+      confirmLabel: 'Cancel visit',
+      cancelLabel: 'Keep visit',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveEdit(queueTicketEdit(ticket, { scheduledStart: null }));
+    }
+  };
+
   const footer = (
-    <>
-      <Button
-        title="Save visit"
-        isDisabled={!isValid}
-        onPress={() => saveEdit(bookVisit(ticket, visit, { setsStatus }))}
-      />
-      {isBooked && (
-        <Button
-          title="Cancel visit"
-          variant="dangerText"
-          onPress={() =>
-            saveEdit(queueTicketEdit(ticket, { scheduledStart: null }))
-          }
-        />
-      )}
-    </>
+    <Button
+      title="Save visit"
+      isDisabled={!isValid}
+      onPress={() => saveEdit(bookVisit(ticket, visit, { setsStatus }))}
+    />
   );
 
   return (
@@ -99,6 +104,14 @@ const BookingSheet = ({ ticket, setsStatus, isVisible, onClose }) => {
           isInline
           icon="account-question-outline"
           message="The visit appears on a schedule once this ticket is assigned."
+        />
+      )}
+      {isBooked && (
+        <Button
+          title="Cancel visit"
+          icon="calendar-remove-outline"
+          variant="dangerText"
+          onPress={cancelVisit}
         />
       )}
     </Sheet>

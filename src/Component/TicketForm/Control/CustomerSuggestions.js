@@ -1,6 +1,4 @@
-import { Fragment } from 'react';
-import Card from '../../../Control/Card';
-import Divider from '../../../Control/Divider';
+import RowSection from '../../../Control/RowSection';
 import { useCustomerSearch } from '../../../Hooks/useCustomerSearch';
 import CustomerRow from '../../Customers/Items/CustomerRow';
 
@@ -12,22 +10,17 @@ const CustomerSuggestions = ({ text, onChoose }) => {
     text.trim().length >= MIN_TEXT_LENGTH ? text : '',
   );
 
-  if (customers.length === 0) {
-    return null;
-  }
   return (
-    <Card isList>
-      {customers.slice(0, MAX_SUGGESTION_COUNT).map((customer, index) => (
-        <Fragment key={customer.id}>
-          {index > 0 && <Divider />}
-          <CustomerRow
-            customer={customer}
-            accessibilityHint="Uses this existing customer"
-            onPress={() => onChoose(customer)}
-          />
-        </Fragment>
-      ))}
-    </Card>
+    <RowSection
+      items={customers.slice(0, MAX_SUGGESTION_COUNT)}
+      renderRow={customer => (
+        <CustomerRow
+          customer={customer}
+          accessibilityHint="Uses this existing customer"
+          onPress={() => onChoose(customer)}
+        />
+      )}
+    />
   );
 };
 

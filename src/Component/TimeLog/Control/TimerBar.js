@@ -72,7 +72,6 @@ const TimerBar = ({ ticket, details, onDone }) => {
     );
   }
 
-  // Start and Stop are on opposite sides, so a double tap can't do both.
   return (
     <TimerFrame>
       <Button

@@ -1,11 +1,8 @@
 import { formatDuration } from '@kelpie/rules/formatDuration';
 import { sumMinutes } from '@kelpie/rules/timesheet';
-import { Fragment } from 'react';
-import Card from '../../../Control/Card';
 import Chip from '../../../Control/Chip';
-import Divider from '../../../Control/Divider';
 import ListRow from '../../../Control/ListRow';
-import SectionTitle from '../../../Control/SectionTitle';
+import RowSection from '../../../Control/RowSection';
 
 function getApprovalChip({ approval, totalMinutes, lateMinutes }) {
   if (lateMinutes > 0) {
@@ -27,31 +24,25 @@ function describeHours({ totalMinutes, billableMinutes }) {
 const TeamGroup = ({ title, members, onMemberPress }) => {
   const minutes = sumMinutes(members, 'totalMinutes');
 
-  const renderMember = (member, index) => {
+  const renderMember = member => {
     const chip = getApprovalChip(member);
     return (
-      <Fragment key={member.userId}>
-        {index > 0 && <Divider />}
-        <ListRow
-          title={member.name}
-          titleVariant="bodyStrong"
-          subtitle={describeHours(member)}
-          trailing={chip && <Chip {...chip} />}
-          onPress={() => onMemberPress(member)}
-        />
-      </Fragment>
+      <ListRow
+        title={member.name}
+        titleVariant="bodyStrong"
+        subtitle={describeHours(member)}
+        trailing={chip && <Chip {...chip} />}
+        onPress={() => onMemberPress(member)}
+      />
     );
   };
 
   return (
-    members.length > 0 && (
-      <>
-        <SectionTitle>
-          {title} · {formatDuration(minutes)}
-        </SectionTitle>
-        <Card isList>{members.map(renderMember)}</Card>
-      </>
-    )
+    <RowSection
+      title={`${title} · ${formatDuration(minutes)}`}
+      items={members}
+      renderRow={renderMember}
+    />
   );
 };
 

@@ -1,6 +1,4 @@
-import { Fragment } from 'react';
-import Card from '../../../Control/Card';
-import Divider from '../../../Control/Divider';
+import RowSection from '../../../Control/RowSection';
 import DayRow from '../Items/DayRow';
 
 const MIN_SCALE_MINUTES = 8 * 60;
@@ -12,19 +10,17 @@ const WeekChart = ({ days, today, onDayPress }) => {
   );
 
   return (
-    <Card isList>
-      {days.map((day, index) => (
-        <Fragment key={day.date}>
-          {index > 0 && <Divider />}
-          <DayRow
-            day={day}
-            scaleMinutes={scaleMinutes}
-            isToday={day.date === today}
-            onPress={() => onDayPress(day.date)}
-          />
-        </Fragment>
-      ))}
-    </Card>
+    <RowSection
+      items={days}
+      renderRow={day => (
+        <DayRow
+          day={day}
+          scaleMinutes={scaleMinutes}
+          isToday={day.date === today}
+          onPress={() => onDayPress(day.date)}
+        />
+      )}
+    />
   );
 };
 

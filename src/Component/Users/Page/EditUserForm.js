@@ -2,6 +2,7 @@ import { userDetailsSchema } from '@kelpie/rules/userSchemas';
 import { editUser } from '../../../API/UserAPI';
 import Button from '../../../Control/Button';
 import Screen from '../../../Control/Screen';
+import SyncBanner from '../../../Control/SyncBanner';
 import { useFormSubmit } from '../../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
@@ -26,6 +27,8 @@ const EditUserForm = ({ user }) => {
     <Screen
       title="Edit user"
       subtitle={user.name}
+      leading="close"
+      banner={<SyncBanner />}
       footer={<Button title="Save" onPress={saveUser} />}
     >
       <UserFields form={form} />

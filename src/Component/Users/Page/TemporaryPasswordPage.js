@@ -8,21 +8,19 @@ import Card from '../../../Control/Card';
 import Divider from '../../../Control/Divider';
 import ListRow from '../../../Control/ListRow';
 import Screen from '../../../Control/Screen';
-import { useDoubleTapGuard } from '../../../Hooks/useDoubleTapGuard';
 import { selectServerUrl } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 
 /** Drawn in place of the screen that got the password, which keeps it out of the navigation state. */
 const TemporaryPasswordPage = ({ user, temporaryPassword, onDone }) => {
   const serverUrl = useSelector(selectServerUrl);
-  const isGuarded = useDoubleTapGuard();
 
   return (
     <Screen
       title="Sign-in details"
       subtitle={user.name}
       leading="none"
-      footer={<Button title="Done" isDisabled={isGuarded} onPress={onDone} />}
+      footer={<Button title="Done" onPress={onDone} />}
     >
       <Card style={styles.passwordCard}>
         <AppText variant="caption" color="muted">

@@ -15,7 +15,7 @@ const UserLoader = ({ userId, children }) => {
     <Screen title="User">
       <QueryState
         query={{ ...query, data: undefined }}
-        errorTitle="Could not load this user"
+        errorTitle="Couldn’t load this user"
       />
     </Screen>
   );
