@@ -7,6 +7,7 @@ import { Provider, useSelector } from 'react-redux';
 import { ServicesContext } from './src/Context/ServicesContext';
 import { ThemeProvider } from './src/Context/ThemeContext';
 import ConfirmProvider from './src/Control/ConfirmProvider';
+import DoubleTapGuard from './src/Control/DoubleTapGuard';
 import ToastHost from './src/Control/ToastHost';
 import Navigator from './src/Navigator';
 import { selectThemeMode } from './src/Redux/selectors';
@@ -20,6 +21,7 @@ const ThemedApp = () => {
         <Navigator />
       </ConfirmProvider>
       <ToastHost />
+      <DoubleTapGuard />
     </ThemeProvider>
   );
 };

@@ -21,10 +21,11 @@ const JOBS = [
 const OFFICE_USER = TEST_USERS.alex;
 
 /** Every job's past steps, oldest first, so that ticket and invoice numbers follow their dates. */
-function listSteps() {
-  return JOBS.flatMap(({ timeline, ...job }) =>
-    timeline.map(([now, runAction]) => ({ job, now, runAction })),
-  )
+function listSteps(jobs) {
+  return jobs
+    .flatMap(({ timeline, ...job }) =>
+      timeline.map(([now, runAction]) => ({ job, now, runAction })),
+    )
     .filter(({ now }) => now <= SEED_TIME)
     .sort((first, second) => first.now.localeCompare(second.now));
 }
@@ -69,9 +70,9 @@ async function markNotificationsRead(db, readAt) {
 }
 
 /** Replays a month of work through the API, moving the server's `clock` to each step's time. */
-export async function seedSampleData(stack) {
+export async function seedSampleData(stack, jobs = JOBS) {
   const { db, clock } = stack.services;
-  const steps = listSteps();
+  const steps = listSteps(jobs);
 
   clock.setTime(steps[0].now);
   await setUpBusiness(stack);

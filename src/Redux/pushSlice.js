@@ -1,5 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { sessionClosed } from './sessionActions';
+import { sessionClosed, sessionOpened } from './sessionActions';
+
+/** The key of the `lastSeen` record that restores `unread` at an offline start. */
+export const UNREAD_KEY = 'unreadNotifications';
 
 /** `unread` holds the `{ id, ticketId }` of the newest unread notifications. */
 const initialState = { isConnected: false, unread: [] };
@@ -15,7 +18,12 @@ export const pushSlice = createSlice({
       state.unread = unread;
     },
   },
-  extraReducers: builder => builder.addCase(sessionClosed, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(sessionOpened, (state, { payload }) => {
+        state.unread = payload.lastSeen[UNREAD_KEY] ?? [];
+      })
+      .addCase(sessionClosed, () => initialState),
   selectors: {
     selectIsPushConnected: state => state.isConnected,
     selectUnread: state => state.unread,

@@ -1,13 +1,19 @@
 import { fetchUnread, postRead } from '../../API/NotificationAPI';
 import { invalidateServerData } from '../../API/serverApi';
 import { generateId } from '../../Core/generateId';
-import { unreadChanged } from '../../Redux/pushSlice';
+import { UNREAD_KEY, unreadChanged } from '../../Redux/pushSlice';
+import { saveLastSeen } from '../lastSeen';
+
+const storeUnread = items => dispatch => {
+  dispatch(unreadChanged(items));
+  dispatch(saveLastSeen(UNREAD_KEY, items));
+};
 
 export const refreshUnread =
   () =>
   async (dispatch, _getState, { session }) => {
     const { items } = await fetchUnread(session.client);
-    dispatch(unreadChanged(items));
+    dispatch(storeUnread(items));
   };
 
 /** Marks `ids`, or else every notification, as read. Rejects with an ApiError. */
@@ -15,7 +21,7 @@ export const markRead =
   ids =>
   async (dispatch, _getState, { session }) => {
     const { items } = await postRead(session.client, ids, generateId());
-    dispatch(unreadChanged(items));
+    dispatch(storeUnread(items));
     dispatch(invalidateServerData());
   };
 
