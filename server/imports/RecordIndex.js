@@ -2,14 +2,11 @@ function addToGroup(groups, key, record) {
   groups.set(key, (groups.get(key) ?? new Set()).add(record));
 }
 
-function listGroup(groups, key) {
-  return [...(groups.get(key) ?? [])];
-}
-
 /**
  * Finds the records that a row describes. `getKeys(values)` lists identifying
- * keys, strongest first. A row and a record match when the strongest key of
- * either is a key of the other, so a shared phone never joins two emails.
+ * keys, strongest first, with '' for one that is missing. A row and a record
+ * match when the strongest key of either is a key of the other, so a shared
+ * phone never joins two emails.
  */
 export class RecordIndex {
   #getKeys;
@@ -17,7 +14,7 @@ export class RecordIndex {
   #recordsByWeakerKey = new Map();
 
   constructor(getKeys) {
-    this.#getKeys = getKeys;
+    this.#getKeys = values => getKeys(values).filter(Boolean);
   }
 
   addRecord(record) {
@@ -37,16 +34,14 @@ export class RecordIndex {
     this.addRecord(Object.assign(record, changes));
   }
 
-  /** The records with the same strongest key as `values` or, without any, the other matches. */
+  /** The records that match `values` most closely. */
   findMatches(values) {
     const [strongestKey, ...weakerKeys] = this.#getKeys(values);
-    const exactMatches = listGroup(this.#recordsByStrongestKey, strongestKey);
-    if (exactMatches.length > 0) {
-      return exactMatches;
-    }
-    return [
-      ...listGroup(this.#recordsByWeakerKey, strongestKey),
-      ...weakerKeys.flatMap(key => listGroup(this.#recordsByStrongestKey, key)),
+    const groups = [
+      this.#recordsByStrongestKey.get(strongestKey),
+      this.#recordsByWeakerKey.get(strongestKey),
+      ...weakerKeys.map(key => this.#recordsByStrongestKey.get(key)),
     ];
+    return [...(groups.find(group => group?.size > 0) ?? [])];
   }
 }

@@ -59,22 +59,26 @@ function findRecord({ importer, index }, values) {
   return identicalRecord ?? updatableRecords[0] ?? matches[0];
 }
 
-function planRow(plan, { rowNumber, cells, problem }) {
-  if (problem) {
-    throw new InvalidRowError(problem);
-  }
-  const values = plan.readRow(cells);
-  claimTarget(plan, plan.importer.getKeys(values)[0], rowNumber);
-
+function planRow(plan, { rowNumber, values }) {
   const record = findRecord(plan, values);
   return record
     ? planUpdate(plan, record, values, rowNumber)
     : planInsert(plan, values, rowNumber);
 }
 
-function planOrSkipRow(plan, row) {
+function parseRow(plan, { rowNumber, cells, problem }) {
+  if (problem) {
+    throw new InvalidRowError(problem);
+  }
+  const values = plan.readRow(cells);
+  const keys = plan.importer.getKeys(values);
+  claimTarget(plan, keys.find(Boolean), rowNumber);
+  return { values, keyRank: keys.findIndex(Boolean) };
+}
+
+function catchInvalidRow(processRow) {
   try {
-    return planRow(plan, row);
+    return processRow();
   } catch (error) {
     if (error instanceof InvalidRowError) {
       return { outcome: 'skipped', reason: error.message };
@@ -95,10 +99,24 @@ export async function planImport(importer, { sheet, records, options }) {
   };
   await mapInBatches(records, record => plan.index.addRecord(record));
 
-  const rows = await mapInBatches(sheet.rows, row => ({
+  const parsedRows = await mapInBatches(sheet.rows, row => ({
     rowNumber: row.rowNumber,
     name: truncateCell(importer.readName(row.cells)),
-    ...planOrSkipRow(plan, row),
+    ...catchInvalidRow(() => parseRow(plan, row)),
   }));
+  const invalidRows = parsedRows.filter(row => !row.values);
+  // Stronger keys go first, so a loose match never takes another row's record.
+  const validRows = parsedRows
+    .filter(row => row.values)
+    .sort((left, right) => left.keyRank - right.keyRank);
+  const plannedRows = await mapInBatches(validRows, row => ({
+    rowNumber: row.rowNumber,
+    name: row.name,
+    ...catchInvalidRow(() => planRow(plan, row)),
+  }));
+
+  const rows = [...invalidRows, ...plannedRows].sort(
+    (left, right) => left.rowNumber - right.rowNumber,
+  );
   return { rows, inserts: plan.inserts, updates: plan.updates };
 }

@@ -1,6 +1,7 @@
 import { importQuerySchema } from '@kelpie/rules/imports';
 import { getPhoneDigits } from '@kelpie/rules/phone';
 import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { foldText } from '../foldText.js';
 import {
   listMatchableCustomers,
   saveCustomers,
@@ -18,9 +19,7 @@ function getCustomerKeys({ name, email, phone, siteAddress }) {
     email && `email\n${email}`,
     phone && `phone\n${getPhoneDigits(phone)}\n${name}`,
     siteAddress && `address\n${siteAddress}\n${name}`,
-  ]
-    .filter(Boolean)
-    .map(key => key.toLowerCase());
+  ].map(foldText);
 }
 
 function describeCustomer(customer) {

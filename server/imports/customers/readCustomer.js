@@ -4,17 +4,16 @@ import {
 } from '@kelpie/rules/customerSchemas';
 import { getPhoneDigits } from '@kelpie/rules/phone';
 import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { foldText } from '../foldText.js';
 import { InvalidRowError, parseRowValues } from '../importErrors.js';
 import { readPhone } from './readPhone.js';
 
-const toLowerCase = text => text.toLowerCase();
-
 export const CUSTOMER_IMPORT_FIELDS = {
-  name: { label: 'Name', normalize: toLowerCase },
+  name: { label: 'Name', normalize: foldText },
   email: { label: 'Email' },
   phone: { label: 'Phone', normalize: getPhoneDigits },
-  siteAddress: { label: 'Address', normalize: toLowerCase },
-  suburb: { label: 'Suburb', normalize: toLowerCase },
+  siteAddress: { label: 'Address', normalize: foldText },
+  suburb: { label: 'Suburb', normalize: foldText },
 };
 
 function joinParts(parts, separator = ' ') {
@@ -23,7 +22,7 @@ function joinParts(parts, separator = ' ') {
 
 export function readCustomerName({ name = '', firstName, lastName = '' }) {
   // Beside Surname alone, a Name column holds first names.
-  const isFirstName = firstName === undefined && !name.includes(lastName);
+  const isFirstName = firstName === undefined && !name.endsWith(` ${lastName}`);
   return isFirstName
     ? joinParts([name, lastName])
     : name || joinParts([firstName, lastName]);

@@ -3,6 +3,7 @@ import { priceImportQuerySchema } from '@kelpie/rules/imports';
 import { formatCents } from '@kelpie/rules/money';
 import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/priceList';
 import { listPriceItems } from '../../parts/priceItemQueries.js';
+import { foldText } from '../foldText.js';
 import { insertRecords, updateRecords } from '../importQueries.js';
 import { priceLayout } from './priceLayout.js';
 import {
@@ -19,9 +20,7 @@ const COLUMN_TYPES = {
 };
 
 function getItemKeys({ code, description }) {
-  return [code && `code\n${code}`, `description\n${description}`]
-    .filter(Boolean)
-    .map(key => key.toLowerCase());
+  return [code && `code\n${code}`, `description\n${description}`].map(foldText);
 }
 
 function describeItem({ code, unitCents }) {

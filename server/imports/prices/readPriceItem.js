@@ -1,5 +1,6 @@
 import { GST_PERCENT, formatCents, scaleCents } from '@kelpie/rules/money';
 import { priceItemSchema } from '@kelpie/rules/priceList';
+import { foldText } from '../foldText.js';
 import {
   InvalidRowError,
   createShortenedNumberError,
@@ -10,11 +11,12 @@ import { PRICE_FIELDS } from './priceLayout.js';
 import { findDecimalMark, readPrice } from './readPrice.js';
 
 const INACTIVE_STATUS = /^(archived|inactive|discontinued|deleted)$/i;
+const TOTAL_LABEL = /^(sub|grand)?[ -]?totals?:?$/i;
 const GST_FREE_RATE = /^gst.free/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/;
 
 export const PRICE_IMPORT_FIELDS = {
-  code: { label: 'Code', normalize: code => code.toLowerCase() },
+  code: { label: 'Code', normalize: foldText },
   description: { label: 'Description' },
   unitCents: { label: 'Price before GST', format: formatCents },
 };
@@ -27,7 +29,11 @@ export function readItemName({ description, code = '' }) {
   return description || code;
 }
 
-function assertImportable({ code = '', status = '', taxRate = '' }) {
+function assertImportable(cells) {
+  const { code = '', status = '', taxRate = '' } = cells;
+  if (TOTAL_LABEL.test(readItemName(cells))) {
+    throw new InvalidRowError('Is a total, not an item');
+  }
   if (INACTIVE_STATUS.test(status)) {
     throw new InvalidRowError(`Has the status ${quoteCell(status)}`);
   }

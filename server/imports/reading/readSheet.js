@@ -7,6 +7,8 @@ import { createInvalidFileError, truncateCell } from '../importErrors.js';
 import { mapInBatches } from '../mapInBatches.js';
 import { findHeader } from './findHeader.js';
 
+// Bounds the work per cell. Every field's limit is lower, so a cut value is never saved.
+const MAX_CELL_LENGTH = 400;
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|#?n\/a|none|null|nil|unknown|tb[ac])$/i;
 // Exports write ="0491" or '0491 to stop a spreadsheet from converting a cell.
@@ -14,12 +16,13 @@ const TEXT_ESCAPE = /^="(.*)"$|^'(?=[\d=+\-@])/;
 
 function cleanCell(cell = '') {
   const text = cell
-    .normalize()
     .replace(INVISIBLE_CHARACTERS, '')
     .trim()
     .replace(/\s+/g, space => (space.includes('\n') ? '\n' : ' '))
     .replace(/,?\n/g, ', ')
-    .replace(TEXT_ESCAPE, '$1');
+    .replace(TEXT_ESCAPE, '$1')
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize();
   return EMPTY_PLACEHOLDER.test(text) ? '' : text;
 }
 
