@@ -24,6 +24,9 @@ function createHandler(services, route) {
     route.method !== 'GET' &&
     route.access !== 'public' &&
     !route.managesTransaction;
+  // Any other body is unvalidated, and so of unbounded depth.
+  const acceptsBody =
+    route.schema?.body || route.streamsBody || route.hasRawBody;
 
   return async (request, reply) => {
     const context = {
@@ -33,7 +36,7 @@ function createHandler(services, route) {
       user: request.session?.user,
       params: request.params,
       query: request.query,
-      body: request.body,
+      body: acceptsBody ? request.body : undefined,
       now: services.clock.now(),
       runWrite: write => runIdempotentWrite(context, route, write),
     };
