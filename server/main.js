@@ -20,7 +20,7 @@ await runCommand(async () => {
     cardProcessor:
       settings.cardProcessor && createHttpCardProcessor(settings.cardProcessor),
   });
-  server.startJobWorker();
+  await server.startJobWorker();
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
@@ -32,4 +32,5 @@ await runCommand(async () => {
       await server.close();
     });
   }
+  logger.info({ address: server.url }, 'Server ready');
 });

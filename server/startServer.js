@@ -35,8 +35,9 @@ export async function startServer(externalServices) {
   return {
     url,
     services,
-    startJobWorker() {
-      stopCallbacks.push(startJobWorker(services, features).stop);
+    async startJobWorker() {
+      const worker = await startJobWorker(services, features);
+      stopCallbacks.push(worker.stop);
     },
     async close() {
       await Promise.all([

@@ -4,6 +4,7 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 import { TimeoutClient } from './TimeoutClient.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEPALIVE_DELAY_MS = 15_000;
 // A network path can go silent without closing. PostgreSQL then releases the
 // transaction's locks, and pg stops waiting. URL parameters of the same names override these.
 const DEFAULT_TIMEOUTS_MS = {
@@ -27,6 +28,7 @@ export function getConnectionOptions(databaseUrl) {
     ssl: options.ssl ?? !LOCAL_HOST.test(options.host ?? ''),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   };
 }
 

@@ -1,14 +1,12 @@
-import { EventEmitter } from 'node:events';
-import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '@kelpie/rules/duration';
 import { parseCronItems, run } from 'graphile-worker';
 import { connectDatabase } from '../database/connectDatabase.js';
 import { createPool } from '../database/createPool.js';
+import { isConnectionError } from '../database/databaseErrors.js';
 import { recoverInterruptedJobs, renewLeases } from './jobLeases.js';
 import { createWorkerLogger } from './workerLogger.js';
 
 const JOB_CONCURRENCY = 5;
-const RESTART_DELAY_MS = SECOND_MS;
 const LEASE_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 
 export function buildTaskList(services, features) {
@@ -49,39 +47,24 @@ function startLeaseChecks({ settings, logger }, events) {
   };
 }
 
-async function runUntilAborted(options, signal) {
-  const runner = await run(options);
-  // stop() rejects when the runner is already stopping by itself.
-  const stopRunner = () => runner.stop().catch(() => {});
-  signal.addEventListener('abort', stopRunner);
-  try {
-    await (signal.aborted ? stopRunner() : runner.promise);
-  } finally {
-    signal.removeEventListener('abort', stopRunner);
-  }
-}
-
-/** A runner stops when it cannot record a job's result, so it is restarted until `signal` aborts. */
-async function superviseRunner(options, logger, signal) {
-  while (!signal.aborted) {
-    try {
-      await runUntilAborted(options, signal);
-    } catch (error) {
-      logger.warn({ err: error }, 'Cannot start the job runner');
-      await delay(RESTART_DELAY_MS);
-    }
-  }
-}
-
-export function startJobWorker(services, features) {
+export async function startJobWorker(services, features) {
   const { settings, logger } = services;
-  const events = new EventEmitter();
   const pgPool = createPool(settings.databaseUrl, logger, {
     max: JOB_CONCURRENCY,
   });
-  const options = {
+
+  // graphile-worker does not await the query that records a job's result. If
+  // that query fails, the job stays locked until its lease expires.
+  function handleRejection(error) {
+    if (!isConnectionError(error)) {
+      throw error;
+    }
+    logger.warn({ err: error }, 'Cannot record the result of a job');
+  }
+  process.on('unhandledRejection', handleRejection);
+
+  const runner = await run({
     pgPool,
-    events,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
@@ -89,19 +72,14 @@ export function startJobWorker(services, features) {
     parsedCronItems: parseCronItems(
       features.flatMap(feature => feature.cronItems ?? []),
     ),
-    // Without batching, a failure to record a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  };
-
-  const controller = new AbortController();
-  const stopLeaseChecks = startLeaseChecks(services, events);
-  const running = superviseRunner(options, logger, controller.signal);
+  });
+  const stopLeaseChecks = startLeaseChecks(services, runner.events);
 
   return {
     async stop() {
-      controller.abort();
-      await running;
+      await runner.stop();
       await Promise.all([stopLeaseChecks(), pgPool.end()]);
+      process.off('unhandledRejection', handleRejection);
     },
   };
 }
