@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { stopProcess } from './support/childProcess.js';
+import { stopProcess } from '../support/childProcess.js';
 import { IMAP_PASSWORD, startDovecot } from './support/dovecot.js';
 import { createMailboxFixture } from './support/mailboxFixture.js';
 

@@ -13,7 +13,7 @@ import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { ImapFlow } from 'imapflow';
 import { writeCertificate } from '../../../dev/certificate.js';
-import { stopProcess, waitForOutput } from './childProcess.js';
+import { stopProcess, waitForOutput } from '../../support/childProcess.js';
 
 export const IMAP_PASSWORD = 'imap-test-password';
 

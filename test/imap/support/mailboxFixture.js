@@ -1,20 +1,16 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { on } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { getConnectionOptions } from '../../../server/database/createPool.js';
 import { migrateDatabase } from '../../../server/database/migrateDatabase.js';
 import { createLogger } from '../../../server/logger.js';
+import { stopProcess } from '../../support/childProcess.js';
 import { buildCustomerMail } from '../../support/mailFixtures.js';
+import { startServerProcess } from '../../support/serverProcess.js';
+import { startTcpProxy } from '../../support/tcpProxy.js';
 import { createTestEnvironment } from '../../support/testServer.js';
-import { stopProcess, waitForOutput } from './childProcess.js';
 import { IMAP_PASSWORD } from './dovecot.js';
-import { startTcpProxy } from './tcpProxy.js';
 
-const SERVER_ENTRY = fileURLToPath(
-  new URL('../../../server/main.js', import.meta.url),
-);
 const WAIT_TIMEOUT_MS = 90_000;
 
 const ANNOUNCE_MAILBOX_CHANGES = `
@@ -25,7 +21,7 @@ const ANNOUNCE_MAILBOX_CHANGES = `
 /** A new mailbox on `dovecot` and a new database, for production server processes. All end with the test `context`. */
 export async function createMailboxFixture(context, dovecot) {
   const user = randomUUID();
-  const proxy = await startTcpProxy(dovecot.port);
+  const proxy = await startTcpProxy({ host: '127.0.0.1', port: dovecot.port });
   const environment = await createTestEnvironment();
   const databaseUrl = environment.variables.DATABASE_URL;
   const database = new pg.Client(getConnectionOptions(databaseUrl));
@@ -66,18 +62,13 @@ export async function createMailboxFixture(context, dovecot) {
     waitForMailbox,
 
     async startServer({ password = IMAP_PASSWORD, ...variables } = {}) {
-      const server = spawn(process.execPath, [SERVER_ENTRY], {
-        env: {
-          ...process.env,
-          ...environment.variables,
-          IMAP_URL: `imaps://${user}:${password}@127.0.0.1:${proxy.port}`,
-          NODE_EXTRA_CA_CERTS: dovecot.certFile,
-          LOG_LEVEL: 'info',
-          ...variables,
-        },
+      const server = await startServerProcess({
+        ...environment.variables,
+        IMAP_URL: `imaps://${user}:${password}@127.0.0.1:${proxy.port}`,
+        NODE_EXTRA_CA_CERTS: dovecot.certFile,
+        ...variables,
       });
       servers.push(server);
-      await waitForOutput(server, 'Server listening');
       return server;
     },
 
