@@ -108,6 +108,7 @@ export async function startTestServer({
   return {
     ...server,
     ...server.services,
+    variables: environment.variables,
     anonymous: createApiClient(server.url),
     createUser: fields => createSignedInUser(server, fields),
     runJobs: options => runJobs(server.services, options),

@@ -17,13 +17,13 @@ for (const fileName of await readdir(ROWS_DIRECTORY)) {
   accessTable.push(...rows);
 }
 
-/** Builds a valid request for `row` against a new ticket of `actors.assignee`. */
+/** Builds a valid request for `row` against a new `ticket` of `actors.assignee`. */
 export async function prepareRequest(row, actors) {
   const ticket = await createTicket(actors.admin, {
     assigneeId: actors.assignee.id,
   });
   const prepared = (await row.prepare?.({ ...actors, ticket })) ?? {};
-  return { ...prepared, params: { id: ticket.id, ...prepared.params } };
+  return { ...prepared, ticket, params: { id: ticket.id, ...prepared.params } };
 }
 
 export function buildPath(row, { params, query }) {

@@ -1,22 +1,18 @@
 import assert from 'node:assert/strict';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { stopProcess } from '../../support/childProcess.js';
 import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
+import { startServerProcess } from '../../support/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });
 
-const child = fork(new URL('./serverProcess.js', import.meta.url));
-child.send(server.settings);
-const [url] = await once(child, 'message');
-const otherServer = { url };
+const otherServer = await startServerProcess(server.variables);
 
 after(async () => {
-  child.disconnect();
-  await once(child, 'exit');
+  await stopProcess(otherServer, 'SIGKILL');
   await server.close();
 });
 
