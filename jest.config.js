@@ -14,11 +14,11 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
 ];
 
-const createPlatformProject = platform => ({
+const createPlatformProject = (platform, testPattern) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { ...reactNativePreset.haste, defaultPlatform: platform },
-  testMatch: ['<rootDir>/test/screens/*.test.js'],
+  testMatch: [`<rootDir>/test/screens/${testPattern}`],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -33,14 +33,12 @@ const createPlatformProject = platform => ({
 });
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
-    {
-      displayName: 'controllers',
-      testMatch: ['<rootDir>/test/screens/time/*.test.js'],
-    },
+    // The subdirectories hold tests that render nothing, so they run once.
+    createPlatformProject('ios', '**/*.test.js'),
+    createPlatformProject('android', '*.test.js'),
     {
       displayName: 'simulation',
       testMatch: ['<rootDir>/test/simulation/*.test.js'],

@@ -47,6 +47,13 @@ function printSummary() {
   console.info({
     saved: countBy(savedItems, 'type'),
     acceptedCount: savedItems.filter(isAccepted).length,
+    repeatedCount: phones
+      .flatMap(({ network }) => [...network.acceptedWrites.values()])
+      .filter(bodies => bodies.length > 1).length,
+    refused: countBy(
+      savedItems.filter(item => item.error),
+      'error.code',
+    ),
     needingAttention: countBy(failedItems, 'error.code'),
     drawn: counts,
   });

@@ -1,16 +1,13 @@
-import { API_HEADER, API_VERSION } from '@kelpie/rules/protocol';
 import axios from 'axios';
-
-const buildErrorResponse = (status, code) => ({
-  status,
-  headers: { [API_HEADER]: API_VERSION },
-  data: JSON.stringify({ code, message: `Injected ${status}` }),
-});
+import {
+  buildErrorResponse,
+  buildPortalResponse,
+} from '../../support/faultyResponses';
 
 const INJECTED_RESPONSES = {
-  captivePortal: { status: 200, headers: {}, data: '<h1>Hotel Wi-Fi</h1>' },
-  internalError: buildErrorResponse(500, 'injected'),
-  unavailable: buildErrorResponse(503, 'injected'),
+  captivePortal: buildPortalResponse(),
+  internalError: buildErrorResponse(500),
+  unavailable: buildErrorResponse(503),
 };
 
 /** One phone's link to `server`, as an axios adapter. */

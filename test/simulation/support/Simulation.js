@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
 import { selectDependentItems } from '../../../src/Controller/Outbox/failedItems';
 import { SimulatedPhone } from './SimulatedPhone';
 import { WorkLedger } from './WorkLedger';
@@ -126,7 +127,7 @@ export class Simulation {
 
   /** Runs until `operationCount` operations were shown as saved, then syncs without faults. */
   async run(operationCount) {
-    while (this.savedItems.length < operationCount) {
+    while (sumBy(this.phones, 'ledger.itemsById.size') < operationCount) {
       await this.runStep();
     }
     // The second pass pulls what the other phones sent in the first.

@@ -1,0 +1,226 @@
+import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { signOut } from '../../src/Controller/Session/signIn';
+import { buildPickedFile } from '../support/memoryServices';
+import { PASSWORD } from './support/TestPhone';
+import {
+  pressHardwareBack,
+  pressText,
+  pullToRefresh,
+  renderApp,
+  returnToForeground,
+  runAndSettle,
+  typeText,
+} from './support/screenSteps';
+import { NOW, startSignedInPhone } from './support/signedInPhone';
+
+// One file holds every test that renders, because each file loads the whole app again.
+
+let db, user, ticket, phone;
+
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+const expectNoText = text =>
+  expect(screen.queryByText(text)).not.toBeOnTheScreen();
+
+beforeEach(async () => {
+  ({ db, user, ticket, phone } = await startSignedInPhone({
+    role: 'admin',
+    signatureHtml: '<div>Kind regards</div>',
+  }));
+  await renderApp(phone);
+});
+
+afterEach(async () => {
+  phone.app.stop();
+  // A sheet that is left closing would stop the next test's sheets from opening.
+  await runAndSettle(() => screen.unmount());
+});
+
+it('signs in with a password and a code', async () => {
+  await runAndSettle(() => phone.dispatch(signOut()));
+  await typeText('Password', PASSWORD);
+  await pressText('Continue');
+  await typeText('Code', '000000');
+  await pressText('Sign in');
+  expectText('Code incorrect');
+
+  await typeText('Code', db.challenges.at(-1).code);
+  await pressText('Sign in');
+  expectText('No hot water');
+});
+
+it.each([
+  ['the ticket', ['No hot water'], 'The taps run cold.'],
+  ['the reply composer', ['No hot water', 'Reply'], 'Kind regards'],
+  ['the note composer', ['No hot water', 'Note'], /customer cannot see/],
+  ['the attach sheet', ['No hot water', 'Attach'], 'Take photo'],
+  ['the time log', ['No hot water', 'Log time'], 'Save time'],
+  ['the invoice tab', ['No hot water', 'Payment'], 'Add line item'],
+  ['the cash tab', ['No hot water', 'Payment', 'Cash'], 'Cash received'],
+  [
+    'the card tab',
+    ['No hot water', 'Payment', 'Card'],
+    'Card payments aren’t set up',
+  ],
+  ['the customer', ['No hot water', 'Harbour Dental'], '1 ticket'],
+  ['the schedule', ['Schedule'], 'Nothing scheduled'],
+  ['the timesheet', ['Timesheet'], 'Non-billable'],
+  ['the profile', ['Profile'], 'Sign out'],
+  ['the users', ['Profile', 'Users'], /Test User/],
+  ['the sync screen', ['Profile', 'Sync'], 'All your work has been sent'],
+])('renders %s', async (_name, pressedTexts, expectedText) => {
+  for (const text of pressedTexts) {
+    await pressText(text);
+  }
+  expectText(expectedText);
+  // A route that the fake server lacks would look like a network failure.
+  expectNoText('Offline');
+});
+
+describe('pull to refresh', () => {
+  it('updates the ticket list', async () => {
+    db.updateTicket(ticket, { subject: 'Leaking tap' });
+    await pullToRefresh();
+    expectText('Leaking tap');
+  });
+
+  it('keeps the ticket list when the server can’t be reached', async () => {
+    phone.httpAdapter.mockRejectedValue(new Error('Network Error'));
+    await pullToRefresh();
+    expectText('Offline');
+    expectText('No hot water');
+  });
+
+  it('updates the timeline', async () => {
+    await pressText('No hot water');
+    db.insertRecord(ticket, 'notes', {
+      body: 'Gate code 4',
+      authorId: user.id,
+    });
+    await pullToRefresh();
+    expectText('Gate code 4');
+  });
+
+  it('updates the schedule', async () => {
+    await pressText('Schedule');
+    db.updateTicket(ticket, { scheduledStart: NOW });
+    await pullToRefresh();
+    expectText('No hot water');
+  });
+});
+
+it('syncs on returning to the foreground', async () => {
+  db.updateTicket(ticket, { subject: 'Leaking tap' });
+  await returnToForeground();
+  expectText('Leaking tap');
+});
+
+describe('with the camera permission denied', () => {
+  beforeEach(async () => {
+    phone.services.camera.requestPermission.mockResolvedValue('refused');
+    await pressText('No hot water');
+    await pressText('Attach');
+    await pressText('Take photo');
+  });
+
+  it('attaches from the file picker', async () => {
+    phone.services.documentPicker.pickFiles.mockResolvedValue([
+      buildPickedFile('report.txt'),
+    ]);
+    expectText('Camera access is off');
+    await pressText('Choose file');
+    expect(ticket.attachments).toMatchObject([{ fileName: 'report.txt' }]);
+  });
+
+  it('opens the camera once the settings allow it', async () => {
+    await pressText('Open settings');
+    expect(phone.services.camera.openSettings).toHaveBeenCalled();
+    await returnToForeground();
+    expect(screen.UNSAFE_getByType('CameraPreview')).toBeOnTheScreen();
+  });
+});
+
+describe('with the notification permission denied', () => {
+  beforeEach(async () => {
+    phone.services.notifier.hasPermission.mockResolvedValue(false);
+    await pressText('Profile');
+  });
+
+  it('links from Profile to the settings', async () => {
+    expectText('Notifications are off');
+    await pressText('Open settings');
+    expect(phone.services.notifier.openSettings).toHaveBeenCalled();
+  });
+
+  it('hides the banner once the settings allow them', async () => {
+    phone.services.notifier.hasPermission.mockResolvedValue(true);
+    await returnToForeground();
+    expectNoText('Notifications are off');
+  });
+});
+
+function choosePickerOption(label, optionLabel) {
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === label);
+  const option = picker.props.children.find(
+    ({ props }) => props.label === optionLabel,
+  );
+  return runAndSettle(() =>
+    fireEvent(picker, 'valueChange', option.props.value),
+  );
+}
+
+if (Platform.OS === 'ios') {
+  describe('the picker sheet', () => {
+    beforeEach(async () => {
+      await pressText('No hot water');
+      await pressText('Priority');
+      await choosePickerOption('Priority', 'Urgent');
+    });
+
+    it('saves nothing while the wheel turns', () => {
+      expect(ticket.priority).toBe('normal');
+    });
+
+    it('saves and closes on Done', async () => {
+      await pressText('Done');
+      expect(ticket.priority).toBe('urgent');
+      expectNoText('Done');
+    });
+  });
+} else {
+  it('saves the picker dialog’s choice at once', async () => {
+    await pressText('No hot water');
+    await choosePickerOption('Priority', 'Urgent');
+    expect(ticket.priority).toBe('urgent');
+  });
+
+  describe('the hardware back button', () => {
+    it('returns from a ticket to the list', async () => {
+      await pressText('No hot water');
+      await pressHardwareBack();
+      expectText('Mine');
+    });
+
+    it('leaves select mode', async () => {
+      await runAndSettle(() =>
+        fireEvent(screen.getByText('No hot water'), 'longPress'),
+      );
+      expectText('Delete 1');
+      await pressHardwareBack();
+      expectNoText('Delete 1');
+    });
+
+    it('asks before discarding a typed note', async () => {
+      await pressText('No hot water');
+      await pressText('Note');
+      await typeText('Note', 'Element has failed');
+      await pressHardwareBack();
+      await pressText('Keep editing');
+      expect(screen.getByDisplayValue('Element has failed')).toBeOnTheScreen();
+    });
+  });
+}

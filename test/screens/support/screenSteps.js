@@ -1,0 +1,62 @@
+import { jest } from '@jest/globals';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, RefreshControl } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import App from '../../../App';
+
+// Longer than a transition, a closing sheet or a double-tap guard.
+const ANIMATION_DURATION_MS = 1000;
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Runs `action`, then advances the fake timers past the animations that it started. */
+export async function runAndSettle(action) {
+  await act(async () => action());
+  await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
+}
+
+export async function renderApp({ services, app }) {
+  render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App services={services} store={app.store} />
+    </SafeAreaProvider>,
+  );
+  await runAndSettle(() => {});
+}
+
+/** Presses the control with `text` on the topmost screen or sheet. */
+export function pressText(text) {
+  const element = screen.getAllByText(text).at(-1);
+  return runAndSettle(() => {
+    fireEvent.press(element);
+  });
+}
+
+export function typeText(label, text) {
+  return runAndSettle(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+export function pullToRefresh() {
+  const control = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  return runAndSettle(() => fireEvent(control, 'refresh'));
+}
+
+export function pressHardwareBack() {
+  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Notifies the listeners that are still subscribed to the Jest preset's AppState. */
+export function returnToForeground() {
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter(
+    (_call, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  return runAndSettle(() =>
+    activeCalls.forEach(([, listener]) => listener('active')),
+  );
+}
