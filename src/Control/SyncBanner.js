@@ -5,7 +5,7 @@ import {
   selectFailedItems,
   selectWaitingItems,
 } from '../Redux/outboxSelectors';
-import { selectIsOnline } from '../Redux/selectors';
+import { selectIsOnline, selectSyncErrorMessage } from '../Redux/selectors';
 import { MIN_TARGET_SIZE } from '../Themes';
 import { formatCount } from '../Utils/formatCount';
 import Banner from './Banner';
@@ -17,15 +17,17 @@ const describeFailedItems = count =>
 const describeWaitingItems = count =>
   count > 0 ? `${formatCount(count, 'change')} saved on this phone` : '';
 
-/** Shows that the phone is offline or that a change was refused, and opens the sync screen. */
+/** Shows that the phone is offline or that a change was refused or delayed, and opens the sync screen. */
 const SyncBanner = () => {
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const waitingCount = useSelector(state => selectWaitingItems(state).length);
   const failedCount = useSelector(state => selectFailedItems(state).length);
+  const errorMessage = useSelector(selectSyncErrorMessage);
   const hasFailedItems = failedCount > 0;
+  const hasDelayedItems = waitingCount > 0 && Boolean(errorMessage);
 
-  if (isOnline && !hasFailedItems) {
+  if (isOnline && !hasFailedItems && !hasDelayedItems) {
     return null;
   }
 

@@ -43,9 +43,13 @@ export const editTicket = {
       ? ticket
       : applyChanges(ticket, response, item),
 
-  // The user has now seen the other user's status and chosen to replace it.
-  rebaseBody: (body, ticket) =>
-    body.status && ticket ? { ...body, fromStatus: ticket.status } : body,
+  // The user has now seen the other user's status or assignee and chosen to replace it.
+  rebaseBody: (body, ticket) => ({
+    ...body,
+    ...(ticket && body.status && { fromStatus: ticket.status }),
+    ...(ticket &&
+      'fromAssigneeId' in body && { fromAssigneeId: ticket.assigneeId }),
+  }),
 
   describeItem: ({ body, meta }, timeZone) => ({
     icon: 'pencil-outline',
