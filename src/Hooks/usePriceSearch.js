@@ -1,5 +1,5 @@
 import { searchPriceItems } from '@kelpie/rules/priceList';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 const NO_PRICE_ITEMS = [];
@@ -7,13 +7,13 @@ const NO_PRICE_ITEMS = [];
 const selectPriceItems = state =>
   state.list.priceItems?.value ?? NO_PRICE_ITEMS;
 
-/** The price list's items that match `query`. The search is deferred, so typing never waits for a long list. */
+/** The price list's items that match `query`. */
 export const usePriceSearch = query => {
   const priceItems = useSelector(selectPriceItems);
-  const deferredQuery = useDeferredValue(query);
 
+  // Don't defer `query`: FlashList mutates its state while rendering, so an interrupted render breaks it.
   return useMemo(
-    () => searchPriceItems(priceItems, deferredQuery),
-    [priceItems, deferredQuery],
+    () => searchPriceItems(priceItems, query),
+    [priceItems, query],
   );
 };
