@@ -14,29 +14,37 @@ const WORK_ITEMS = sql`(
   from quotes where status = 'accepted' and invoice_id is null
 )`;
 
+// The limit keeps this a lookup for each late item, and not a scan of every closed ticket.
+const CLOSED_TICKET = sql`(
+  select number, status, ticket_events.created_at as closed_at
+  from tickets join ticket_events on ticket_events.ticket_id = tickets.id
+  where tickets.id = items.ticket_id and not deleted and status = 'closed'
+    and field = 'status' and to_value = 'closed'
+  order by closed_at desc limit 1
+)`;
+
 // Closing a ticket writes off its remaining work, as for a free job. Work that
 // reaches the server afterwards is listed for LATE_WORK_DAYS.
 function selectInvoiceableItems({ db, now }) {
   const items = db
     .selectFrom(WORK_ITEMS.as('items'))
-    .innerJoin('tickets', 'tickets.id', 'items.ticketId')
     .selectAll('items')
-    .select(['number', 'status'])
-    .where(sql`not deleted`);
+    .select(['number', 'status']);
 
   const lateItems = items
-    .where(sql`status = 'closed'`)
+    .innerJoinLateral(CLOSED_TICKET.as('ticket'), join =>
+      join.onRef('items.createdAt', '>', 'closedAt'),
+    )
     .where(
       'items.createdAt',
       '>',
       sql`${now}::timestamptz - make_interval(days => ${LATE_WORK_DAYS})`,
-    ).where(sql`not exists (
-      select from ticket_events
-      where ticket_id = tickets.id and field = 'status' and to_value = 'closed'
-        and created_at >= items.created_at
-    )`);
+    );
 
-  return items.where(sql`status <> 'closed'`).unionAll(lateItems);
+  return items
+    .innerJoin('tickets', 'tickets.id', 'items.ticketId')
+    .where(sql`not deleted and status <> 'closed'`)
+    .unionAll(lateItems);
 }
 
 // An accepted quote counts once its ticket has time or parts, or is resolved.

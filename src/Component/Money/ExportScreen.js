@@ -25,7 +25,7 @@ import ExportTotals from './Page/ExportTotals';
 
 const ACCOUNT_CODE_RECORD = 'xeroAccountCode';
 const TYPE_HINTS = {
-  'gst-summary': 'Sales and GST for your BAS, on both bases.',
+  'gst-summary': 'Sales and GST for your BAS.',
   payments: 'Every payment and refund, to match with the bank.',
   'xero-invoices': 'Import it into Xero as “Tax exclusive”.',
 };

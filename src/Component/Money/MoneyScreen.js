@@ -12,8 +12,17 @@ import UninvoicedCard from './Page/UninvoicedCard';
 const MoneyScreen = ({ navigation }) => {
   const query = useServerData(getMoneySummary);
 
+  const openExport = () => navigation.navigate('Export');
+
   return (
-    <Screen title="Money" banner={<SyncBanner />} onRefresh={query.refetch}>
+    <Screen
+      title="Money"
+      actions={[
+        { icon: 'file-export-outline', label: 'Export', onPress: openExport },
+      ]}
+      banner={<SyncBanner />}
+      onRefresh={query.refetch}
+    >
       <QueryState query={query} errorTitle="Couldn’t load the figures">
         {summary => (
           <>
@@ -25,7 +34,7 @@ const MoneyScreen = ({ navigation }) => {
               title="Export for the accountant"
               icon="file-export-outline"
               variant="secondary"
-              onPress={() => navigation.navigate('Export')}
+              onPress={openExport}
             />
           </>
         )}

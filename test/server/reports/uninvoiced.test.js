@@ -5,6 +5,7 @@ import { sumCents } from '@kelpie/rules/money';
 import { issueInvoice, voidInvoice } from '../../support/billingFixtures.js';
 import { moveTicket } from '../../support/fixtures.js';
 import { addPart } from '../../support/partFixtures.js';
+import { createAcceptedQuote } from '../../support/quoteFixtures.js';
 import { listAllItems } from '../../support/reportFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import { startBillingServer } from '../billing/startBillingServer.js';
@@ -31,6 +32,17 @@ test('each billable entry and part is rounded as its invoice line would be', asy
   await addPart(admin, ticket, { qty: 0.29, unitCents: 14_50 });
 
   assert.equal(await getUninvoicedCents(), 83_33 + 83_33 + 4_21);
+});
+
+test('an accepted quote replaces the price of the time', async () => {
+  await createAcceptedQuote(admin, ticket);
+  assert.equal(await getUninvoicedCents(), 900_00);
+});
+
+test('an accepted quote is not listed before work starts', async () => {
+  ticket = await createAssignedTicket();
+  await createAcceptedQuote(admin, ticket);
+  assert.equal(await getUninvoicedCents(), undefined);
 });
 
 test('invoiced time is listed again only after a void', async () => {

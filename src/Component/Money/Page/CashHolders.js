@@ -28,11 +28,12 @@ const CashHolders = ({ holders }) => {
             name: holder.name,
           })
         }
+        hasChevron={holder.balanceCents <= 0}
         style={styles.holder}
       />
       <HandInButton
         holder={holder}
-        variant="text"
+        variant="secondary"
         isHidden={holder.balanceCents <= 0}
       />
     </View>
@@ -44,7 +45,12 @@ const CashHolders = ({ holders }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   holder: { flex: 1 },
 });
 
