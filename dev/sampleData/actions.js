@@ -102,6 +102,26 @@ export const logTime =
       description,
     });
 
+export const addPart =
+  part =>
+  ({ job, technician }) =>
+    technician.post(`${job.ticketPath}/parts`, part);
+
+export const sendQuote = lines => context => {
+  const { job, technician } = context;
+  return runAndAwaitMail(context, () =>
+    technician.post(`${job.ticketPath}/quotes`, { lines }),
+  );
+};
+
+/** Accepts from the link in the job's last mail. */
+export const acceptQuote =
+  comment =>
+  ({ job, office }) => {
+    const [pagePath] = /\/quote\/[\w-]+/.exec(job.lastMail.html);
+    return office.request('POST', pagePath, { status: 'accepted', comment });
+  };
+
 /** Invoices the ticket's billable time and `lines`. */
 export const sendInvoice = lines => async context => {
   const { job, technician } = context;

@@ -8,13 +8,16 @@ import { SAMPLE_BUSINESS, SAVED_REPLIES } from './business.js';
 import { SEED_TIME } from './calendar.js';
 import { BOOKED_JOBS } from './jobs/bookedJobs.js';
 import { INVOICED_JOBS } from './jobs/invoicedJobs.js';
+import { QUOTED_JOBS } from './jobs/quotedJobs.js';
 import { ROUTINE_JOBS } from './jobs/routineJobs.js';
 import { UNBOOKED_JOBS } from './jobs/unbookedJobs.js';
+import { PRICE_ITEMS } from './priceList.js';
 
 // A job is `{ customer, subject, technician, timeline: [[instant, action]] }`.
 const JOBS = [
   ...ROUTINE_JOBS,
   ...INVOICED_JOBS,
+  ...QUOTED_JOBS,
   ...BOOKED_JOBS,
   ...UNBOOKED_JOBS,
 ];
@@ -57,6 +60,9 @@ async function setUpBusiness(stack) {
   await office.patch('/business', SAMPLE_BUSINESS);
   for (const savedReply of SAVED_REPLIES) {
     await office.post('/saved-replies', savedReply);
+  }
+  for (const priceItem of PRICE_ITEMS) {
+    await office.post('/price-items', priceItem);
   }
 }
 
