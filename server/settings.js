@@ -1,7 +1,6 @@
 import { X509Certificate, createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import proxyAddr from '@fastify/proxy-addr';
 import { z } from 'zod';
 import { getConnectionOptions } from './database/createPool.js';
 import {
@@ -47,6 +46,10 @@ const fileContentSchema = z.string().transform((filePath, context) => {
   }
 });
 
+const proxyAddressesSchema = z.array(
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]),
+);
+
 const serverFields = {
   ...databaseFields,
   PUBLIC_URL: httpsUrlSchema,
@@ -73,7 +76,7 @@ const serverFields = {
     .string()
     .transform(list => list.split(',').map(address => address.trim()))
     .refine(
-      isAcceptedBy(proxyAddr.compile),
+      addresses => proxyAddressesSchema.safeParse(addresses).success,
       'must be IP addresses or CIDR ranges, separated by commas',
     )
     .optional(),

@@ -78,6 +78,8 @@ export async function startJobWorker(services, features) {
   return {
     async stop() {
       await runner.stop();
+      // end() drops waiting queries, so this one queues behind the last result.
+      await pgPool.query('select 1').catch(handleRejection);
       await Promise.all([stopLeaseChecks(), pgPool.end()]);
       process.off('unhandledRejection', handleRejection);
     },
