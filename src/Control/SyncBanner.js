@@ -31,17 +31,21 @@ const SyncBanner = () => {
     return null;
   }
 
+  const title = isOnline ? 'Not synced' : 'Offline';
+  const message = hasFailedItems
+    ? describeFailedItems(failedCount)
+    : describeWaitingItems(waitingCount);
+
   return (
-    <Touchable onPress={() => navigation.navigate('Sync')}>
+    <Touchable
+      aria-label={`${title}. ${message}`}
+      onPress={() => navigation.navigate('Sync')}
+    >
       <Banner
         tone={hasFailedItems ? 'danger' : 'warning'}
         icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}
-        title={isOnline ? 'Not synced' : 'Offline'}
-        message={
-          hasFailedItems
-            ? describeFailedItems(failedCount)
-            : describeWaitingItems(waitingCount)
-        }
+        title={title}
+        message={message}
         style={styles.banner}
       />
     </Touchable>
