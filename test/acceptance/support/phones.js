@@ -7,6 +7,12 @@ const PHONE_OPTIONS = {
   timezoneId: 'Australia/Sydney',
 };
 
+/** Options of `openPhone` for the smallest supported screen, with sheets that open at once. */
+export const SMALL_PHONE = {
+  viewport: { width: 360, height: 640 },
+  reducedMotion: 'reduce',
+};
+
 /** Starts Chromium. Each phone is a browser context, with storage of its own. */
 export async function startPhones(appUrl) {
   const browser = await launchChromium();
