@@ -166,5 +166,5 @@ export const recordCash =
       method: 'cash',
       invoiceId: job.invoice.id,
       amountCents: job.invoice.totalCents,
-      receivedCents,
+      receivedCents: receivedCents ?? job.invoice.totalCents,
     });

@@ -1,11 +1,14 @@
 import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/auditCategories';
 import { z } from 'zod';
-import { buildPage, decodeCursor } from '../database/pagination.js';
+import {
+  buildPage,
+  decodeCursor,
+  pageQuerySchema,
+} from '../database/pagination.js';
 import { listAuditEvents } from './auditQueries.js';
 
-const auditQuerySchema = z.object({
+const auditQuerySchema = pageQuerySchema.extend({
   category: z.enum(Object.keys(AUDIT_CATEGORY_LABELS)).optional(),
-  cursor: z.string().max(100).optional(),
 });
 
 export const auditFeature = {

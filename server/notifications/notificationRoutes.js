@@ -1,7 +1,12 @@
 import { idSchema, instantSchema } from '@kelpie/rules/fields';
 import { markReadSchema, togglesSchema } from '@kelpie/rules/notifications';
 import { z } from 'zod';
-import { buildList, buildPage, decodeCursor } from '../database/pagination.js';
+import {
+  buildList,
+  buildPage,
+  decodeCursor,
+  pageQuerySchema,
+} from '../database/pagination.js';
 import { createNotifications } from './createNotifications.js';
 import {
   listNotifications,
@@ -23,7 +28,7 @@ export const notificationRoutes = [
     summary: 'List your notifications, newest first',
     access: 'user',
     schema: {
-      querystring: z.object({ cursor: z.string().max(200).optional() }),
+      querystring: pageQuerySchema,
     },
     async handler({ db, user, query }) {
       const lastKey = query.cursor

@@ -6,6 +6,7 @@ import {
   logTime,
   payByCard,
   receiveCall,
+  recordCash,
   recordTransfer,
   sendInvoice,
 } from '../actions.js';
@@ -13,6 +14,7 @@ import { getWorkdayTime } from '../calendar.js';
 import { CUSTOMERS } from '../customers.js';
 
 const WORKDAY_COUNT = 15;
+const CASH_JOB_INTERVAL = 11;
 const CONTRACTOR_DAY_INTERVAL = 3;
 const CARD_JOB_INTERVAL = 4;
 
@@ -83,7 +85,10 @@ function createJob({ day, technician }, index) {
       [getWorkdayTime(day, '16:06'), changeStatus('resolved')],
       index % CARD_JOB_INTERVAL === 0
         ? [getWorkdayTime(day, '16:10'), payByCard()]
-        : [getWorkdayTime(day + 1, '16:30'), recordTransfer()],
+        : [
+            getWorkdayTime(day + 1, '16:30'),
+            index % CASH_JOB_INTERVAL === 0 ? recordCash() : recordTransfer(),
+          ],
     ],
   };
 }
