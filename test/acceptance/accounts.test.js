@@ -3,16 +3,13 @@ import { after, afterEach, test } from 'node:test';
 import { postLogin } from '../support/accounts.js';
 import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
+import { pressButton } from './support/controls.js';
 import { signInThroughApp } from './support/signInThroughApp.js';
 
 const stack = await startAcceptanceStack();
 const admin = await stack.createUser({ role: 'admin', name: 'Test Admin' });
 afterEach(() => stack.closePhones());
 after(() => stack.close());
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function pressInProfile(page, name) {
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -16,8 +16,8 @@ import {
   openCamera,
   openOwnTicket,
   pickFiles,
-  pressButton,
 } from './support/attachmentSteps.js';
+import { pressButton } from './support/controls.js';
 
 const stack = await startAcceptanceStack();
 afterEach(() => stack.closePhones());

@@ -9,11 +9,14 @@ import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import {
   fillField,
+  getButton,
+  pressButton,
+  waitForText,
+} from './support/controls.js';
+import {
   openPaymentScreen,
   startOnPaymentScreen,
-  waitForText,
 } from './support/paymentSteps.js';
-import { getButton } from './support/ticketScreens.js';
 
 let stack;
 before(async () => {
@@ -44,7 +47,7 @@ function openCustomerPhone(url) {
 
 async function submitCard(customerPage, cardNumber) {
   await fillField(customerPage, 'Card number', cardNumber);
-  await getButton(customerPage, 'Pay $220.00').click();
+  await pressButton(customerPage, 'Pay $220.00');
 }
 
 test('Check 10: Card payment', async () => {
@@ -52,7 +55,7 @@ test('Check 10: Card payment', async () => {
     prepare: issueInvoice,
   });
   await openCardTab(page);
-  await getButton(page, 'Show QR code').click();
+  await pressButton(page, 'Show QR code');
   const customerPage = await openCustomerPhone(await scanQrCode(page));
   assert.equal(await page.getByRole('textbox').count(), 0);
 
@@ -73,7 +76,7 @@ test('Check 10: Card payment', async () => {
 test('reopening the app shows the same card payment', async () => {
   const { page } = await startOnPaymentScreen(stack, { prepare: issueInvoice });
   await openCardTab(page);
-  await getButton(page, 'Show QR code').click();
+  await pressButton(page, 'Show QR code');
   const payUrl = await scanQrCode(page);
 
   await page.reload();
@@ -91,7 +94,7 @@ test('a customer pays from the invoice email', async () => {
   );
 
   const customerPage = await openCustomerPhone(findPayNowUrl(mail));
-  await getButton(customerPage, 'Pay $220.00 by card').click();
+  await pressButton(customerPage, 'Pay $220.00 by card');
   await submitCard(customerPage, TEST_CARDS.approved);
 
   await waitForText(customerPage, 'Thank you');

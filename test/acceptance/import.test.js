@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import { pressButton } from './support/attachmentSteps.js';
+import { pressButton } from './support/controls.js';
 import { chooseCsvFile, openImport } from './support/importSteps.js';
 
 const stack = await startAcceptanceStack();

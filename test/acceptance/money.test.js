@@ -5,7 +5,7 @@ import { issueInvoice, recordCash } from '../support/billingFixtures.js';
 import { createTicket } from '../support/fixtures.js';
 import { parseCsv } from '../support/reportFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import { getButton } from './support/ticketScreens.js';
+import { getButton, pressButton } from './support/controls.js';
 
 let stack;
 let admin;
@@ -28,7 +28,7 @@ afterEach(() => stack.closePhones());
 after(() => stack.close());
 
 test('an unpaid invoice gets a reminder in one tap', async () => {
-  await getButton(page, /^\$120\.00 owed/).click();
+  await pressButton(page, /^\$120\.00 owed/);
   await getButton(
     page,
     `Remind Harbour Dental about ${invoice.number}`,
@@ -38,25 +38,25 @@ test('an unpaid invoice gets a reminder in one tap', async () => {
 });
 
 test('a partial hand-in leaves the rest of the cash held', async () => {
-  await getButton(page, 'Handed in by Sample Technician').click();
+  await pressButton(page, 'Handed in by Sample Technician');
   await page.getByLabel('Amount counted').fill('$60');
-  await getButton(page, 'Record hand-in').click();
+  await pressButton(page, 'Record hand-in');
 
   await page.getByText('Holds $40.00').waitFor();
 });
 
 test('the Xero export is shared with the chosen period and account code', async () => {
-  await getButton(page, 'Export for the accountant').click();
-  await getButton(page, 'Export, GST summary').click();
+  await pressButton(page, 'Export for the accountant');
+  await pressButton(page, 'Export, GST summary');
   await page.getByRole('radio', { name: 'Xero invoices' }).click();
-  await getButton(page, 'Period, Last month').click();
+  await pressButton(page, 'Period, Last month');
   await page.getByRole('radio', { name: 'This financial year' }).click();
   await getButton(page, 'Period, This financial year').waitFor();
   await page.getByLabel('Sales account code in Xero').fill('260');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Share CSV').click(),
+    pressButton(page, 'Share CSV'),
   ]);
   const [row] = parseCsv(await readFile(await download.path()));
   assert.deepEqual(

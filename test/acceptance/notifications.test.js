@@ -3,6 +3,7 @@ import { after, afterEach, before, test } from 'node:test';
 import { sql } from 'kysely';
 import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
+import { getButton, pressButton } from './support/controls.js';
 import { signInThroughApp } from './support/signInThroughApp.js';
 
 const PUSH_TIMEOUT_MS = 30_000;
@@ -16,9 +17,6 @@ before(async () => {
 });
 afterEach(() => stack.closePhones());
 after(() => stack.close());
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const getAssignmentPush = (page, ticket) =>
   page.getByRole('status', { name: `#${ticket.number} is assigned to you` });
@@ -84,9 +82,9 @@ test('the bell counts unread notifications, and opening one marks it as read', a
   await bell.getByText('2').click();
   await page.getByText(`#${ticket.number} is assigned to you`).click();
   await page.getByText(ticket.enquiry).waitFor();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await getButton(page, 'Mark all as read').waitFor();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await bell.getByText('1').waitFor();
 });
@@ -120,7 +118,7 @@ test('Send a test shows a notification on a reachable phone', async () => {
   await openNotificationSettings(page);
   await page.getByText('This phone is reachable').waitFor();
 
-  await getButton(page, 'Send a test').click();
+  await pressButton(page, 'Send a test');
 
   await page.getByRole('status', { name: 'Test notification' }).waitFor();
 });
@@ -132,7 +130,7 @@ test('Profile shows a banner until the denied permission is granted in settings'
   const banner = page.getByText('Notifications are off');
   await banner.waitFor();
 
-  await getButton(page, 'Open settings').click();
+  await pressButton(page, 'Open settings');
 
   await banner.waitFor({ state: 'hidden' });
 });

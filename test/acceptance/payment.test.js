@@ -7,16 +7,19 @@ import {
 } from '../support/billingFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import {
+  fillField,
+  getButton,
+  pressButton,
+  waitForText,
+} from './support/controls.js';
+import {
   addLine,
   downloadPdfText,
-  fillField,
   logTwoHours,
   openPaymentScreen,
   pressAndWaitForResponse,
   startOnPaymentScreen,
-  waitForText,
 } from './support/paymentSteps.js';
-import { getButton } from './support/ticketScreens.js';
 
 let stack;
 before(async () => {
@@ -32,7 +35,7 @@ test('Check 9: Invoice and cash payment', async () => {
 
   await waitForText(page, 'GST 10%$20.00');
   await waitForText(page, 'Total$220.00');
-  await getButton(page, 'Email invoice').click();
+  await pressButton(page, 'Email invoice');
   const mail = await stack.smtp.waitForMail(({ recipients }) =>
     recipients.includes(ticket.customer.email),
   );
@@ -41,7 +44,7 @@ test('Check 9: Invoice and cash payment', async () => {
     /GST 10% \$20\.00 Total \$220\.00/,
   );
 
-  await getButton(page, 'Take payment').click();
+  await pressButton(page, 'Take payment');
   await fillField(page, 'Cash received', '250');
   await page.getByRole('status', { name: 'Change due $30.00' }).waitFor();
   await pressAndWaitForResponse(
@@ -75,7 +78,7 @@ test('cash and "Mark resolved" entered offline close the ticket after reconnecti
   await page.context().setOffline(true);
 
   await getButton(page, 'Record $220.00 cash').dblclick();
-  await getButton(page, 'Mark resolved').click();
+  await pressButton(page, 'Mark resolved');
   await waitForText(page, 'Ticket closed');
   await Promise.all([
     page.waitForResponse(response => response.request().method() === 'PATCH'),
@@ -94,7 +97,7 @@ test('cash that the server refuses leaves the invoice unpaid', async () => {
     }),
   );
 
-  await getButton(page, 'Record $220.00 cash').click();
+  await pressButton(page, 'Record $220.00 cash');
 
   await waitForText(page, '$220.00 cash wasn’t recorded');
   await getButton(page, /^INV-.* Unpaid/).waitFor();
@@ -134,10 +137,10 @@ test('offline, an invoice says "Connect to send", and its lines survive a restar
 test('time that is still in the outbox is sent before its invoice', async () => {
   const { user, ticket, page } = await startOnPaymentScreen(stack);
   await page.route('**/time-entries', route => route.fulfill({ status: 503 }));
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Log time').click();
-  await getButton(page, /^Save/).click();
-  await getButton(page, 'Payment').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Log time');
+  await pressButton(page, /^Save/);
+  await pressButton(page, 'Payment');
   await page.getByRole('checkbox', { checked: true }).waitFor();
 
   await page.unroute('**/time-entries');
@@ -155,7 +158,7 @@ test('a lost response to sending leaves nothing to invoice twice', async () => {
     await route.abort();
   });
 
-  await getButton(page, 'Email invoice').click();
+  await pressButton(page, 'Email invoice');
 
   await getButton(page, /^INV-.* Unpaid/).waitFor();
   assert.equal(await getButton(page, /^Heating element/).count(), 0);
@@ -181,7 +184,7 @@ test('an invoice for a customer with no email address is shared as a PDF', async
     customer: { email: '', phone: '0491 570 156' },
   });
 
-  await getButton(page, 'Issue invoice').click();
+  await pressButton(page, 'Issue invoice');
 
   assert.match(
     await downloadPdfText(page, 'Share PDF'),
@@ -194,15 +197,15 @@ test('a mistyped bank transfer is reversed from the invoice’s screen', async (
     prepare: issueInvoice,
   });
   await page.getByRole('tab', { name: 'Invoice' }).click();
-  await getButton(page, /^INV-/).click();
-  await getButton(page, 'Record payment').click();
-  await getButton(page, 'Bank transfer').click();
+  await pressButton(page, /^INV-/);
+  await pressButton(page, 'Record payment');
+  await pressButton(page, 'Bank transfer');
   await fillField(page, 'Amount', '2200');
-  await getButton(page, 'Save payment').click();
+  await pressButton(page, 'Save payment');
   await waitForText(page, 'Overpaid by $1,980.00');
 
-  await getButton(page, /^Bank transfer \$/).click();
-  await getButton(page, 'Recorded by mistake').click();
+  await pressButton(page, /^Bank transfer \$/);
+  await pressButton(page, 'Recorded by mistake');
   await fillField(page, 'Reason', 'An extra zero');
   await pressAndWaitForResponse(page, 'Reverse payment', 'POST', '/reverse');
 

@@ -4,13 +4,11 @@ import { attachFile } from '../support/attachmentFixtures.js';
 import { createTicket } from '../support/fixtures.js';
 import { postReply } from '../support/mailFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
+import { getButton, pressButton } from './support/controls.js';
 
 const stack = await startAcceptanceStack();
 afterEach(() => stack.closePhones());
 after(() => stack.close());
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const getEditor = page =>
   page.frameLocator('iframe').getByRole('textbox', { name: 'Your reply' });
@@ -35,7 +33,7 @@ async function openTicket({ user, ticket }) {
 }
 
 async function typeReply(page, text) {
-  await getButton(page, 'Reply').click();
+  await pressButton(page, 'Reply');
   await getEditor(page).pressSequentially(text);
 }
 
@@ -44,9 +42,9 @@ test('Check 4: Reply with signature', async () => {
   const page = await openTicket(job);
   await typeReply(page, 'Hot water is back on');
   await getEditor(page).press('ControlOrMeta+a');
-  await getButton(page, 'Bold').click();
-  await getButton(page, 'Bulleted list').click();
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Bold');
+  await pressButton(page, 'Bulleted list');
+  await pressButton(page, 'Send');
 
   const { html } = await waitForCustomerMail(job.ticket);
   assert.match(html, /<ul><li><b>Hot water is back on<\/b>/);
@@ -57,12 +55,12 @@ test('Check 4: Reply with signature', async () => {
 test('Check 5: Internal note stays internal', async () => {
   const job = await createJob();
   const page = await openTicket(job);
-  await getButton(page, 'Note').click();
+  await pressButton(page, 'Note');
   await page.getByRole('textbox').fill('Slow payer');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByText(/^Internal note · You/).waitFor();
   await typeReply(page, 'See you at ten');
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   const { html, text, raw } = await waitForCustomerMail(job.ticket);
   assert.match(text, /See you at ten/);
@@ -75,7 +73,7 @@ test('Check 6: Inbound reply reopens', async () => {
   const secondPhone = await stack.openPhone({ user: job.user });
   await typeReply(page, 'Does Tuesday suit?');
   await page.getByRole('switch', { name: 'Mark as awaiting customer' }).click();
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await secondPhone.getByText('Awaiting customer').waitFor();
 
   await stack.sendCustomerMail({
@@ -108,7 +106,7 @@ test('a draft written offline survives a restart and reaches the user’s other 
   await page.getByText(job.ticket.subject).click();
   await page.context().setOffline(true);
   for (const phone of [page, await openTicket(job)]) {
-    await getButton(phone, 'Reply').click();
+    await pressButton(phone, 'Reply');
     await getEditor(phone).filter({ hasText: 'Half written' }).waitFor();
   }
 });
@@ -125,13 +123,13 @@ test('a reply goes to the recipients and with the files that the composer shows'
   const page = await openTicket(job);
   await typeReply(page, 'Report attached');
   await page.getByRole('button', { name: 'tenant@example.com' }).click();
-  await getButton(page, 'Remove tenant@example.com').click();
+  await pressButton(page, 'Remove tenant@example.com');
   await page.getByLabel('Add an email address').fill(' Owner@example.com');
-  await getButton(page, 'Add as CC').click();
-  await getButton(page, 'Attach files').click();
+  await pressButton(page, 'Add as CC');
+  await pressButton(page, 'Attach files');
   await page.getByRole('checkbox', { name: 'report.txt' }).click();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Send');
 
   const { recipients, attachments } = await waitForCustomerMail(job.ticket);
   assert.deepEqual(recipients, [
@@ -153,7 +151,7 @@ test('a failed reply shows its reason, and Retry sends it', async () => {
   await page.getByText('550 Mailbox unavailable').waitFor();
 
   stack.smtp.acceptRecipient(job.ticket.customer.email);
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await page.getByText('Sent', { exact: true }).waitFor();
 });
 
@@ -165,8 +163,8 @@ test('a saved reply is inserted with the customer’s name', async () => {
   });
   const page = await openTicket(await createJob());
   await typeReply(page, 'Done.');
-  await getButton(page, 'Saved replies').click();
-  await getButton(page, 'Thanks').click();
+  await pressButton(page, 'Saved replies');
+  await pressButton(page, 'Thanks');
   await getEditor(page)
     .filter({ hasText: 'Done.Thanks, Harbour Dental.' })
     .waitFor();

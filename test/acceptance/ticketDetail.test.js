@@ -3,11 +3,10 @@ import { after, afterEach, test } from 'node:test';
 import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
+import { choosePickerOption, pressButton } from './support/controls.js';
 import {
   addNote,
   chooseMenuItem,
-  choosePickerOption,
-  getButton,
   getTicketCard,
 } from './support/ticketScreens.js';
 
@@ -64,7 +63,7 @@ test('an emailed enquiry is shown once, and one tap takes its ticket', async () 
   await stack.sendCustomerMail(mail);
   const phone = await openTicket(await stack.createUser(), mail, 'Unassigned');
 
-  await getButton(phone, 'Take this ticket').click();
+  await pressButton(phone, 'Take this ticket');
 
   await phone.getByText('You took this ticket').waitFor();
   assert.equal(await phone.getByText(mail.text).count(), 1);
@@ -99,7 +98,7 @@ test('choosing Scheduled opens the booking sheet, which warns of a clash offline
 
   await choosePickerOption(phone, 'Status', 'Scheduled');
   await phone.getByText('You already have a visit at this time').waitFor();
-  await getButton(phone, 'Save visit').click();
+  await pressButton(phone, 'Save visit');
   await phone.context().setOffline(false);
 
   await phone.getByText('You set the status to Scheduled').waitFor();
@@ -116,7 +115,7 @@ test('editing the address keeps a colleague’s edit of the subject', async () =
     phone.waitForResponse(
       candidate => candidate.request().method() === 'PATCH',
     ),
-    getButton(phone, 'Save').click(),
+    pressButton(phone, 'Save'),
   ]);
 
   const { subject, siteAddress } = await response.json();

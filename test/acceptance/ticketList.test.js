@@ -3,11 +3,8 @@ import { after, afterEach, test } from 'node:test';
 import { createTicket, moveTicket } from '../support/fixtures.js';
 import { logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import {
-  getButton,
-  getTicketCard,
-  longPressTicket,
-} from './support/ticketScreens.js';
+import { pressButton } from './support/controls.js';
+import { getTicketCard, longPressTicket } from './support/ticketScreens.js';
 
 const stack = await startAcceptanceStack();
 afterEach(() => stack.closePhones());
@@ -26,7 +23,7 @@ test('Check 11: Bulk delete is admin-only', async () => {
 
   // Without select mode, a long press is a tap and opens the ticket.
   await longPressTicket(technicianPhone, kept);
-  await getButton(technicianPhone, 'Back').click();
+  await pressButton(technicianPhone, 'Back');
   await getTicketCard(technicianPhone, deleted[0]).waitFor();
   assert.equal(await technicianPhone.getByRole('checkbox').count(), 0);
 
@@ -34,8 +31,8 @@ test('Check 11: Bulk delete is admin-only', async () => {
   await longPressTicket(adminPhone, deleted[0]);
   await getTicketCard(adminPhone, deleted[1], 'checkbox').click();
   await getTicketCard(adminPhone, deleted[2], 'checkbox').click();
-  await getButton(adminPhone, 'Delete 3').click();
-  await getButton(adminPhone, 'Delete').click();
+  await pressButton(adminPhone, 'Delete 3');
+  await pressButton(adminPhone, 'Delete');
 
   for (const phone of [adminPhone, technicianPhone]) {
     await getTicketCard(phone, kept).waitFor();
@@ -54,11 +51,11 @@ test('a deletion warns of logged hours, and Undo restores the ticket', async () 
   const phone = await stack.openPhone({ user: admin });
 
   await longPressTicket(phone, ticket);
-  await getButton(phone, 'Delete 1').click();
+  await pressButton(phone, 'Delete 1');
   await phone.getByText('they stay in timesheets').waitFor();
-  await getButton(phone, 'Delete').click();
+  await pressButton(phone, 'Delete');
   await phone.getByText('No tickets assigned to you').waitFor();
-  await getButton(phone, 'Undo').click();
+  await pressButton(phone, 'Undo');
 
   await getTicketCard(phone, ticket).waitFor();
 });
@@ -87,11 +84,11 @@ test('a ticket entered offline for a suggested customer syncs to that customer',
   await getTicketCard(phone, earlier).waitFor();
   await phone.context().setOffline(true);
 
-  await getButton(phone, 'New ticket').click();
+  await pressButton(phone, 'New ticket');
   await phone.getByLabel('Customer name').fill('north');
-  await getButton(phone, /^Northside Strata Balmain/).click();
+  await pressButton(phone, /^Northside Strata Balmain/);
   await phone.getByLabel('Subject').fill('Intercom silent');
-  await getButton(phone, 'Create ticket').click();
+  await pressButton(phone, 'Create ticket');
   await phone.getByRole('heading', { name: 'Intercom silent' }).waitFor();
   await phone.context().setOffline(false);
 

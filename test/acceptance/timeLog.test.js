@@ -3,12 +3,8 @@ import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
 import { createTicket } from '../support/fixtures.js';
 import { getTimesheet, logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import {
-  chooseDateTime,
-  getButton,
-  openTab,
-  waitForEntryResponse,
-} from './support/timeLogPage.js';
+import { getButton, openTab, pressButton } from './support/controls.js';
+import { chooseDateTime, waitForEntryResponse } from './support/timeLogPage.js';
 
 let stack, admin, technician, ticket, page;
 
@@ -36,7 +32,7 @@ function setPhoneTime(dayAndTime) {
 async function saveEntry(buttonName, method) {
   const [entry] = await Promise.all([
     waitForEntryResponse(page, method),
-    getButton(page, buttonName).click(),
+    pressButton(page, buttonName),
   ]);
   return entry;
 }
@@ -48,10 +44,10 @@ async function listSavedMinutes() {
 
 describe('the time log', () => {
   it('Check 8: Time validation', async () => {
-    await getButton(page, 'Log time').click();
+    await pressButton(page, 'Log time');
     await chooseDateTime(page, 'Start', '10:00');
     await chooseDateTime(page, 'End', '09:00');
-    await getButton(page, 'Save time').click();
+    await pressButton(page, 'Save time');
     await page.getByText('End time must be after the start time').waitFor();
     assert.deepEqual(await listSavedMinutes(), []);
 
@@ -63,7 +59,7 @@ describe('the time log', () => {
 
   it('logs the past two hours in three taps', async () => {
     await setPhoneTime('05T01:01');
-    await getButton(page, 'Log time').click();
+    await pressButton(page, 'Log time');
     await openTab(page, '2 h');
     const { start, minutes } = await saveEntry('Save time');
     assert.deepEqual([start, minutes], ['2027-01-04T12:00:00.000Z', 120]);
@@ -72,14 +68,14 @@ describe('the time log', () => {
   it('warns of an overlap, and still saves', async () => {
     await logTime(technician, null);
     await setPhoneTime('05T10:30');
-    await getButton(page, 'Log time').click();
+    await pressButton(page, 'Log time');
     await page.getByText('This overlaps other time').waitFor();
     assert.equal((await saveEntry('Save time')).minutes, 60);
   });
 
   it('corrects an entry to end on the next day', async () => {
     await logTime(technician, ticket, { start: '2027-01-05T21:00:00+11:00' });
-    await getButton(page, /9:00 pm – 11:00 pm/).click();
+    await pressButton(page, /9:00 pm – 11:00 pm/);
     await chooseDateTime(page, 'End', '01:00');
     await page.getByRole('switch', { name: 'Ends the next day' }).click();
     await saveEntry('Save changes', 'PATCH');
@@ -88,8 +84,8 @@ describe('the time log', () => {
 
   it('removes a mistaken entry', async () => {
     await logTime(technician, ticket);
-    await getButton(page, /9:00 am – 11:00 am/).click();
-    await getButton(page, 'Remove this time').click();
+    await pressButton(page, /9:00 am – 11:00 am/);
+    await pressButton(page, 'Remove this time');
     await saveEntry('Remove', 'DELETE');
     assert.deepEqual(await listSavedMinutes(), []);
   });
@@ -98,7 +94,7 @@ describe('the time log', () => {
 describe('a timer started at 09:00', () => {
   beforeEach(async () => {
     await setPhoneTime('05T09:00');
-    await getButton(page, 'Start timer').click();
+    await pressButton(page, 'Start timer');
     await page.getByText('You set the status to In progress').waitFor();
   });
 
@@ -112,7 +108,7 @@ describe('a timer started at 09:00', () => {
   });
 
   it('is saved after its ticket has left the phone', async () => {
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id });
     await page.getByText('No tickets assigned to you').waitFor();
     await setPhoneTime('05T09:45');
@@ -120,14 +116,14 @@ describe('a timer started at 09:00', () => {
   });
 
   it('is saved when another timer starts', async () => {
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await createTicket(technician, {
       subject: 'Leaking tap',
       assigneeId: technician.id,
     });
     await page.getByText('Leaking tap').click();
     await setPhoneTime('05T09:30');
-    await getButton(page, 'Start timer').click();
+    await pressButton(page, 'Start timer');
     await saveEntry('Save it and start');
     await getButton(page, 'Stop and save').waitFor();
 
@@ -140,7 +136,7 @@ describe('a timer started at 09:00', () => {
 
   it('asks for the true end after 16 hours', async () => {
     await setPhoneTime('06T07:00');
-    await getButton(page, 'Stop and save').click();
+    await pressButton(page, 'Stop and save');
     await page.getByText('When did you finish?').waitFor();
     await chooseDateTime(page, 'End', '16:30');
     const { end } = await saveEntry('Stop and save');

@@ -4,12 +4,8 @@ import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
 import { createTicket } from '../support/fixtures.js';
 import { logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import {
-  chooseDateTime,
-  getButton,
-  openTab,
-  waitForEntryResponse,
-} from './support/timeLogPage.js';
+import { getButton, openTab, pressButton } from './support/controls.js';
+import { chooseDateTime, waitForEntryResponse } from './support/timeLogPage.js';
 
 let stack, technician, ticket;
 
@@ -44,9 +40,9 @@ function getTuesdayRow(page, billable, nonBillable) {
 
 describe('the timesheet', () => {
   async function logOtherHour(page) {
-    await getButton(page, 'Log travel or other time').click();
+    await pressButton(page, 'Log travel or other time');
     await page.getByLabel('Description').fill('Travel');
-    await getButton(page, 'Save time').click();
+    await pressButton(page, 'Save time');
   }
 
   it('counts time with no ticket while offline, and sends it later', async () => {
@@ -72,14 +68,14 @@ describe('the timesheet', () => {
     await logTime(technician, ticket);
     const page = await openPhoneAt('Timesheet');
     await getTuesdayRow(page, '2 h', '0 h').click();
-    await getButton(page, /9:00 am – 11:00 am/).click();
+    await pressButton(page, /9:00 am – 11:00 am/);
     await page.getByRole('switch', { name: 'Billable' }).click();
 
     const [entry] = await Promise.all([
       waitForEntryResponse(page, 'PATCH'),
-      getButton(page, 'Save changes').click(),
+      pressButton(page, 'Save changes'),
     ]);
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await getTuesdayRow(page, '0 h', '2 h').waitFor();
     assert.equal(entry.billable, false);
   });
@@ -96,14 +92,14 @@ describe('payroll', () => {
       'Timesheet',
       await stack.createUser({ role: 'admin' }),
     );
-    await getButton(page, 'Team week and payroll').click();
-    await getButton(page, 'Approve all').click();
-    await getButton(page, 'Approve and lock').click();
+    await pressButton(page, 'Team week and payroll');
+    await pressButton(page, 'Approve all');
+    await pressButton(page, 'Approve and lock');
     await getButton(page, /Sample Contractor.*Approved/).waitFor();
 
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      getButton(page, 'Share payroll CSV').click(),
+      pressButton(page, 'Share payroll CSV'),
     ]);
     assert.match(
       await readFile(await download.path(), 'utf8'),
@@ -119,12 +115,12 @@ describe('the schedule', () => {
       scheduledEnd: '2027-01-05T17:00:00+11:00',
     });
     const page = await openPhoneAt('Schedule');
-    await getButton(page, /^Harbour Dental No hot water/).click();
+    await pressButton(page, /^Harbour Dental No hot water/);
     await page.context().setOffline(true);
-    await getButton(page, /4:00 pm – 5:00 pm/).click();
+    await pressButton(page, /4:00 pm – 5:00 pm/);
     await chooseDateTime(page, 'Date', '2027-01-06');
-    await getButton(page, 'Save visit').click();
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Save visit');
+    await pressButton(page, 'Back');
 
     await page.getByText('Nothing scheduled').waitFor();
     await page

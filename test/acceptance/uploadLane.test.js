@@ -8,8 +8,8 @@ import {
   createTextFile,
   listPhoneFiles,
   openOwnTicket,
-  pressButton,
 } from './support/attachmentSteps.js';
+import { pressButton } from './support/controls.js';
 
 const API_REQUESTS = /:\d+\/(auth|health|sync|tickets)/;
 const UPLOAD_REQUESTS = /\/attachments\/.*fileName=/;

@@ -2,23 +2,18 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import { chooseCsvFile, openImport } from './support/importSteps.js';
 import {
-  fillField,
-  pressAndWaitForResponse,
-  waitForText,
-} from './support/paymentSteps.js';
-import {
-  chooseMenuItem,
   choosePickerOption,
+  fillField,
   getButton,
-  getTicketCard,
-} from './support/ticketScreens.js';
-import {
-  chooseDateTime,
   openTab,
-  waitForEntryResponse,
-} from './support/timeLogPage.js';
+  pressButton,
+  waitForText,
+} from './support/controls.js';
+import { chooseCsvFile, openImport } from './support/importSteps.js';
+import { pressAndWaitForResponse } from './support/paymentSteps.js';
+import { chooseMenuItem, getTicketCard } from './support/ticketScreens.js';
+import { chooseDateTime, waitForEntryResponse } from './support/timeLogPage.js';
 
 const NOW = '2027-01-06T15:00:00+11:00';
 const SUBJECT = 'No hot water';
@@ -38,8 +33,8 @@ async function importCustomersAndPrices(phone) {
     'Name,Email,Phone,Address,Suburb',
     'Harbour Dental,desk@harbour.example,491570006,12 Sample St,Balmain',
   ]);
-  await getButton(phone, 'Import 1 customer').click();
-  await getButton(phone, 'Import another file').click();
+  await pressButton(phone, 'Import 1 customer');
+  await pressButton(phone, 'Import another file');
 
   await openTab(phone, 'Price list');
   await chooseCsvFile(phone, [
@@ -47,36 +42,36 @@ async function importCustomersAndPrices(phone) {
     'CALL,Call-out fee,90.00',
     'EL-36,Heating element 3.6 kW,68.45',
   ]);
-  await getButton(phone, 'Import 2 items').click();
-  await getButton(phone, 'Done').click();
+  await pressButton(phone, 'Import 2 items');
+  await pressButton(phone, 'Done');
 }
 
 async function createPhonedInJob(phone, assignee) {
   await openTab(phone, 'Tickets');
-  await getButton(phone, 'New ticket').click();
+  await pressButton(phone, 'New ticket');
   await fillField(phone, 'Customer name', 'harb');
-  await getButton(phone, /^Harbour Dental Balmain/).click();
+  await pressButton(phone, /^Harbour Dental Balmain/);
   await fillField(phone, 'Subject', SUBJECT);
   await choosePickerOption(phone, 'Assignee', assignee.name);
   await pressAndWaitForResponse(phone, 'Create ticket', 'POST', '/tickets');
-  await getButton(phone, 'Back').click();
+  await pressButton(phone, 'Back');
 }
 
 async function emailQuote(phone) {
   await chooseMenuItem(phone, 'Write a quote');
-  await getButton(phone, 'Add line item').click();
+  await pressButton(phone, 'Add line item');
   await fillField(phone, 'Description', 'call');
-  await getButton(phone, /^Call-out fee/).click();
-  await getButton(phone, 'Save line').click();
+  await pressButton(phone, /^Call-out fee/);
+  await pressButton(phone, 'Save line');
 
-  await getButton(phone, 'Add line item').click();
+  await pressButton(phone, 'Add line item');
   await fillField(phone, 'Description', 'Supply and fit two elements');
   await fillField(phone, 'Unit price before GST', '415.55');
-  await getButton(phone, 'Save line').click();
+  await pressButton(phone, 'Save line');
 
-  await getButton(phone, 'Email quote').click();
+  await pressButton(phone, 'Email quote');
   await phone.getByRole('heading', { name: 'QUO-2027-0001' }).waitFor();
-  await getButton(phone, 'Back').click();
+  await pressButton(phone, 'Back');
 }
 
 async function acceptQuoteFromEmail(browser) {
@@ -86,7 +81,7 @@ async function acceptQuoteFromEmail(browser) {
   const page = await browser.newPage();
   await page.setContent(mail.html);
   await page.getByRole('link', { name: 'Accept or decline' }).click();
-  await getButton(page, 'Accept quote').click();
+  await pressButton(page, 'Accept quote');
   await page.getByRole('heading', { name: 'Quote accepted' }).waitFor();
 }
 
@@ -97,29 +92,29 @@ async function bookVisit(phone) {
 
 async function recordParts(phone) {
   await chooseMenuItem(phone, 'Add a part');
-  await getButton(phone, /^Heating element/).click();
+  await pressButton(phone, /^Heating element/);
   await fillField(phone, 'Quantity', '2');
-  await getButton(phone, 'Save part').click();
+  await pressButton(phone, 'Save part');
 
-  await getButton(phone, 'Add an unlisted part').click();
+  await pressButton(phone, 'Add an unlisted part');
   await fillField(phone, 'Description', 'Gasket');
   await fillField(phone, 'Unit price before GST', '7.20');
-  await getButton(phone, 'Save part').click();
+  await pressButton(phone, 'Save part');
 
-  await getButton(phone, /^Call-out fee/).click();
-  await getButton(phone, 'Save part').click();
-  await getButton(phone, 'Remove Call-out fee').click();
-  await getButton(phone, 'Remove part').click();
-  await getButton(phone, 'Back').click();
+  await pressButton(phone, /^Call-out fee/);
+  await pressButton(phone, 'Save part');
+  await pressButton(phone, 'Remove Call-out fee');
+  await pressButton(phone, 'Remove part');
+  await pressButton(phone, 'Back');
 }
 
 async function recordWorkOffline(phone) {
   await phone.context().setOffline(true);
   await recordParts(phone);
-  await getButton(phone, 'Log time').click();
+  await pressButton(phone, 'Log time');
   await chooseDateTime(phone, 'Start', '09:00');
   await chooseDateTime(phone, 'End', '11:50');
-  await getButton(phone, 'Save time').click();
+  await pressButton(phone, 'Save time');
   await waitForText(phone, '2 h 50 m logged');
   await Promise.all([
     waitForEntryResponse(phone),
@@ -128,7 +123,7 @@ async function recordWorkOffline(phone) {
 }
 
 async function takeCash(phone, amount) {
-  await getButton(phone, 'Take payment').click();
+  await pressButton(phone, 'Take payment');
   await fillField(phone, 'Amount', amount);
   await pressAndWaitForResponse(
     phone,
@@ -139,21 +134,21 @@ async function takeCash(phone, amount) {
 }
 
 async function recordBalanceByTransfer(phone) {
-  await getButton(phone, /^INV-2027-0001 .* Part paid/).click();
-  await getButton(phone, 'Record payment').click();
-  await getButton(phone, 'Bank transfer').click();
+  await pressButton(phone, /^INV-2027-0001 .* Part paid/);
+  await pressButton(phone, 'Record payment');
+  await pressButton(phone, 'Bank transfer');
   await pressAndWaitForResponse(phone, 'Save payment', 'POST', '/payments');
 }
 
 /** Approves the week, and resolves to the CSV's lines below its header. */
 async function exportPayroll(phone) {
   await openTab(phone, 'Timesheet');
-  await getButton(phone, 'Team week and payroll').click();
-  await getButton(phone, 'Approve all').click();
+  await pressButton(phone, 'Team week and payroll');
+  await pressButton(phone, 'Approve all');
   await pressAndWaitForResponse(phone, 'Approve and lock', 'POST', '/approve');
   const [download] = await Promise.all([
     phone.waitForEvent('download'),
-    getButton(phone, 'Share payroll CSV').click(),
+    pressButton(phone, 'Share payroll CSV'),
   ]);
   const text = await readFile(await download.path(), 'utf8');
   return text.trim().split('\r\n').slice(1);
@@ -195,7 +190,7 @@ test('a week runs from the first import to the payroll export', async () => {
   );
   assert.equal((await admin.get('/reports/uninvoiced-work')).items.length, 1);
 
-  await getButton(phone, 'Payment').click();
+  await pressButton(phone, 'Payment');
   await pressAndWaitForResponse(
     phone,
     'Email invoice for $556.11',

@@ -9,12 +9,13 @@ import { createPanelRoutes } from '../../dev/panel/panelRoutes.js';
 import { seedSampleData } from '../../dev/sampleData/seedSampleData.js';
 import { TEST_USERS } from '../../dev/testLogins.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
+import { getButton, pressButton } from './support/controls.js';
 import {
   getMailboxEntry,
   openDevPage,
   sendCustomerMessage,
 } from './support/devPage.js';
-import { addNote, getButton, getTicketCard } from './support/ticketScreens.js';
+import { addNote, getTicketCard } from './support/ticketScreens.js';
 
 const RAW_MAIL = [
   'From: Kim Lee <kim@lee.example>',
@@ -30,18 +31,18 @@ async function openTicket(phone, tabName, subject) {
 }
 
 async function sendBoldReply(phone, text) {
-  await getButton(phone, 'Reply').click();
+  await pressButton(phone, 'Reply');
   const editor = phone.frameLocator('iframe').getByRole('textbox');
   await editor.pressSequentially(text);
   await editor.press('ControlOrMeta+a');
-  await getButton(phone, 'Bold').click();
-  await getButton(phone, 'Send').click();
+  await pressButton(phone, 'Bold');
+  await pressButton(phone, 'Send');
 }
 
 async function logTwoHours(phone) {
-  await getButton(phone, 'Log time').click();
+  await pressButton(phone, 'Log time');
   await phone.getByRole('tab', { name: '2 h' }).click();
-  await getButton(phone, 'Save time').click();
+  await pressButton(phone, 'Save time');
 }
 
 async function downloadPdf(page, mailboxEntry) {
@@ -94,7 +95,7 @@ describe('the dev page with its sample business', () => {
     await page.getByLabel('Subject').fill(subject);
     await sendCustomerMessage(page, 'Can someone look at it this week?');
     await openTicket(phone, 'Unassigned', subject);
-    await getButton(phone, 'Take this ticket').click();
+    await pressButton(phone, 'Take this ticket');
     await waitForStatus(phone, 'Open');
 
     await sendBoldReply(phone, 'Today');
@@ -106,22 +107,22 @@ describe('the dev page with its sample business', () => {
     await addNote(phone, 'Probably the fan element.');
     await logTwoHours(phone);
 
-    await getButton(phone, 'Payment').click();
-    await getButton(phone, 'Email invoice').click();
+    await pressButton(phone, 'Payment');
+    await pressButton(phone, 'Email invoice');
     const invoiceEntry = getMailboxEntry(page, 'Tax invoice');
     assert.match(await downloadPdf(page, invoiceEntry), /^%PDF-/);
 
-    await getButton(phone, 'Take payment').click();
+    await pressButton(phone, 'Take payment');
     await phone.getByLabel('Cash received').fill('250');
-    await getButton(phone, 'Record $220.00 cash').click();
+    await pressButton(phone, 'Record $220.00 cash');
     await phone.getByText('$220.00 cash recorded').waitFor();
     await phone.getByRole('status', { name: 'Change due $30.00' }).waitFor();
 
     const [statusResponse] = await Promise.all([
       page.waitForResponse(response => response.request().method() === 'PATCH'),
-      getButton(phone, 'Mark resolved').click(),
+      pressButton(phone, 'Mark resolved'),
     ]);
-    await getButton(phone, 'Done').click();
+    await pressButton(phone, 'Done');
     await waitForStatus(phone, 'Closed');
 
     const ticket = await admin.get(new URL(statusResponse.url()).pathname);
@@ -159,7 +160,7 @@ describe('the dev page with its sample business', () => {
 
     const [fileChooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      getButton(page, 'Send an .eml file').click(),
+      pressButton(page, 'Send an .eml file'),
     ]);
     await fileChooser.setFiles({
       name: 'enquiry.eml',

@@ -1,7 +1,5 @@
 import { createTicket } from '../../support/fixtures.js';
-import { getButton } from './ticketScreens.js';
-
-export const pressButton = (page, name) => getButton(page, name).click();
+import { pressButton } from './controls.js';
 
 /** Opens a new technician's only ticket on their phone. */
 export async function openOwnTicket(stack) {

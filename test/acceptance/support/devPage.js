@@ -1,4 +1,4 @@
-import { getButton } from './ticketScreens.js';
+import { getButton, pressButton } from './controls.js';
 
 /**
  * Opens the dev page and signs in with its panel, as the test user `user`.
@@ -21,17 +21,17 @@ export async function openDevPage(stack, user) {
 
   await phone.getByLabel('Email', { exact: true }).waitFor();
   await getFillButton('Test logins').click();
-  await getButton(phone, 'Continue').click();
+  await pressButton(phone, 'Continue');
   await phone.getByLabel('Code', { exact: true }).waitFor();
   await getFillButton('Mailbox').click();
-  await getButton(phone, 'Sign in').click();
+  await pressButton(phone, 'Sign in');
   await phone.getByRole('tab', { name: 'Mine' }).waitFor();
   return { page, phone };
 }
 
 export async function sendCustomerMessage(page, text) {
   await page.getByLabel('Message').fill(text);
-  await getButton(page, 'Send email').click();
+  await pressButton(page, 'Send email');
 }
 
 /** The mailbox entry whose subject contains `subject`. The newest entry is expanded. */

@@ -1,4 +1,5 @@
-import { pickFiles, pressButton } from './attachmentSteps.js';
+import { pickFiles } from './attachmentSteps.js';
+import { pressButton } from './controls.js';
 
 /** Opens Import from an admin's Profile, on the tab `kindLabel`. */
 export async function openImport(page, kindLabel) {

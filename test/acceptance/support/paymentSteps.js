@@ -2,19 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { readPdfText } from '../../support/billingFixtures.js';
 import { createTicket } from '../../support/fixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
-import { getButton } from './ticketScreens.js';
-
-export function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-export function waitForText(page, text) {
-  return page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
-}
+import { fillField, getButton, pressButton } from './controls.js';
 
 export async function pressAndWaitForResponse(
   page,
@@ -28,21 +16,21 @@ export async function pressAndWaitForResponse(
         response.request().method() === method &&
         response.url().endsWith(pathSuffix),
     ),
-    getButton(page, buttonName).click(),
+    pressButton(page, buttonName),
   ]);
 }
 
 export async function downloadPdfText(page, buttonName) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
+    pressButton(page, buttonName),
   ]);
   return readPdfText(await readFile(await download.path()));
 }
 
 export async function openPaymentScreen(page) {
   await page.getByText('No hot water').click();
-  await getButton(page, 'Payment').click();
+  await pressButton(page, 'Payment');
 }
 
 /** Opens the Payment screen of a new user's ticket, after `prepare(user, ticket)`. */
@@ -63,9 +51,9 @@ export function logTwoHours(user, ticket) {
 }
 
 export async function addLine(page, unitPrice) {
-  await getButton(page, 'Add line item').click();
+  await pressButton(page, 'Add line item');
   await fillField(page, 'Description', 'Heating element');
   await fillField(page, 'Unit price before GST', unitPrice);
-  await getButton(page, 'Save line').click();
+  await pressButton(page, 'Save line');
   await getButton(page, /^Heating element/).waitFor();
 }

@@ -1,16 +1,10 @@
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
+import { getButton, pressButton } from './controls.js';
 
 /** Chooses `value`, 'HH:mm' or 'YYYY-MM-DD', in the time or date field named `label`. */
 export async function chooseDateTime(page, label, value) {
   await getButton(page, new RegExp(`^${label},`)).click();
   await page.getByLabel(/^Selected (date|time)$/).fill(value);
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await getButton(page, 'Done').waitFor({ state: 'hidden' });
 }
 
