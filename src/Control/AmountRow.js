@@ -2,16 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../Themes';
 import AppText from './AppText';
 
-/** A `label` and its formatted `value` on one line, such as a subtotal or, emphasised, a total. */
+/** A `label` and its formatted `value` on one line where they fit, such as a subtotal or, emphasised, a total. */
 const AmountRow = ({ label, value, color, isEmphasised }) => {
   const variant = isEmphasised ? 'title' : 'body';
 
   return (
     <View accessible style={styles.row}>
-      <AppText variant={variant} style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant={variant} color={color} isTabular>
+      <AppText variant={variant}>{label}</AppText>
+      <AppText
+        variant={variant}
+        color={color}
+        align="right"
+        isTabular
+        style={styles.value}
+      >
         {value}
       </AppText>
     </View>
@@ -19,8 +23,8 @@ const AmountRow = ({ label, value, color, isEmphasised }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  value: { flexGrow: 1 },
 });
 
 export default AmountRow;

@@ -2,7 +2,13 @@ import { Button as RneuiButton } from '@rneui/themed';
 import { StyleSheet } from 'react-native';
 import { useSingleFlight } from '../Hooks/useSingleFlight';
 import { useStyles } from '../Hooks/useStyles';
-import { MIN_TARGET_SIZE, opacities, radii, spacing } from '../Themes';
+import {
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  opacities,
+  radii,
+  spacing,
+} from '../Themes';
 import { recordTap } from '../Utils/recentTap';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -26,6 +32,7 @@ const Button = ({
   variant = 'primary',
   isDisabled = false,
   isLoading = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   onPress,
   style,
   ...buttonProps
@@ -63,6 +70,7 @@ const Button = ({
         variant="bodyStrong"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.title}
       >
         {title}

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../Hooks/useStyles';
-import { MIN_TARGET_SIZE, spacing } from '../Themes';
+import { MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../Themes';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -52,6 +52,7 @@ const Header = ({
             color="onPrimary"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -61,6 +62,7 @@ const Header = ({
               color="onPrimaryMuted"
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {subtitle}
             </AppText>

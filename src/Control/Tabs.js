@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../Hooks/useStyles';
-import { radii, spacing } from '../Themes';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '../Themes';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -27,12 +27,17 @@ const Tabs = ({ options, value, onChange, style }) => {
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </AppText>
             {Number.isInteger(option.count) && (
               <View style={styles.count}>
-                <AppText variant="captionStrong" isTabular>
+                <AppText
+                  variant="captionStrong"
+                  isTabular
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                   {option.count}
                 </AppText>
               </View>
@@ -49,7 +54,7 @@ const createStyles = palette =>
     tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tab: {
       flexGrow: 1,
-      minWidth: '22%',
+      minWidth: '18%',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

@@ -76,6 +76,10 @@ const TextField = ({
         onBlur={handleBlur}
         editable={!isDisabled}
         multiline={multiline}
+        // Moving to the next field keeps the keyboard open.
+        submitBehavior={
+          inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+        }
         secureTextEntry={isSecure && !isRevealed}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={palette.muted}

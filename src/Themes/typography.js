@@ -20,3 +20,6 @@ export const typography = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+/** For headers, tabs and the timer, which don't scroll and must leave room for what does. */
+export const MAX_BAR_FONT_SCALE = 1.2;

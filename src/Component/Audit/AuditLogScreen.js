@@ -1,12 +1,8 @@
 import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/auditCategories';
 import { useState } from 'react';
 import { listAuditEvents } from '../../API/AuditAPI';
-import DataList from '../../Control/DataList';
-import EmptyState from '../../Control/EmptyState';
-import QueryState from '../../Control/QueryState';
-import Screen from '../../Control/Screen';
 import SelectField from '../../Control/SelectField';
-import SyncBanner from '../../Control/SyncBanner';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
 import AuditEventCard from './Items/AuditEventCard';
 
@@ -25,10 +21,9 @@ const AuditLogScreen = () => {
   const query = useServerList(listAuditEvents, { category });
 
   return (
-    <Screen
+    <ServerListScreen
       title="Activity log"
-      isScrollable={false}
-      banner={<SyncBanner />}
+
       toolbar={
         <SelectField
           label="Show"
@@ -37,26 +32,15 @@ const AuditLogScreen = () => {
           onChange={setCategory}
         />
       }
-    >
-      <QueryState query={query} errorTitle="Couldn’t load the log">
-        {events => (
-          <DataList
-            data={events}
-            renderItem={renderEvent}
-            onRefresh={query.refetch}
-            onLoadMore={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
-            empty={
-              <EmptyState
-                icon="history"
-                title="Nothing recorded yet"
-                message="Entries appear here as they happen."
-              />
-            }
-          />
-        )}
-      </QueryState>
-    </Screen>
+      query={query}
+      errorTitle="Couldn’t load the log"
+      renderItem={renderEvent}
+      empty={{
+        icon: 'history',
+        title: 'Nothing recorded yet',
+        message: 'Entries appear here as they happen.',
+      }}
+    />
   );
 };
 

@@ -32,8 +32,8 @@ export const useImport = kind => {
       );
     } catch ({ message }) {
       const title = isPreview
-        ? `Could not check ${file.fileName}`
-        : 'Could not finish the import';
+        ? `Couldn’t check ${file.fileName}`
+        : 'Couldn’t finish the import';
       setFailure({ title, message });
       return null;
     } finally {

@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { setAsideMailsEndpoint } from '../../API/MailboxAPI';
-import DataList from '../../Control/DataList';
-import EmptyState from '../../Control/EmptyState';
-import QueryState from '../../Control/QueryState';
-import Screen from '../../Control/Screen';
-import SyncBanner from '../../Control/SyncBanner';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
 import SetAsideMailRow from './Items/SetAsideMailRow';
 import SetAsideMailSheet from './Page/SetAsideMailSheet';
@@ -20,27 +16,19 @@ const SetAsideMailScreen = () => {
   };
 
   return (
-    <Screen title="Set-aside mail" banner={<SyncBanner />} isScrollable={false}>
-      <QueryState query={query} errorTitle="Couldn’t load set-aside mail">
-        {mails => (
-          <DataList
-            data={mails}
-            renderItem={({ item }) => (
-              <SetAsideMailRow mail={item} onPress={() => openMail(item)} />
-            )}
-            onRefresh={query.refetch}
-            onLoadMore={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
-            empty={
-              <EmptyState
-                icon="email-check-outline"
-                title="Nothing is set aside"
-                message="An email that can’t become a ticket waits here for you."
-              />
-            }
-          />
-        )}
-      </QueryState>
+    <ServerListScreen
+      title="Set-aside mail"
+      query={query}
+      errorTitle="Couldn’t load set-aside mail"
+      renderItem={({ item }) => (
+        <SetAsideMailRow mail={item} onPress={() => openMail(item)} />
+      )}
+      empty={{
+        icon: 'email-check-outline',
+        title: 'Nothing is set aside',
+        message: 'An email that can’t become a ticket waits here for you.',
+      }}
+    >
       {selectedMail && (
         <SetAsideMailSheet
           mail={selectedMail}
@@ -48,7 +36,7 @@ const SetAsideMailScreen = () => {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Screen>
+    </ServerListScreen>
   );
 };
 

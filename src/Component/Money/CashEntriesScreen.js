@@ -1,8 +1,8 @@
 import { listCashEntries } from '../../API/ReportAPI';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
 import AmountCard from '../Invoice/Control/AmountCard';
 import HandInButton from './Control/HandInButton';
-import ListFrame from './Control/ListFrame';
 import CashEntryCard from './Items/CashEntryCard';
 
 const renderEntry = ({ item }) => <CashEntryCard entry={item} />;
@@ -15,10 +15,11 @@ const CashEntriesScreen = ({ route }) => {
   const holder = { id: userId, name, balanceCents, lastEntryId };
 
   return (
-    <ListFrame
+    <ServerListScreen
       title="Cash held"
       subtitle={name}
       query={query}
+      errorTitle="Couldn’t load the cash entries"
       renderItem={renderEntry}
       header={
         <AmountCard

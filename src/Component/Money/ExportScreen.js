@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { emailExport, getExportFile } from '../../API/ExportAPI';
+import ButtonRow from '../../Control/ButtonRow';
 import FormField from '../../Control/FormField';
 import Screen from '../../Control/Screen';
 import SelectField from '../../Control/SelectField';
@@ -19,7 +20,6 @@ import { useServerWrite } from '../../Hooks/useServerWrite';
 import { selectLocalRecord, selectTimeZone } from '../../Redux/selectors';
 import { getToday } from '../../Utils/formatDate';
 import { showSuccessToast } from '../../Utils/toast';
-import ButtonRow from '../Invoice/Control/ButtonRow';
 import DateRangeFields from './Page/DateRangeFields';
 import ExportTotals from './Page/ExportTotals';
 

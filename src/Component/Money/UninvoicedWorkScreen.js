@@ -1,6 +1,6 @@
 import { listUninvoicedWork } from '../../API/ReportAPI';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
-import ListFrame from './Control/ListFrame';
 import UninvoicedTicketCard from './Items/UninvoicedTicketCard';
 
 const renderTicket = ({ item }) => <UninvoicedTicketCard ticket={item} />;
@@ -9,10 +9,11 @@ const UninvoicedWorkScreen = () => {
   const query = useServerList(listUninvoicedWork);
 
   return (
-    <ListFrame
+    <ServerListScreen
       title="Not invoiced"
       subtitle="Amounts are before GST"
       query={query}
+      errorTitle="Couldn’t load the jobs"
       renderItem={renderTicket}
       empty={{
         icon: 'check-circle-outline',

@@ -2,8 +2,8 @@ import { INVOICE_AGES } from '@kelpie/rules/invoiceAge';
 import { useState } from 'react';
 import { listUnpaidInvoices } from '../../API/ReportAPI';
 import SelectField from '../../Control/SelectField';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
-import ListFrame from './Control/ListFrame';
 import UnpaidInvoiceCard from './Items/UnpaidInvoiceCard';
 
 const AGE_OPTIONS = [
@@ -22,7 +22,7 @@ const UnpaidInvoicesScreen = ({ route }) => {
   const query = useServerList(listUnpaidInvoices, { age });
 
   return (
-    <ListFrame
+    <ServerListScreen
       title="Unpaid invoices"
       toolbar={
         <SelectField
@@ -33,6 +33,7 @@ const UnpaidInvoicesScreen = ({ route }) => {
         />
       }
       query={query}
+      errorTitle="Couldn’t load the invoices"
       renderItem={renderInvoice}
       empty={{
         icon: 'check-circle-outline',

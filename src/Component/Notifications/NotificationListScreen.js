@@ -1,11 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { notificationList } from '../../API/NotificationAPI';
 import Button from '../../Control/Button';
-import DataList from '../../Control/DataList';
-import EmptyState from '../../Control/EmptyState';
-import QueryState from '../../Control/QueryState';
-import Screen from '../../Control/Screen';
-import SyncBanner from '../../Control/SyncBanner';
+import ServerListScreen from '../../Control/ServerListScreen';
 import { getNotificationRoute } from '../../Controller/Push/notificationRoutes';
 import {
   markRead,
@@ -30,7 +26,7 @@ const NotificationListScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen
+    <ServerListScreen
       title="Notifications"
       actions={[
         {
@@ -39,8 +35,7 @@ const NotificationListScreen = ({ navigation }) => {
           onPress: () => navigation.navigate('NotificationSettings'),
         },
       ]}
-      banner={<SyncBanner />}
-      isScrollable={false}
+
       footer={
         hasUnread && (
           <Button
@@ -51,31 +46,18 @@ const NotificationListScreen = ({ navigation }) => {
           />
         )
       }
-    >
-      <QueryState query={list} errorTitle="Couldn’t load your notifications">
-        {notifications => (
-          <DataList
-            data={notifications}
-            renderItem={({ item }) => (
-              <NotificationCard
-                notification={item}
-                onPress={openNotification}
-              />
-            )}
-            onRefresh={list.refetch}
-            onLoadMore={list.loadMore}
-            isLoadingMore={list.isLoadingMore}
-            empty={
-              <EmptyState
-                icon="bell-outline"
-                title="No notifications"
-                message="Assignments, customer replies and new tickets show here for 30 days."
-              />
-            }
-          />
-        )}
-      </QueryState>
-    </Screen>
+      query={list}
+      errorTitle="Couldn’t load your notifications"
+      renderItem={({ item }) => (
+        <NotificationCard notification={item} onPress={openNotification} />
+      )}
+      empty={{
+        icon: 'bell-outline',
+        title: 'No notifications',
+        message:
+          'Assignments, customer replies and new tickets show here for 30 days.',
+      }}
+    />
   );
 };
 

@@ -6,6 +6,7 @@ import {
   defineScreen,
   defineSheet,
   defineState,
+  typeText,
 } from './walkTour.js';
 
 const CSV_LINES = [
@@ -26,9 +27,23 @@ const INVOICE_STOPS = [
     'PaymentDetail',
     [/^Bank transfer/],
     [
-      defineSheet('Refund', ['Refund']),
+      defineSheet('Adjust the invoice first', ['Refund']),
       defineSheet('Reverse this payment?', ['Recorded by mistake']),
     ],
+  ),
+];
+
+const REFUND_STOPS = [
+  defineState('Overpaid', [
+    'Record payment',
+    'EFTPOS',
+    typeText('Amount', '700'),
+    'Save payment',
+  ]),
+  defineScreen(
+    'PaymentDetail',
+    [/^EFTPOS/],
+    [defineSheet('Refund', ['Refund'])],
   ),
 ];
 
@@ -36,7 +51,7 @@ const TICKET_STOPS = [
   defineScreen(
     'Payment',
     ['Payment', chooseTab('Invoice')],
-    [defineScreen('Invoice', [/^INV-/], INVOICE_STOPS)],
+    [defineScreen('Invoice', [/^INV-/], [...INVOICE_STOPS, ...REFUND_STOPS])],
   ),
   defineScreen('DuplicateTicket', ['More actions', 'Close as duplicate']),
   defineScreen(

@@ -36,8 +36,8 @@ const ReviewControls = ({ photoCount, onRetake, onAddAnother, onSubmit }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '40%' },
 });
 
 export default ReviewControls;

@@ -33,8 +33,8 @@ const HistoryCard = ({ ticket, onPress }) => {
           color="muted"
         />
       </View>
-      <View style={styles.row}>
-        <AppText variant="caption" color="muted" style={styles.text}>
+      <View style={[styles.row, styles.details]}>
+        <AppText variant="caption" color="muted">
           {`${formatTicketNumber(ticket.number)} · ${day}`}
         </AppText>
         <StatusChip status={ticket.status} />
@@ -46,6 +46,7 @@ const HistoryCard = ({ ticket, onPress }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  details: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 
 export default HistoryCard;

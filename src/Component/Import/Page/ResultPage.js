@@ -1,36 +1,31 @@
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
-import { useDoubleTapGuard } from '../../../Hooks/useDoubleTapGuard';
 import { formatCount } from '../../../Utils/formatCount';
 import ReportFrame from '../Control/ReportFrame';
 
-const ResultPage = ({ kind, fileName, report, onRestart, onDone }) => {
-  const isGuarded = useDoubleTapGuard();
-
-  return (
-    <ReportFrame
-      title="Import finished"
-      subtitle={fileName}
-      report={report}
-      banner={
-        <Banner
-          tone="success"
-          icon="check-circle-outline"
-          title={`${formatCount(report.added + report.updated, kind.noun)} imported`}
+const ResultPage = ({ kind, fileName, report, onRestart, onDone }) => (
+  <ReportFrame
+    title="Import finished"
+    subtitle={fileName}
+    report={report}
+    banner={
+      <Banner
+        tone="success"
+        icon="check-circle-outline"
+        title={`${formatCount(report.added + report.updated, kind.noun)} imported`}
+      />
+    }
+    footer={
+      <>
+        <Button
+          variant="secondary"
+          title="Import another file"
+          onPress={onRestart}
         />
-      }
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            title="Import another file"
-            onPress={onRestart}
-          />
-          <Button title="Done" isDisabled={isGuarded} onPress={onDone} />
-        </>
-      }
-    />
-  );
-};
+        <Button title="Done" onPress={onDone} />
+      </>
+    }
+  />
+);
 
 export default ResultPage;

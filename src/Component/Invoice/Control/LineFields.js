@@ -2,6 +2,7 @@ import { formatDecimal } from '@kelpie/rules/money';
 import { StyleSheet, View } from 'react-native';
 import AmountField from '../../../Control/AmountField';
 import FormField from '../../../Control/FormField';
+import { useHasLargeText } from '../../../Hooks/useHasLargeText';
 import { spacing } from '../../../Themes';
 import PriceSuggestions from '../../Parts/Control/PriceSuggestions';
 
@@ -9,6 +10,8 @@ const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The `description`, `qty` and `unitCents` fields of a line's or a part's `form`. */
 const LineFields = ({ form: { control, setFocus, setValue }, autoFocus }) => {
+  const isSideBySide = !useHasLargeText();
+
   const applyPriceItem = ({ description, unitCents }) => {
     setValue('description', description, SET_VALUE_OPTIONS);
     setValue('unitCents', formatDecimal(unitCents), SET_VALUE_OPTIONS);
@@ -26,21 +29,21 @@ const LineFields = ({ form: { control, setFocus, setValue }, autoFocus }) => {
         onSubmitEditing={() => setFocus('unitCents')}
       />
       <PriceSuggestions control={control} onSelect={applyPriceItem} />
-      <View style={styles.row}>
+      <View style={[styles.amounts, isSideBySide && styles.row]}>
         <FormField
           control={control}
           name="qty"
           label="Quantity"
           inputMode="decimal"
           selectTextOnFocus
-          style={styles.quantity}
+          style={isSideBySide && styles.quantity}
         />
         <FormField
           as={AmountField}
           control={control}
           name="unitCents"
           label="Unit price before GST"
-          style={styles.unitPrice}
+          style={isSideBySide && styles.unitPrice}
         />
       </View>
     </>
@@ -48,7 +51,8 @@ const LineFields = ({ form: { control, setFocus, setValue }, autoFocus }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  amounts: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   quantity: { flex: 2 },
   unitPrice: { flex: 3 },
 });

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { getPdfFile } from '../../../API/BillingAPI';
+import ButtonRow from '../../../Control/ButtonRow';
 import OptionSheet from '../../../Control/OptionSheet';
 import { copyInvoiceToDraft } from '../../../Controller/Billing/invoiceDraft';
 import { shareServerFile } from '../../../Controller/Files/serverFiles';
 import MarkResolvedButton from '../../Payment/Control/MarkResolvedButton';
-import ButtonRow from '../Control/ButtonRow';
 import BankPaymentSheet from './BankPaymentSheet';
 
 const InvoiceFooter = ({ ticket, invoice }) => {

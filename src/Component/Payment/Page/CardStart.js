@@ -4,14 +4,12 @@ import {
 } from '@kelpie/rules/cardPayment';
 import { formatCents } from '@kelpie/rules/money';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import { createPayment, getCardProcessor } from '../../../API/CardAPI';
-import Button from '../../../Control/Button';
 import EmptyState from '../../../Control/EmptyState';
 import SelectField from '../../../Control/SelectField';
+import SendButton from '../../../Control/SendButton';
 import { useServerData } from '../../../Hooks/useServerData';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
-import { selectIsOnline } from '../../../Redux/selectors';
 import AmountCard from '../../Invoice/Control/AmountCard';
 import PaymentFrame from '../Control/PaymentFrame';
 import CardUnavailable from './CardUnavailable';
@@ -44,7 +42,6 @@ function toInvoiceOption({ id, number, balanceCents }) {
 
 const CardStart = ({ ticket, invoiceId, frame, onCreated }) => {
   const [chosenId, setChosenId] = useState(invoiceId);
-  const isOnline = useSelector(selectIsOnline);
   const { data: processor } = useServerData(getCardProcessor);
   const writePayment = useServerWrite(createPayment);
 
@@ -68,12 +65,7 @@ const CardStart = ({ ticket, invoiceId, frame, onCreated }) => {
   };
 
   const footer = (
-    <Button
-      title={isOnline ? 'Show QR code' : 'Connect to send'}
-      icon={isOnline ? 'qrcode' : 'cloud-off-outline'}
-      isDisabled={!isOnline}
-      onPress={openPayment}
-    />
+    <SendButton title="Show QR code" icon="qrcode" onPress={openPayment} />
   );
 
   return (

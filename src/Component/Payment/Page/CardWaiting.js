@@ -1,11 +1,11 @@
 import { formatCents } from '@kelpie/rules/money';
 import { Share } from 'react-native';
 import { cancelPayment } from '../../../API/CardAPI';
+import ButtonRow from '../../../Control/ButtonRow';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { usePaymentPolling } from '../../../Hooks/usePaymentPolling';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import AmountCard from '../../Invoice/Control/AmountCard';
-import ButtonRow from '../../Invoice/Control/ButtonRow';
 import CardStatusBanner from '../Control/CardStatusBanner';
 import PaymentFrame from '../Control/PaymentFrame';
 import PaymentQrCode from '../Control/PaymentQrCode';

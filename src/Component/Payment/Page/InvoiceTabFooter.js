@@ -3,9 +3,9 @@ import { getLinesError } from '@kelpie/rules/lineItems';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Button from '../../../Control/Button';
+import ButtonRow from '../../../Control/ButtonRow';
 import ErrorText from '../../../Control/ErrorText';
 import { selectIsOnline } from '../../../Redux/selectors';
-import ButtonRow from '../../Invoice/Control/ButtonRow';
 import TotalRows from '../../Invoice/Control/TotalRows';
 
 const InvoiceTabFooter = ({ ticket, draft, isDisabled }) => {

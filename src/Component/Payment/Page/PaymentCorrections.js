@@ -1,21 +1,53 @@
-import { getNetCents, getReversalError } from '@kelpie/rules/payment';
+import {
+  getNetCents,
+  getRefundableCents,
+  getReversalError,
+} from '@kelpie/rules/payment';
 import { isAdmin } from '@kelpie/rules/permissions';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { reversePayment } from '../../../API/BillingAPI';
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
+import { useConfirm } from '../../../Hooks/useConfirm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectCurrentUser } from '../../../Redux/selectors';
 import ReasonSheet from '../../Invoice/Control/ReasonSheet';
 import RefundSheet from './RefundSheet';
 
 const PaymentCorrections = ({ ticket, payment }) => {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
   const user = useSelector(selectCurrentUser);
   const writeReversal = useServerWrite(reversePayment);
   const [openSheet, setOpenSheet] = useState(null);
 
   const closeSheet = () => setOpenSheet(null);
+
+  const offerInvoice = async () => {
+    const isConfirmed = await confirm({
+      title: 'Adjust the invoice first',
+      message:
+        'All of this payment pays an invoice. Reduce its price, then come back and refund the difference.',
+      confirmLabel: 'Open invoice',
+    });
+    if (isConfirmed) {
+      const { invoiceId } = ticket.allocations.find(
+        ({ paymentId }) => paymentId === payment.id,
+      );
+      navigation.navigate(
+        'Invoice',
+        { ticketId: ticket.id, invoiceId },
+        { pop: true },
+      );
+    }
+  };
+
+  const startRefund = () =>
+    getRefundableCents(ticket, payment) > 0
+      ? setOpenSheet('refund')
+      : offerInvoice();
 
   if (payment.syncState) {
     return (
@@ -35,7 +67,7 @@ const PaymentCorrections = ({ ticket, payment }) => {
           title="Refund"
           icon="cash-refund"
           variant="secondary"
-          onPress={() => setOpenSheet('refund')}
+          onPress={startRefund}
         />
       )}
       {!getReversalError(user, ticket, payment) && (

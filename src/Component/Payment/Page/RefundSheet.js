@@ -11,10 +11,7 @@ import SwitchRow from '../../../Control/SwitchRow';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectUserName } from '../../../Redux/selectors';
 
-function getExplanation(payment, refundableCents) {
-  if (refundableCents === 0) {
-    return 'All of this payment pays an invoice. Open that invoice and adjust its price first, then refund the difference.';
-  }
+function getExplanation(payment) {
   return payment.method === 'card'
     ? 'The money goes back to the customer’s card.'
     : 'Return the money to the customer yourself, and record it here.';
@@ -49,16 +46,13 @@ const RefundSheet = ({ ticket, payment, ...sheetProps }) => {
         reason: '',
         fromHeldCash: false,
       }}
-      submitButton={{
-        title: 'Record refund',
-        isDisabled: refundableCents === 0,
-      }}
+      submitButton={{ title: 'Record refund' }}
       onSubmit={recordRefund}
       {...sheetProps}
     >
       {({ control }) => (
         <>
-          <AppText>{getExplanation(payment, refundableCents)}</AppText>
+          <AppText>{getExplanation(payment)}</AppText>
           <FormField
             as={AmountField}
             control={control}

@@ -62,9 +62,14 @@ const SendStatus = ({ ticket, message }) => {
 
 const styles = StyleSheet.create({
   status: { gap: spacing.sm, marginTop: spacing.xs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   chip: { alignSelf: 'center' },
-  recipients: { flex: 1, minWidth: 0 },
+  recipients: { maxWidth: '100%' },
 });
 
 export default SendStatus;

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   label: { minWidth: spacing.xl },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
 
 export default RecipientsCard;

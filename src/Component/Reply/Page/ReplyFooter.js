@@ -4,14 +4,12 @@ import {
 } from '@kelpie/rules/mailLimits';
 import { isActiveStatus } from '@kelpie/rules/ticketStatus';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import Button from '../../../Control/Button';
 import ErrorText from '../../../Control/ErrorText';
 import IconButton from '../../../Control/IconButton';
 import RichTextToolbar from '../../../Control/RichTextToolbar';
+import SendButton from '../../../Control/SendButton';
 import SwitchRow from '../../../Control/SwitchRow';
 import { useIsKeyboardVisible } from '../../../Hooks/useIsKeyboardVisible';
-import { selectIsOnline } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 
 const ReplyFooter = ({
@@ -24,7 +22,6 @@ const ReplyFooter = ({
   onAttachPress,
   onSend,
 }) => {
-  const isOnline = useSelector(selectIsOnline);
   const canAwaitCustomer = isActiveStatus(ticket.status);
   // Above the keyboard, one row leaves a small phone room to write.
   const isCompact = useIsKeyboardVisible() && canAwaitCustomer;
@@ -55,10 +52,10 @@ const ReplyFooter = ({
             style={isCompact && styles.compactSwitch}
           />
         )}
-        <Button
-          title={isOnline ? 'Send' : 'Connect to send'}
-          icon={isOnline ? 'send' : 'cloud-off-outline'}
-          isDisabled={!isOnline || isTooBig || !ticket.number}
+        <SendButton
+          title="Send"
+          icon="send"
+          isDisabled={isTooBig || !ticket.number}
           onPress={onSend}
           style={isCompact && styles.compactButton}
         />

@@ -8,6 +8,7 @@ import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';
 import IconButton from '../../../Control/IconButton';
 import StatusChip from '../../../Control/StatusChip';
+import { useHasLargeText } from '../../../Hooks/useHasLargeText';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
 import { openDialler, openMaps } from '../../../Utils/contactLinks';
@@ -21,6 +22,7 @@ const MAX_TIME_COLUMN_SCALE = 1.3;
 const AppointmentRow = ({ appointment, date }) => {
   const navigation = useNavigation();
   const timeZone = useSelector(selectTimeZone);
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const { scheduledStart, scheduledEnd, customerName, customerPhone } =
     appointment;
@@ -61,7 +63,12 @@ const AppointmentRow = ({ appointment, date }) => {
           </AppText>
         )}
         {appointment.hasUnsentChanges && <SyncMark syncState="waiting" />}
-        <View style={styles.status}>
+        <View
+          style={[
+            styles.status,
+            hasLargeText ? styles.aboveActions : styles.besideActions,
+          ]}
+        >
           <StatusChip status={appointment.status} />
         </View>
       </Card>
@@ -91,10 +98,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   times: { paddingTop: spacing.md },
   card: { flex: 1 },
-  status: {
-    marginTop: spacing.xs,
-    marginRight: 2 * MIN_TARGET_SIZE - spacing.md,
-  },
+  status: { marginTop: spacing.xs },
+  besideActions: { marginRight: 2 * MIN_TARGET_SIZE - spacing.md },
+  aboveActions: { marginBottom: MIN_TARGET_SIZE - spacing.md },
   actions: { position: 'absolute', right: 0, bottom: 0, flexDirection: 'row' },
 });
 

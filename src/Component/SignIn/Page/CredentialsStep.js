@@ -65,7 +65,7 @@ const CredentialsStep = ({ onChangeServer }) => {
         label="Email"
         autoComplete="username"
         enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField

@@ -12,7 +12,7 @@ const PasswordFields = ({ form, currentLabel }) => (
         isSecure
         autoComplete="current-password"
         enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
     )}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import LinkedText from '../../../Control/LinkedText';
@@ -14,13 +15,14 @@ const getPreview = text =>
   text.slice(0, PREVIEW_LENGTH).split('\n', PREVIEW_LINE_COUNT).join('\n');
 
 const EnquiryCard = ({ ticket }) => {
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const openingMessage = findOpeningMessage(ticket);
   const text = openingMessage?.text ?? ticket.enquiry;
   const preview = getPreview(text);
   const isShortened = !isExpanded && preview !== text;
   const showsSubject =
-    !text || ticket.subject.length > MAX_HEADER_SUBJECT_LENGTH;
+    !text || ticket.subject.length * fontScale > MAX_HEADER_SUBJECT_LENGTH;
 
   return (
     <TimelineCard

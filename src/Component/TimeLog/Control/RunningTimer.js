@@ -3,7 +3,7 @@ import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import Icon from '../../../Control/Icon';
 import Touchable from '../../../Control/Touchable';
-import { spacing } from '../../../Themes';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../Themes';
 import TimerClock from './TimerClock';
 import TimerFrame from './TimerFrame';
 
@@ -12,14 +12,28 @@ const RunningTimer = ({ timer, caption, edge, onPress, onStop }) => (
   <TimerFrame edge={edge}>
     <Touchable onPress={onPress} style={styles.clock}>
       <Icon name="timer-outline" color="link" />
-      <View style={styles.half}>
-        <TimerClock start={timer.start} variant="title" />
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+      <View style={styles.texts}>
+        <TimerClock
+          start={timer.start}
+          variant="title"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        />
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {caption}
         </AppText>
       </View>
     </Touchable>
-    <Button title="Stop and save" onPress={onStop} style={styles.half} />
+    <Button
+      title="Stop and save"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      onPress={onStop}
+      style={styles.button}
+    />
   </TimerFrame>
 );
 
@@ -30,7 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  half: { flex: 1 },
+  texts: { flex: 1 },
+  button: { minWidth: '45%' },
 });
 
 export default RunningTimer;

@@ -10,6 +10,7 @@ import { startTimer } from '../../../Controller/Time/timer';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useStopTimer } from '../../../Hooks/useStopTimer';
 import { selectTimer } from '../../../Redux/timeSelectors';
+import { MAX_BAR_FONT_SCALE } from '../../../Themes';
 import { formatEntryTicket } from '../../../Utils/formatTimeEntry';
 import RunningTimer from './RunningTimer';
 import TimerFrame from './TimerFrame';
@@ -78,14 +79,16 @@ const TimerBar = ({ ticket, details, onDone }) => {
         title="Start timer"
         icon="timer-outline"
         variant="secondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={handleStart}
-        style={styles.half}
+        style={styles.button}
       />
       <AppText
         variant="caption"
         color="muted"
         align="right"
-        style={styles.half}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.caption}
       >
         {timer ? 'Another timer is running' : describeLoggedTime(ticket)}
       </AppText>
@@ -93,6 +96,9 @@ const TimerBar = ({ ticket, details, onDone }) => {
   );
 };
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { minWidth: '50%' },
+  caption: { flex: 1 },
+});
 
 export default TimerBar;

@@ -28,7 +28,7 @@ const UserFields = ({ form: { control, setFocus } }) => (
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="next"
-      submitBehavior="submit"
+
       onSubmitEditing={() => setFocus('email')}
     />
     <FormField

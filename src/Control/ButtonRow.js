@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../Control/Button';
-import { spacing } from '../../../Themes';
+import Button from './Button';
+import { spacing } from '../Themes';
 
 /** A footer's `secondary` and optional `primary` Button props, side by side where they fit. */
 const ButtonRow = ({ secondary, primary }) => (
