@@ -3,7 +3,7 @@ import { canSeeAllCustomers } from '@kelpie/rules/permissions';
 import { getPhoneDigits } from '@kelpie/rules/phone';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { toContainsPattern } from '../database/expressions.js';
+import { containsAnyOf } from '../database/expressions.js';
 import { PAGE_SIZE, buildPage, decodeCursor } from '../database/pagination.js';
 import { errors } from '../errors.js';
 import { buildVisibilityFilter } from '../tickets/ticketAccess.js';
@@ -59,16 +59,19 @@ export async function getVisibleCustomer({ db, user }, customerId) {
   return customer;
 }
 
-export function buildCustomerSearchFilter({ text, spellings, phoneDigits }) {
+/** Conditions on `customers`, for the search terms that could be an email address or a phone. */
+export function listContactFilters({ text, phoneDigits }) {
+  return [
+    text.includes('@') && sql`email = ${text}`,
+    phoneDigits && containsAnyOf(sql`phone_digits`, [phoneDigits]),
+  ].filter(Boolean);
+}
+
+function buildCustomerSearchFilter(terms) {
   const filters = [
-    sql`customers.name ilike any(${spellings.map(toContainsPattern)})`,
-    sql`customers.email = ${text}`,
+    containsAnyOf(sql`search_name`, terms.spellings),
+    ...listContactFilters(terms),
   ];
-  if (phoneDigits) {
-    filters.push(
-      sql`customers.phone_digits like ${toContainsPattern(phoneDigits)}`,
-    );
-  }
   return sql`(${sql.join(filters, sql` or `)})`;
 }
 

@@ -4,6 +4,9 @@ import { TimeoutClient } from './TimeoutClient.js';
 const MAX_STATEMENT_COUNT = 500;
 const MAX_PARAMETER_COUNT = 50;
 
+/** An SQL comment that exempts its statement from being prepared. */
+export const UNPREPARED_MARKER = '/* unprepared */';
+
 /**
  * Names each parameterised query, so that PostgreSQL parses and plans it once
  * per connection. Kysely sends only unnamed statements.
@@ -24,7 +27,11 @@ export class PreparingClient extends TimeoutClient {
 
   #getStatementName(text) {
     const names = this.#statementNames;
-    if (!names.has(text) && names.size < MAX_STATEMENT_COUNT) {
+    if (
+      !names.has(text) &&
+      names.size < MAX_STATEMENT_COUNT &&
+      !text.includes(UNPREPARED_MARKER)
+    ) {
       names.set(text, `statement_${names.size}`);
     }
     return names.get(text);

@@ -8,6 +8,7 @@ import websocket from '@fastify/websocket';
 import { API_HEADER, API_VERSION } from '@kelpie/rules/protocol';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { createAuthenticator } from '../auth/authenticateRequest.js';
 import { errors } from '../errors.js';
 import { sendError } from './errorHandler.js';
 import { getOpenApiOptions } from './openApi.js';
@@ -65,6 +66,7 @@ export async function createHttpServer(services, routes) {
     frameworkErrors: sendError,
   });
 
+  app.decorate('authenticateRequest', createAuthenticator(services));
   app.decorateRequest('session', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { isConnectionError } from '../database/databaseErrors.js';
+import { precompileQuery } from '../database/precompileQuery.js';
 import { errors } from '../errors.js';
 
 export const MAX_KEY_LENGTH = 200;
@@ -18,6 +19,10 @@ function serializeWithoutSecrets(response, secretFields) {
       )
     : JSON.stringify(response);
 }
+
+const insertStoredWrite = precompileQuery((db, values) =>
+  db.insertInto('idempotencyKeys').values(values),
+);
 
 function findStoredWrite(db, userId, key) {
   return db
@@ -48,16 +53,13 @@ export async function runIdempotentWrite(context, route, write) {
     return await db.transaction().execute(async transaction => {
       const response = (await write({ ...context, db: transaction })) ?? {};
       if (key) {
-        await transaction
-          .insertInto('idempotencyKeys')
-          .values({
-            userId: user.id,
-            key,
-            requestHash,
-            response: serializeWithoutSecrets(response, route.secretFields),
-            createdAt: now,
-          })
-          .execute();
+        await insertStoredWrite(transaction, {
+          userId: user.id,
+          key,
+          requestHash,
+          response: serializeWithoutSecrets(response, route.secretFields),
+          createdAt: now,
+        });
       }
       return response;
     });

@@ -1,13 +1,12 @@
 import { isAdmin } from '@kelpie/rules/permissions';
-import { authenticateRequest } from '../auth/authenticateRequest.js';
 import { errors } from '../errors.js';
 import { runIdempotentWrite } from './idempotency.js';
 
 const PUBLIC_REQUESTS_PER_MINUTE = 600;
 
-function createAccessHook(services, route) {
+function createAccessHook(app, route) {
   return async request => {
-    request.session = await authenticateRequest(services, request);
+    request.session = await app.authenticateRequest(request);
     const { user } = request.session;
 
     if (user.mustChangePassword && !route.allowsTemporaryPassword) {
@@ -93,7 +92,7 @@ export function registerRoute(app, services, route) {
       url: route.url,
       schema: { ...route.schema },
       config: { rateLimit: getRateLimit(route), services, route },
-      onRequest: isPublic ? [] : [createAccessHook(services, route)],
+      onRequest: isPublic ? [] : [createAccessHook(app, route)],
       handler: createHandler(services, route),
       ...route.fastifyOptions,
     });

@@ -1,6 +1,7 @@
 create table customers (
   id uuid primary key default gen_random_uuid(),
   name text not null check (name <> ''),
+  search_name text not null generated always as (lower(name)) stored,
   -- Not unique: a contractor's entry is never matched to an existing customer.
   email text not null default '',
   phone text not null default '',
@@ -17,5 +18,5 @@ create table customers (
 create index on customers (email);
 create index on customers (name, id);
 create index on customers (merged_into_id) where merged_into_id is not null;
-create index on customers using gin (name gin_trgm_ops);
+create index on customers using gin (search_name gin_trgm_ops);
 create index on customers using gin (phone_digits gin_trgm_ops);

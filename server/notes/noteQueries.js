@@ -1,3 +1,5 @@
+import { precompileQuery } from '../database/precompileQuery.js';
+
 const NOTE_FIELDS = ['id', 'ticketId', 'authorId', 'body', 'createdAt'];
 
 export const noteSection = {
@@ -6,10 +8,11 @@ export const noteSection = {
   fields: NOTE_FIELDS,
 };
 
-export function insertNote(db, values) {
-  return db
-    .insertInto('notes')
-    .values(values)
-    .returning(NOTE_FIELDS)
-    .executeTakeFirstOrThrow();
+const insertRow = precompileQuery((db, values) =>
+  db.insertInto('notes').values(values).returning(NOTE_FIELDS),
+);
+
+export async function insertNote(db, values) {
+  const [note] = await insertRow(db, values);
+  return note;
 }

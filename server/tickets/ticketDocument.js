@@ -1,22 +1,10 @@
-import { CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
 import { CUSTOMER_FIELDS } from '../customers/customerQueries.js';
+import { isAnyOfFew } from '../database/expressions.js';
+import { precompileQuery } from '../database/precompileQuery.js';
+import { buildObjectSql, toSnakeCase } from './jsonSql.js';
 import { TICKET_FIELDS } from './ticketQueries.js';
 import { ticketSections } from './ticketSections.js';
-
-function toSnakeCase(name) {
-  return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-}
-
-function buildObjectSql({ table, fields, computedFields = {} }) {
-  const columnEntries = fields.map(field => [
-    field,
-    `to_api_value(${toSnakeCase(table)}."${toSnakeCase(field)}")`,
-  ]);
-  const selectList = [...columnEntries, ...Object.entries(computedFields)]
-    .map(([field, expression]) => `${expression} as "${field}"`)
-    .join(', ');
-  return `(select to_json(record) from (select ${selectList}) record)`;
-}
 
 function buildSectionSql(section) {
   const table = toSnakeCase(section.table);
@@ -42,7 +30,7 @@ const LINKED_TICKETS_SQL = `array(
 )`;
 
 // One statement reads one snapshot, so a document always matches its revision.
-const DOCUMENT_SQL = `select ${buildObjectSql({
+const DOCUMENT_SQL = `select assignee_id, deleted, ${buildObjectSql({
   table: 'tickets',
   fields: TICKET_FIELDS,
   computedFields: {
@@ -52,21 +40,33 @@ const DOCUMENT_SQL = `select ${buildObjectSql({
       ticketSections.map(section => [section.name, buildSectionSql(section)]),
     ),
   },
-})} as document from tickets`;
+})}::text as json from tickets`;
 
-async function queryDocuments(db, condition, parameter) {
-  const { rows } = await db.executeQuery(
-    CompiledQuery.raw(`${DOCUMENT_SQL} where ${condition}`, [parameter]),
-  );
-  return rows.map(row => row.document);
+const selectDocument = precompileQuery(
+  (_db, { ticketId }) => sql`${sql.raw(DOCUMENT_SQL)} where id = ${ticketId}`,
+);
+
+const selectDocuments = precompileQuery(
+  (_db, { ticketIds }) =>
+    sql`${sql.raw(DOCUMENT_SQL)} where ${isAnyOfFew('id', ticketIds, 'uuid')}`,
+);
+
+/**
+ * A ticket with its customer and every record on it, as the text `json`, beside
+ * the fields that the caller needs to check its visibility.
+ */
+export async function findSerializedTicket(db, ticketId) {
+  const [ticket] = await selectDocument(db, { ticketId });
+  return ticket;
 }
 
-/** A ticket with its customer and every record on it. The caller checks visibility. */
+/** The parsed document. The caller checks visibility. */
 export async function findTicketDocument(db, ticketId) {
-  const [document] = await queryDocuments(db, 'id = $1', ticketId);
-  return document;
+  const ticket = await findSerializedTicket(db, ticketId);
+  return ticket && JSON.parse(ticket.json);
 }
 
-export function listTicketDocuments(db, ticketIds) {
-  return queryDocuments(db, 'id = any($1)', ticketIds);
+export async function listTicketDocuments(db, ticketIds) {
+  const tickets = await selectDocuments(db, { ticketIds });
+  return tickets.map(ticket => JSON.parse(ticket.json));
 }

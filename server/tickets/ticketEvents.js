@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import { precompileQuery } from '../database/precompileQuery.js';
+
 export const eventSection = {
   name: 'events',
   table: 'ticketEvents',
@@ -31,18 +34,18 @@ export function buildChangeEvents(previousTicket, nextTicket) {
     }));
 }
 
+const insertRows = precompileQuery(
+  (_db, { rowsJson, now }) => sql`
+    insert into ticket_events (ticket_id, actor_id, field, from_value, to_value, created_at)
+    select *, ${now} from json_to_recordset(${rowsJson})
+      as ("ticketId" uuid, "actorId" uuid, field text, "fromValue" text, "toValue" text)
+  `,
+);
+
 export async function insertEvents({ db, user, now }, events) {
   if (events.length > 0) {
-    await db
-      .insertInto('ticketEvents')
-      .values(
-        events.map(event => ({
-          actorId: user?.id ?? null,
-          createdAt: now,
-          ...event,
-        })),
-      )
-      .execute();
+    const rows = events.map(event => ({ actorId: user?.id, ...event }));
+    await insertRows(db, { rowsJson: JSON.stringify(rows), now });
   }
 }
 

@@ -1,67 +1,54 @@
-import { idSchema, instantSchema } from '@kelpie/rules/fields';
-import { parseSearchQuery } from '@kelpie/rules/search';
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { PAGE_SIZE, buildPage, decodeCursor } from '../database/pagination.js';
+import { buildPage } from '../database/pagination.js';
+import { buildObjectSql } from './jsonSql.js';
 import { buildVisibilityFilter } from './ticketAccess.js';
+import {
+  IS_UNCLOSED,
+  ORDER_AND_LIMIT,
+  buildListFilter,
+  getSortKey,
+} from './ticketListSql.js';
 import { buildTicketSearchFilter } from './ticketSearch.js';
 
-const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
-
-const CARD_COLUMNS = [
-  'tickets.id',
-  'tickets.number',
-  'tickets.subject',
-  'tickets.status',
-  'tickets.priority',
-  'tickets.assigneeId',
-  'tickets.suburb',
-  'tickets.scheduledStart',
-  'tickets.lastActivityAt',
-  'tickets.customerId',
-  'customers.name as customerName',
+export const CARD_FIELDS = [
+  'id',
+  'number',
+  'subject',
+  'status',
+  'priority',
+  'assigneeId',
+  'suburb',
+  'scheduledStart',
+  'lastActivityAt',
+  'customerId',
+  'customerName',
 ];
 
-function buildFilters(user, { tab, status, q, cursor }) {
-  const filters = [buildVisibilityFilter(user)];
+const CARD_JSON = sql.raw(
+  buildObjectSql({ table: 'page', fields: CARD_FIELDS }),
+);
 
-  if (tab === 'mine') {
-    filters.push(sql`tickets.assignee_id = ${user.id}`);
-  } else if (tab === 'unassigned') {
-    filters.push(sql`tickets.assignee_id is null`);
+function buildQueryFilter(user, query) {
+  if (query.q) {
+    return buildTicketSearchFilter(user, query);
   }
-  if (status) {
-    filters.push(sql`tickets.status = ${sql.lit(status)}`);
-  } else if (!q) {
-    filters.push(sql`tickets.status <> 'closed'`);
-  }
-  if (q) {
-    filters.push(buildTicketSearchFilter(parseSearchQuery(q)));
-  }
-  if (cursor) {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
-    filters.push(
-      sql`(tickets.is_urgent, tickets.last_activity_at, tickets.id) < (${sql.join(sortKey)})`,
-    );
-  }
-  return filters;
+  const listFilter = buildListFilter(user, query);
+  return query.status ? listFilter : sql`${listFilter} and ${IS_UNCLOSED}`;
 }
 
-export async function listTicketCards(db, user, query) {
-  const cards = await db
-    .selectFrom('tickets')
-    .innerJoin('customers', 'customers.id', 'tickets.customerId')
-    .select(CARD_COLUMNS)
-    .where(({ and }) => and(buildFilters(user, query)))
-    .orderBy('tickets.isUrgent', 'desc')
-    .orderBy('tickets.lastActivityAt', 'desc')
-    .orderBy('tickets.id', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1))
-    .execute();
+/** A page of cards as JSON text. PostgreSQL writes the cards, and only the cursor's is parsed. */
+export async function getTicketPageJson(db, user, query) {
+  const { rows } = await sql`
+    select ${CARD_JSON}::text as card from (
+      select * from tickets
+      where ${buildVisibilityFilter(user)} and ${buildQueryFilter(user, query)}
+      ${ORDER_AND_LIMIT}
+    ) page
+  `.execute(db);
 
-  return buildPage(cards, card => [
-    card.priority === 'urgent',
-    card.lastActivityAt,
-    card.id,
-  ]);
+  const { items, nextCursor } = buildPage(
+    rows.map(row => row.card),
+    cardJson => getSortKey(JSON.parse(cardJson)),
+  );
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,3 +1,5 @@
+import { precompileQuery } from '../database/precompileQuery.js';
+
 export const TICKET_FIELDS = [
   'id',
   'number',
@@ -19,34 +21,46 @@ export const TICKET_FIELDS = [
   'revision',
 ];
 
+function buildTicketQuery(db, { id }) {
+  return db.selectFrom('tickets').select(TICKET_FIELDS).where('id', '=', id);
+}
+
+const selectTicket = precompileQuery(buildTicketQuery);
+
+const selectLockedTicket = precompileQuery((db, values) =>
+  buildTicketQuery(db, values).forNoKeyUpdate(),
+);
+
+const insertRow = precompileQuery((db, values) =>
+  db.insertInto('tickets').values(values).returning(TICKET_FIELDS),
+);
+
+const updateRow = precompileQuery((db, { id, ...values }) =>
+  db
+    .updateTable('tickets')
+    .set(values)
+    .where('id', '=', id)
+    .returning(TICKET_FIELDS),
+);
+
 /**
  * In a transaction this also locks the row. Every write to a ticket or to a
  * record on it starts here, so writes to one ticket never interleave.
  */
-export function findTicket(db, ticketId) {
-  return db
-    .selectFrom('tickets')
-    .select(TICKET_FIELDS)
-    .where('id', '=', ticketId)
-    .$if(db.isTransaction, query => query.forNoKeyUpdate())
-    .executeTakeFirst();
+export async function findTicket(db, id) {
+  const selectRows = db.isTransaction ? selectLockedTicket : selectTicket;
+  const [ticket] = await selectRows(db, { id });
+  return ticket;
 }
 
-export function insertTicket(db, values) {
-  return db
-    .insertInto('tickets')
-    .values(values)
-    .returning(TICKET_FIELDS)
-    .executeTakeFirstOrThrow();
+export async function insertTicket(db, values) {
+  const [ticket] = await insertRow(db, values);
+  return ticket;
 }
 
-export function updateTicketRow(db, ticketId, values) {
-  return db
-    .updateTable('tickets')
-    .set(values)
-    .where('id', '=', ticketId)
-    .returning(TICKET_FIELDS)
-    .executeTakeFirstOrThrow();
+export async function updateTicketRow(db, id, values) {
+  const [ticket] = await updateRow(db, { ...values, id });
+  return ticket;
 }
 
 export function listInvoiceStatuses(db, ticketId) {

@@ -13,8 +13,8 @@ import { closeAsDuplicate } from './duplicateTickets.js';
 import { editTicket } from './editTicket.js';
 import { assertTicketVisible } from './ticketAccess.js';
 import { previewDeletion, setTicketsDeleted } from './ticketDeletion.js';
-import { findTicketDocument } from './ticketDocument.js';
-import { listTicketCards } from './ticketListQueries.js';
+import { findSerializedTicket, findTicketDocument } from './ticketDocument.js';
+import { getTicketPageJson } from './ticketListQueries.js';
 
 export const ticketRoutes = [
   {
@@ -23,11 +23,12 @@ export const ticketRoutes = [
     summary: 'List or search tickets',
     access: 'user',
     schema: { querystring: ticketListQuerySchema },
-    handler({ db, user, query }) {
+    handler({ db, user, query, reply }) {
       if (query.tab === 'all' && !isAdmin(user)) {
         throw errors.forbidden('Only an admin can list all tickets');
       }
-      return listTicketCards(db, user, query);
+      reply.type('application/json');
+      return getTicketPageJson(db, user, query);
     },
   },
   {
@@ -47,10 +48,11 @@ export const ticketRoutes = [
     summary: 'Get a ticket with its customer and timeline',
     access: 'user',
     schema: { params: idParamsSchema },
-    async handler({ db, user, params }) {
-      const ticket = await findTicketDocument(db, params.id);
+    async handler({ db, user, params, reply }) {
+      const ticket = await findSerializedTicket(db, params.id);
       assertTicketVisible(user, ticket);
-      return ticket;
+      reply.type('application/json');
+      return ticket.json;
     },
   },
   {

@@ -1,20 +1,67 @@
+import { isAdmin } from '@kelpie/rules/permissions';
+import { parseSearchQuery } from '@kelpie/rules/search';
 import { sql } from 'kysely';
-import { buildCustomerSearchFilter } from '../customers/customerQueries.js';
-import { toContainsPattern } from '../database/expressions.js';
+import { listContactFilters } from '../customers/customerQueries.js';
+import { containsAnyOf } from '../database/expressions.js';
+import { buildVisibilityFilter } from './ticketAccess.js';
+import {
+  IS_UNCLOSED,
+  ORDER_AND_LIMIT,
+  SORT_KEY,
+  buildListFilter,
+  buildStatusFilter,
+} from './ticketListSql.js';
 
-/** A UNION lets each term use its own index. An OR across the customer join uses none. */
-export function buildTicketSearchFilter(terms) {
-  const patterns = terms.spellings.map(toContainsPattern);
+/** Splits the searched tickets into ranges that one index each holds in list order. */
+function listRangeFilters(user, { tab, status, cursor }) {
+  const tabs = tab || isAdmin(user) ? [tab] : ['mine', 'unassigned'];
+  const statusFilters = status
+    ? [buildStatusFilter(status)]
+    : [IS_UNCLOSED, buildStatusFilter('closed')];
 
-  return sql`tickets.id in (
-    select id from tickets where number = ${terms.ticketNumber}
-    union
-    select id from tickets where subject ilike any(${patterns}) or suburb ilike any(${patterns})
-    union
-    select ticket_id from invoices where number = ${terms.invoiceNumber}
-    union
-    select id from tickets where customer_id = any(array(
-      select id from customers where ${buildCustomerSearchFilter(terms)}
-    ))
-  )`;
+  return tabs
+    .map(rangeTab => buildListFilter(user, { tab: rangeTab, cursor }))
+    .flatMap(tabFilter =>
+      statusFilters.map(statusFilter => sql`${tabFilter} and ${statusFilter}`),
+    );
+}
+
+/** Matches by ticket number, invoice number, email or phone, for the terms that could be one. */
+function listIdentifierFilters(terms) {
+  const { ticketNumber, invoiceNumber } = terms;
+  return [
+    ticketNumber && sql`number = ${ticketNumber}`,
+    invoiceNumber &&
+      sql`id = (select ticket_id from invoices where number = ${invoiceNumber})`,
+    ...listContactFilters(terms).map(
+      filter =>
+        sql`customer_id = any(array(select id from customers where ${filter}))`,
+    ),
+  ].filter(Boolean);
+}
+
+/**
+ * The condition on `tickets` for one page of matches. Each subquery stops at a
+ * full page, so common text is read in list order, and rare text by its trigrams.
+ */
+export function buildTicketSearchFilter(user, query) {
+  const terms = parseSearchQuery(query.q);
+  const textFilter = containsAnyOf(sql`search_text`, terms.spellings);
+  const scopeFilter = sql`${buildVisibilityFilter(user)} and ${buildListFilter(user, query)}`;
+
+  const subqueries = [
+    ...listRangeFilters(user, query).map(
+      filter => sql`${filter} and ${textFilter}`,
+    ),
+    ...listIdentifierFilters(terms).map(
+      filter => sql`${filter} and ${scopeFilter}`,
+    ),
+  ].map(
+    filter =>
+      sql`(select ${SORT_KEY} from tickets where ${filter} ${ORDER_AND_LIMIT})`,
+  );
+
+  return sql`id = any(array(
+    select id from (${sql.join(subqueries, sql` union `)}) matches ${ORDER_AND_LIMIT}
+  ))`;
 }

@@ -101,6 +101,19 @@ for (const [user, tab] of LISTS) {
   });
 }
 
+test('the pages of a search across tabs agree with the rules', async () => {
+  for (const user of users) {
+    for (const q of ['tap', '0491 570 006']) {
+      const expected = tickets.filter(ticket => canSeeTicket(user, ticket));
+
+      assert.deepEqual(
+        getIds(await listAllPages(user, { q })),
+        getIds(expected),
+      );
+    }
+  }
+});
+
 test('a page has 50 cards, urgent first and none closed', async () => {
   const { items } = await admin.get('/tickets?tab=all');
 

@@ -70,3 +70,52 @@ test('no search finds a hidden ticket', async () => {
     assert.ok(!(await searchTickets(technician, q)).includes(dental.number), q);
   }
 });
+
+test('a search follows a customer’s new name', async () => {
+  const ticket = await createTicket(admin, {
+    customer: { name: 'Kerr Motors' },
+  });
+
+  await admin.patch(`/customers/${ticket.customerId}`, {
+    name: 'Nguyen Tyres',
+  });
+
+  assert.deepEqual(await searchTickets(admin, 'kerr'), []);
+  assert.deepEqual(await searchTickets(admin, 'nguyen'), [ticket.number]);
+});
+
+test('a search follows a ticket to its corrected customer', async () => {
+  const ticket = await createTicket(admin, {
+    customer: { name: 'Patel Dairy' },
+  });
+
+  await admin.patch(`/tickets/${ticket.id}`, {
+    customer: { name: 'Rossi Bakery', phone: '0491 570 157' },
+  });
+
+  assert.deepEqual(await searchTickets(admin, 'patel'), []);
+  assert.deepEqual(await searchTickets(admin, 'rossi'), [ticket.number]);
+});
+
+test('the longest subject, suburb and name fit the search indexes together', async () => {
+  const generateFourByteText = length =>
+    String.fromCodePoint(
+      ...Array.from(
+        { length },
+        (_, index) => 0x20000 + ((index * length * 97) % 40_009),
+      ),
+    );
+  const subject = generateFourByteText(300);
+
+  const ticket = await createTicket(admin, {
+    subject,
+    customer: {
+      name: generateFourByteText(200),
+      suburb: generateFourByteText(100),
+    },
+  });
+
+  assert.deepEqual(await searchTickets(admin, subject.slice(-20)), [
+    ticket.number,
+  ]);
+});
