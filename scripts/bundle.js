@@ -1,7 +1,8 @@
 // Runs every step of a phone release build that needs no Android SDK or Xcode.
-const { execFileSync } = require('node:child_process');
+const { execFile } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { promisify } = require('node:util');
 const {
   findPartlyLinkedLibraries,
   findUnshippedSources,
@@ -19,13 +20,11 @@ const HERMESC_BY_HOST = {
 const resolvePackageFile = (packageName, file) =>
   path.join(path.dirname(require.resolve(`${packageName}/package.json`)), file);
 
-/** Returns the command's stdout, which is printed only if the command fails. */
+/** Resolves to the command's output, which is printed only if the command fails. */
 const runCommand = (command, args) =>
-  execFileSync(command, args, {
+  promisify(execFile)(command, args, {
     cwd: PROJECT_ROOT,
-    encoding: 'utf8',
     maxBuffer: Infinity,
-    stdio: ['ignore', 'pipe', 'inherit'],
   });
 
 const runReactNativeScript = (script, args) =>
@@ -40,10 +39,9 @@ const assertEmpty = (names, problem) => {
   }
 };
 
-const checkAutolinking = () => {
-  const { project, dependencies } = JSON.parse(
-    runReactNativeScript('cli.js', ['config']),
-  );
+const checkAutolinking = async () => {
+  const { stdout } = await runReactNativeScript('cli.js', ['config']);
+  const { project, dependencies } = JSON.parse(stdout);
   assertEmpty(
     PLATFORMS.filter(platform => !project[platform]),
     'Autolinking found no native project for',
@@ -55,8 +53,8 @@ const checkAutolinking = () => {
   console.log(`Autolinking: ${Object.keys(dependencies).length} libraries`);
 };
 
-const runCodegen = () => {
-  runReactNativeScript('scripts/generate-codegen-artifacts.js', [
+const runCodegen = async () => {
+  await runReactNativeScript('scripts/generate-codegen-artifacts.js', [
     `--path=${PROJECT_ROOT}`,
     '--targetPlatform=all',
     `--outputPath=${path.join(OUTPUT_DIRECTORY, 'codegen')}`,
@@ -66,14 +64,14 @@ const runCodegen = () => {
   console.log('Codegen: passed');
 };
 
-const buildBundle = platform => {
+const buildBundle = async platform => {
   const directory = path.join(OUTPUT_DIRECTORY, platform);
   const bundleFile = path.join(directory, 'main.jsbundle');
   const sourceMapFile = `${bundleFile}.map`;
   const bytecodeFile = path.join(directory, 'main.hbc');
   fs.mkdirSync(directory, { recursive: true });
 
-  runReactNativeScript('cli.js', [
+  await runReactNativeScript('cli.js', [
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
@@ -91,7 +89,7 @@ const buildBundle = platform => {
     `The ${platform} bundle contains files that must not ship`,
   );
 
-  runCommand(
+  await runCommand(
     resolvePackageFile('hermes-compiler', HERMESC_BY_HOST[process.platform]),
     ['-emit-binary', '-O', '-w', `-out=${bytecodeFile}`, bundleFile],
   );
@@ -101,12 +99,12 @@ const buildBundle = platform => {
   );
 };
 
-try {
-  fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-  checkAutolinking();
-  runCodegen();
-  PLATFORMS.forEach(buildBundle);
-} catch (error) {
+const reportFailure = error => {
   console.error(`${error.stdout ?? ''}${error.message}`);
   process.exitCode = 1;
-}
+};
+
+fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+// The steps run concurrently: hermesc uses one core, as does Metro on a two-core machine.
+const steps = [checkAutolinking(), runCodegen(), ...PLATFORMS.map(buildBundle)];
+steps.forEach(step => step.catch(reportFailure));
