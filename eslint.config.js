@@ -7,6 +7,18 @@ const UNSHIPPED = ['dev', 'test', 'bench', 'scripts'];
 const OUTSIDE_APP = ['device', 'server', ...UNSHIPPED];
 const UI_LAYER = ['Component', 'Control', 'Hooks'];
 
+const BROWSER_GLOBALS = [
+  'document',
+  'Intl',
+  'navigator',
+  'URL',
+  'URLSearchParams',
+  'window',
+];
+const BROWSER_PROPERTIES = ['absoluteFillObject', 'toSorted'];
+const BROWSER_API_MESSAGE =
+  'It works in Chromium, but is missing or incomplete on a phone.';
+
 const forbidImports = (files, directories) => ({
   files,
   rules: {
@@ -56,6 +68,25 @@ module.exports = [
       'bench/app/**',
     ],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['App.js', 'index.js', 'device/**', 'rules/**', 'src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map(name => ({
+          name,
+          message: BROWSER_API_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...BROWSER_PROPERTIES.map(property => ({
+          property,
+          message: BROWSER_API_MESSAGE,
+        })),
+      ],
+    },
   },
   forbidImports(['index.js', 'device/**'], ['server', ...UNSHIPPED]),
   forbidImports(['App.js', 'src/**'], OUTSIDE_APP),

@@ -15,6 +15,8 @@ const AppText = ({
 
   return (
     <Text
+      // Unlike View, Text doesn't translate aria-live.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],

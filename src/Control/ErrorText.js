@@ -1,11 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
 
 /** An error message beside the input that caused it. Renders nothing without a `message`. */
-const ErrorText = ({ message, style }) =>
-  message ? (
+const ErrorText = ({ message, style }) => {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+
+  return message ? (
     <View style={[styles.row, style]}>
       <Icon name="alert-circle-outline" size={20} color="danger" />
       <AppText
@@ -19,6 +29,7 @@ const ErrorText = ({ message, style }) =>
       </AppText>
     </View>
   ) : null;
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,5 +1,6 @@
 import { credentialsSchema } from '@kelpie/rules/authSchemas';
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
 import Banner from '../../../Control/Banner';
@@ -30,6 +31,8 @@ const CredentialsStep = ({ onChangeServer }) => {
 
   const [submitCredentials, isSubmitting] = useSingleFlight(
     handleSubmit(async credentials => {
+      // The next screen's KeyboardAvoidingView misses a keyboard that is already open.
+      Keyboard.dismiss();
       try {
         const challengeId = await dispatch(requestSignInCode(credentials));
         navigation.navigate('SignInCode', { challengeId });
