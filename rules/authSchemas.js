@@ -25,6 +25,11 @@ export function extractCodeDigits(text) {
   return text.replace(/\D/g, '');
 }
 
+/** `password` without the differences of case, spacing and encoding that a guess would try. */
+export function foldPassword(password) {
+  return password.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
+
 export const credentialsSchema = z.object({
   email: emailSchema,
   password: createPasswordSchema('Enter your password'),
@@ -53,8 +58,10 @@ export const passwordChangeSchema = z
         TOO_LONG_MESSAGE,
       ),
   })
+  // A temporary password is accepted in any case and with spaces around it.
   .refine(
-    ({ currentPassword, newPassword }) => currentPassword !== newPassword,
+    ({ currentPassword, newPassword }) =>
+      foldPassword(currentPassword) !== foldPassword(newPassword),
     {
       path: ['newPassword'],
       error: 'Choose a password that differs from your current one',

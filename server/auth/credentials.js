@@ -1,4 +1,5 @@
 import { recordAuditEvent } from '../audit/auditQueries.js';
+import { getBusiness } from '../business/businessQueries.js';
 import { findAccount, updateUser } from '../users/userQueries.js';
 import { authErrors } from './authErrors.js';
 import { deleteUserChallenges } from './challengeQueries.js';
@@ -7,7 +8,7 @@ import { acquireCredentialsLock, clearFailures } from './lockoutQueries.js';
 import {
   generateTemporaryPassword,
   hashPassword,
-  isCommonPassword,
+  isGuessablePassword,
   verifyPassword,
 } from './passwords.js';
 import { endUserSessions } from './sessionQueries.js';
@@ -42,13 +43,24 @@ export async function revokeAccess(context, user, keptSessionId) {
   await endUserSessions(context, user.id, keptSessionId);
 }
 
+/** The words that someone who knows `user` would try first. */
+async function listKnownNames(db, user) {
+  const business = await getBusiness(db);
+  return ['Kelpie', business.name, user.name, user.email];
+}
+
 /** Changes the password of the user of `session`, and signs their other devices out. */
 export async function changePassword(
   context,
   session,
   { currentPassword, newPassword },
 ) {
-  if (isCommonPassword(newPassword)) {
+  if (
+    isGuessablePassword(
+      newPassword,
+      await listKnownNames(context.db, session.user),
+    )
+  ) {
     throw authErrors.commonPassword();
   }
   const passwordHash = await hashPassword(newPassword);

@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { TEMPORARY_PASSWORD_HOURS } from '@kelpie/rules/authSchemas';
+import {
+  TEMPORARY_PASSWORD_HOURS,
+  foldPassword,
+} from '@kelpie/rules/authSchemas';
 import { HOUR_MS, addDuration } from '@kelpie/rules/duration';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
@@ -30,16 +33,18 @@ export function verifyPassword(account, password) {
 }
 
 /**
- * True for a listed password, also when it is spaced out, repeated or given a
- * short suffix such as "2027!", and for a short pattern that repeats.
+ * True for a listed password or one of `knownNames`, also when it is spaced out,
+ * repeated or given a short suffix such as "2027!", and for a short pattern that repeats.
  */
-export function isCommonPassword(password) {
-  const text = password.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+export function isGuessablePassword(password, knownNames) {
+  const names = knownNames.map(foldPassword);
+  const text = foldPassword(password);
   const [, repeatedUnit] = /^(.*?)\1*$/.exec(text);
   const stem = text.replace(/\P{Letter}{1,6}$/u, '');
   return (
-    [text, repeatedUnit, stem].some(variant => COMMON_PASSWORDS.has(variant)) ||
-    repeatedUnit.length < MIN_REPEATED_UNIT_LENGTH
+    [text, repeatedUnit, stem].some(
+      variant => COMMON_PASSWORDS.has(variant) || names.includes(variant),
+    ) || repeatedUnit.length < MIN_REPEATED_UNIT_LENGTH
   );
 }
 
