@@ -1,21 +1,18 @@
 import {
-  CONTACT_REQUIRED_MESSAGE,
   customerEditSchema,
   customerMergeSchema,
-  hasContactDetails,
 } from '@kelpie/rules/customerSchemas';
 import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
-import { canSeeAllCustomers, canSeeTicket } from '@kelpie/rules/permissions';
+import { canSeeTicket } from '@kelpie/rules/permissions';
 import { parseSearchQuery } from '@kelpie/rules/search';
 import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
 import { z } from 'zod';
-import { errors } from '../errors.js';
 import {
   getVisibleCustomer,
   listCustomerTickets,
   searchCustomers,
-  updateCustomer,
 } from './customerQueries.js';
+import { editCustomer } from './editCustomer.js';
 import { mergeCustomers } from './mergeCustomers.js';
 
 // A ticket that the user may not see shows only its number, date and status.
@@ -67,17 +64,12 @@ export const customerRoutes = [
     access: 'user',
     schema: { params: idParamsSchema, body: customerEditSchema },
     async handler(context) {
-      const { db, user, params, body } = context;
-      const customer = await getVisibleCustomer(context, params.id);
-
-      const hasNewEmail = body.email && body.email !== customer.email;
-      const updatedCustomer = await updateCustomer(db, customer, {
-        ...body,
-        ...(hasNewEmail && { hasUnverifiedContact: !canSeeAllCustomers(user) }),
-      });
-      if (hasContactDetails(customer) && !hasContactDetails(updatedCustomer)) {
-        throw errors.invalidInput(CONTACT_REQUIRED_MESSAGE);
-      }
+      const customer = await getVisibleCustomer(context, context.params.id);
+      const updatedCustomer = await editCustomer(
+        context,
+        customer,
+        context.body,
+      );
       return addTicketHistory(context, updatedCustomer);
     },
   },
