@@ -56,6 +56,8 @@ const cashPaymentSchema = requireEnoughCash(
     ...paymentFields,
     method: z.literal('cash'),
     receivedCents: positiveCentsSchema,
+    // Any year, because a phone's clock can be reset to 1970.
+    paidOn: z.iso.date().optional(),
   }),
 );
 

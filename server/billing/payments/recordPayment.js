@@ -1,4 +1,5 @@
 import { RuleError } from '@kelpie/rules/RuleError';
+import { addDays } from '@kelpie/rules/businessTime';
 import { errors } from '../../errors.js';
 import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';
@@ -7,15 +8,22 @@ import { isInvoiceOnTicket } from '../invoices/invoiceQueries.js';
 import { insertPayment } from './paymentQueries.js';
 import { queueAutomaticReceipt } from './receiptMail.js';
 
-// A cash payment's date comes from the phone's clock, which must not get money refused.
+const MAX_CASH_AGE_DAYS = 30;
+
 function getPaymentDate({ method, paidOn }, today) {
-  if (paidOn > today && method !== 'cash') {
+  // The date of cash comes from the phone's clock. A wrong one must neither get
+  // the money refused nor put it in a period that nobody will export again.
+  if (method === 'cash') {
+    const earliestDate = addDays(today, -MAX_CASH_AGE_DAYS);
+    return earliestDate <= paidOn && paidOn <= today ? paidOn : today;
+  }
+  if (paidOn > today) {
     throw new RuleError(
       'future_payment',
       'The payment date can’t be in the future',
     );
   }
-  return paidOn && paidOn < today ? paidOn : today;
+  return paidOn ?? today;
 }
 
 /**
