@@ -1,3 +1,4 @@
+import { canSeeTicket } from '@kelpie/rules/permissions';
 import {
   assertCorrectable,
   assertValidEntry,
@@ -34,13 +35,15 @@ export async function createTimeEntry({ db, user, now }, ticketId, values) {
   return insertTimeEntry(db, { ...entry, invoiceId });
 }
 
-/** Locks a ticket and one of its entries. */
+/** Locks a ticket and one of its entries. A user who has lost access reaches only their own. */
 export async function getTicketEntry(context, ticketId, entryId) {
-  await getTicketForQueuedWork(context, ticketId);
+  const ticket = await getTicketForQueuedWork(context, ticketId);
   if ((await findEntryTicketId(context.db, entryId)) !== ticketId) {
     throw errors.notFound('time entry');
   }
-  return lockTimeEntry(context.db, entryId);
+  return canSeeTicket(context.user, ticket)
+    ? lockTimeEntry(context.db, entryId)
+    : getTimesheetEntry(context, entryId);
 }
 
 /** Locks an entry of a timesheet that the user may see, even if its ticket is hidden. */
