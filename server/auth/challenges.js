@@ -11,6 +11,7 @@ import {
 } from './challengeQueries.js';
 import { generateToken } from './tokens.js';
 
+export const CODE_SUBJECT_SUFFIX = 'is your Kelpie sign-in code';
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_OPEN_CHALLENGE_COUNT = 20;
 
@@ -61,7 +62,7 @@ export async function sendSignInCode(services, { challengeId }) {
   await sendStaffMail(services, {
     id: challengeId,
     to: challenge.email,
-    subject: `${code} is your Kelpie sign-in code`,
+    subject: `${code} ${CODE_SUBJECT_SUFFIX}`,
     content: {
       heading: 'Your sign-in code',
       paragraphs: [

@@ -1,5 +1,6 @@
 import { MAX_SUBJECT_LENGTH } from '@kelpie/rules/ticketSchemas';
 import { getStatusAfterInboundMessage } from '@kelpie/rules/ticketStatus';
+import { CODE_SUBJECT_SUFFIX } from '../../auth/challenges.js';
 import { findOrCreateCustomer } from '../../customers/customerMatching.js';
 import { notifyCustomerReply } from '../../notifications/ticketNotifications.js';
 import { createTicket } from '../../tickets/createTicket.js';
@@ -15,9 +16,17 @@ import { findThreadTicket } from './findThreadTicket.js';
 
 export const setAside = reason => ({ outcome: 'set-aside', reason });
 
-function answersStaffMail({ mailFrom }, { referencedMessageIds, bounce }) {
-  return [...referencedMessageIds, ...(bounce?.originalMessageIds ?? [])].some(
-    messageId => isOwnMessageId(mailFrom, 'staff', messageId),
+function answersStaffMail({ mailFrom }, mail) {
+  const messageIds = [
+    ...mail.referencedMessageIds,
+    ...(mail.bounce?.originalMessageIds ?? []),
+  ];
+  return (
+    messageIds.some(messageId =>
+      isOwnMessageId(mailFrom, 'staff', messageId),
+    ) ||
+    // Some clients drop the reply headers, and every user can read a new ticket.
+    mail.subject.includes(CODE_SUBJECT_SUFFIX)
   );
 }
 
