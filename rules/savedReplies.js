@@ -56,9 +56,14 @@ export function canFillSavedReply({ bodyHtml }, ticket) {
 
 /** The HTML of a saved reply with the ticket's customer and appointment filled in. */
 export function fillSavedReply({ bodyHtml }, ticket, timeZone) {
-  return bodyHtml.replace(PLACEHOLDER, (_, content) => {
+  return bodyHtml.replace(PLACEHOLDER, (placeholder, content) => {
+    const name = toPlaceholderName(content);
+    // Other braces can span part of a tag, which must not be removed.
+    if (!PLACEHOLDER_NAMES.includes(name)) {
+      return placeholder;
+    }
     const value =
-      toPlaceholderName(content) === 'name'
+      name === 'name'
         ? ticket.customer.name
         : formatAppointment(ticket, timeZone);
     return escapeHtml(value) + (content.match(MARKUP) ?? []).join('');
