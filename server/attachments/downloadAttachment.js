@@ -35,7 +35,8 @@ async function sendStoredFile({ fileStore, request, reply }, file) {
       'content-type': isSafeType ? mimeType : BINARY_TYPE,
       'content-length': content.sizeBytes,
       'content-disposition': createDisposition(fileName),
-      'content-security-policy': "default-src 'none'; sandbox",
+      'content-security-policy':
+        "default-src 'none'; base-uri 'none'; frame-ancestors 'none'; sandbox",
     })
     .send(content.stream);
 }

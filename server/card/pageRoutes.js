@@ -1,4 +1,5 @@
 import { errors } from '../errors.js';
+import { getHelmetOptions } from '../http/securityHeaders.js';
 import { definePageRoute, sendPage } from '../pages/pageRoute.js';
 import { findCardPayment, findLinkedInvoice } from './cardQueries.js';
 import { openLinkPayment } from './openCardPayment.js';
@@ -15,7 +16,7 @@ const SEE_OTHER = 303;
 const RESULT_REFRESH_SECONDS = 5;
 
 // Browsers also apply form-action to the redirect that follows a form's POST.
-const HOSTED_PAGE_POLICY = { directives: { formAction: ["'self'", 'https:'] } };
+const INVOICE_PAGE_DIRECTIVES = { formAction: ["'self'", 'https:'] };
 
 async function getByToken({ db, params }, findRecord) {
   const record = await findRecord(db, { payToken: params.token });
@@ -90,7 +91,7 @@ export const pageRoutes = [
     method: 'GET',
     url: '/pay/invoice/:token',
     summary: 'Show a customer what is owing on an invoice',
-    fastifyOptions: { helmet: { contentSecurityPolicy: HOSTED_PAGE_POLICY } },
+    fastifyOptions: { helmet: getHelmetOptions(INVOICE_PAGE_DIRECTIVES) },
     handler: showInvoice,
   },
   {

@@ -1,6 +1,6 @@
--- The secret in an invoice's Pay now link.
+-- The secret in an invoice's Pay now link. It has 128 random bits, and one UUID has only 122.
 alter table invoices
-  add column pay_token text not null unique default replace(gen_random_uuid()::text, '-', '');
+  add column pay_token text not null unique default left(encode(sha256(uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid())), 'hex'), 32);
 
 alter table payments
   add column pay_token text unique,
