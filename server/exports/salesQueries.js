@@ -76,11 +76,13 @@ export function listSalesTotals(db, range) {
 export function listSalesDocuments(db, range) {
   return selectSales(db, range)
     .innerJoin('invoices', 'invoices.id', 'sales.invoiceId')
+    .innerJoin('tickets', 'tickets.id', 'invoices.ticketId')
     .selectAll('sales')
     .select([
       'invoices.number as invoiceNumber',
       'buyer',
-      'reference',
+      // The reference is the ticket's number and subject.
+      sql`case when deleted then '' else reference end`.as('reference'),
       'dueDate',
       'lines',
     ])
