@@ -16,15 +16,17 @@ const WORK_ITEMS = sql`(
 
 // The limit keeps this a lookup for each late item, and not a scan of every closed ticket.
 const CLOSED_TICKET = sql`(
-  select number, status, ticket_events.created_at as closed_at
+  select number, status, ticket_events.created_at as closed_at,
+    actor_id is not null and duplicate_of_id is null as is_written_off
   from tickets join ticket_events on ticket_events.ticket_id = tickets.id
   where tickets.id = items.ticket_id and not deleted and status = 'closed'
     and field = 'status' and to_value = 'closed'
   order by closed_at desc limit 1
 )`;
 
-// Closing a ticket writes off its remaining work, as for a free job. Work that
-// reaches the server afterwards is listed for LATE_WORK_DAYS.
+// Choosing Closed writes off a ticket's remaining work, as for a free job. Other
+// work on a closed ticket is listed for LATE_WORK_DAYS: what arrives afterwards,
+// and what is left when a payment closes it or it closes as a duplicate.
 function selectInvoiceableItems({ db, now }) {
   const items = db
     .selectFrom(WORK_ITEMS.as('items'))
@@ -33,7 +35,7 @@ function selectInvoiceableItems({ db, now }) {
 
   const lateItems = items
     .innerJoinLateral(CLOSED_TICKET.as('ticket'), join =>
-      join.onRef('items.createdAt', '>', 'closedAt'),
+      join.on(sql`(items.created_at > closed_at or not is_written_off)`),
     )
     .where(
       'items.createdAt',
