@@ -10,11 +10,17 @@ const ROWS_DIRECTORY = new URL('./rows/', import.meta.url);
  * - `prepare({ server, ticket, assignee, admin, caller })`: optional. Creates
  *   what the route needs and returns a valid request's
  *   `{ params, query, body, headers }`. `:id` defaults to the ticket's id.
+ * - `isPreparedForCaller`: the request is valid only for `prepare`'s `caller`.
  */
 export const accessTable = [];
 for (const fileName of await readdir(ROWS_DIRECTORY)) {
   const { rows } = await import(new URL(fileName, ROWS_DIRECTORY));
   accessTable.push(...rows);
+}
+
+/** The `route` of a registered route's row. */
+export function getRouteName({ method, url }) {
+  return `${method} ${url}`;
 }
 
 /** Builds a valid request for `row` against a new `ticket` of `actors.assignee`. */

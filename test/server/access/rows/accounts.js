@@ -52,6 +52,7 @@ export const rows = [
   {
     route: 'POST /auth/password',
     expected: SIGNED_IN,
+    isPreparedForCaller: true,
     async prepare({ server, caller }) {
       if (caller.id) {
         await updateUser(server.db, caller.id, {
@@ -64,6 +65,7 @@ export const rows = [
   {
     route: 'POST /auth/logout',
     expected: SIGNED_IN,
+    isPreparedForCaller: true,
     // Ends a spare session, because later rows need the caller's own.
     async prepare({ server, caller }) {
       const session = caller.id && (await startSpareSession(server, caller));
