@@ -14,6 +14,7 @@ import { sendError } from './errorHandler.js';
 import { getOpenApiOptions } from './openApi.js';
 import { registerRoute } from './registerRoute.js';
 import { createHttpsHook } from './requireHttps.js';
+import { getHelmetOptions } from './securityHeaders.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
@@ -29,6 +30,7 @@ function logResponse(request, reply, done) {
       statusCode: reply.statusCode,
       durationMs: Math.round(reply.elapsedTime),
       userId: request.session?.user.id,
+      ip: request.ip,
     },
     'Request completed',
   );
@@ -77,7 +79,7 @@ export async function createHttpServer(services, routes) {
   app.addHook('onSend', closeConnectionWhenDraining);
   app.addHook('onResponse', logResponse);
 
-  await app.register(helmet);
+  await app.register(helmet, getHelmetOptions());
   await app.register(formBody);
   await app.register(compress, { global: false });
   await app.register(websocket, {

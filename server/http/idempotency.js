@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { DAY_MS, addDuration } from '@kelpie/rules/duration';
 import { isConnectionError } from '../database/databaseErrors.js';
 import { precompileQuery } from '../database/precompileQuery.js';
+import { runTransaction } from '../database/runTransaction.js';
 import { errors } from '../errors.js';
 
 export const MAX_KEY_LENGTH = 200;
@@ -50,7 +51,7 @@ export async function runIdempotentWrite(context, route, write) {
   const requestHash = hashRequest(context, route);
 
   try {
-    return await db.transaction().execute(async transaction => {
+    return await runTransaction(db, async transaction => {
       const response = (await write({ ...context, db: transaction })) ?? {};
       if (key) {
         await insertStoredWrite(transaction, {

@@ -1,10 +1,7 @@
 import { assertCanCloseAsDuplicate } from '@kelpie/rules/ticketDuplicate';
+import { getVisibleAccount } from '../billing/account/accountAccess.js';
 import { getVisibleTicket } from './ticketAccess.js';
-import {
-  findTicket,
-  listInvoiceStatuses,
-  moveDuplicates,
-} from './ticketQueries.js';
+import { findTicket, moveDuplicates } from './ticketQueries.js';
 import { updateTicket } from './updateTicket.js';
 
 // Locking in id order lets two opposite requests queue instead of deadlocking.
@@ -23,8 +20,10 @@ export async function closeAsDuplicate(context, ticketId, originalId) {
     ticketId,
     originalId,
   ]);
-  const invoices = await listInvoiceStatuses(db, ticket.id);
-  assertCanCloseAsDuplicate({ ...ticket, invoices }, original);
+  assertCanCloseAsDuplicate(
+    await getVisibleAccount(context, ticket.id),
+    original,
+  );
 
   await moveDuplicates(db, ticket.id, original.id);
   return updateTicket(context, ticket, {

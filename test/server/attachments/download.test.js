@@ -59,7 +59,7 @@ for (const mimeType of [
     assert.equal(headers.get('x-content-type-options'), 'nosniff');
     assert.equal(
       headers.get('content-security-policy'),
-      "default-src 'none'; sandbox",
+      "default-src 'none'; base-uri 'none'; frame-ancestors 'none'; sandbox",
     );
     assert.match(headers.get('content-disposition'), /^attachment;/);
   });

@@ -128,3 +128,24 @@ for (const [description, password, expectedMessage] of REFUSED_PASSWORDS) {
     assert.match(body.message, expectedMessage);
   });
 }
+
+const NAME_PASSWORDS = {
+  product: 'Kelpie kelpie',
+  business: 'Bayside Plumbing 2027!',
+  user: 'MorganWhitlam1',
+  address: 'm.whitlam@business.example',
+};
+
+test('a password made of the product, business, user or address is refused', async () => {
+  const admin = await createAccount(server, {
+    role: 'admin',
+    name: 'Morgan Whitlam',
+    email: 'm.whitlam@business.example',
+  });
+  await admin.patch('/business', { name: 'Bayside Plumbing' });
+
+  for (const [source, password] of Object.entries(NAME_PASSWORDS)) {
+    const { body } = await postPasswordChange(admin, password);
+    assert.equal(body.code, 'common_password', source);
+  }
+});

@@ -164,3 +164,16 @@ test('a replayed reset neither repeats nor replaces the temporary password', asy
     200,
   );
 });
+
+test('a temporary password cannot be kept by typing it in capitals as the current one', async () => {
+  const credentials = await createNewUser();
+  const session = await signIn(server, credentials);
+
+  const { status, body } = await session.request('POST', '/auth/password', {
+    currentPassword: credentials.password.toUpperCase(),
+    newPassword: credentials.password,
+  });
+
+  assert.equal(status, 400);
+  assert.match(body.message, /differs/);
+});

@@ -152,17 +152,21 @@ test('a bank transfer with a future date is refused', async () => {
   );
 });
 
-test('cash from a phone with a wrong clock gets today’s date', async () => {
-  server.clock.setTime('2040-03-01T08:00:00+11:00');
-  const payment = await recordCash(
-    technician,
-    await createAssignedTicket(),
-    1_00,
-    { paidOn: '2098-01-01' },
-  );
+for (const [paidOn, expectedDate] of [
+  ['2040-02-20', '2040-02-20'],
+  ['2098-01-01', '2040-03-01'],
+  ['2001-01-01', '2040-03-01'],
+  ['1970-01-01', '2040-03-01'],
+]) {
+  test(`cash that a phone dates ${paidOn} is recorded on ${expectedDate}`, async () => {
+    server.clock.setTime('2040-03-01T08:00:00+11:00');
+    const ticket = await createAssignedTicket();
 
-  assert.equal(payment.paidOn, '2040-03-01');
-});
+    const payment = await recordCash(technician, ticket, 1_00, { paidOn });
+
+    assert.equal(payment.paidOn, expectedDate);
+  });
+}
 
 test('queued cash is accepted after the ticket was reassigned', async () => {
   const { ticket } = await createInvoicedTicket();

@@ -188,3 +188,43 @@ test('pages of customers with one name have no repeats or gaps', async () => {
   );
   assert.deepEqual([second.items.length, second.nextCursor], [10, null]);
 });
+
+test('a contractor cannot redirect the mail of a hidden ticket to another address', async () => {
+  const { customerId } = await createHiddenTicket();
+  await createTicket(admin, { customerId, assigneeId: contractor.id });
+
+  const { status } = await contractor.request(
+    'PATCH',
+    `/customers/${customerId}`,
+    { email: contractor.email },
+  );
+
+  assert.equal(status, 403);
+});
+
+test('a contractor can correct the phone of a customer with a hidden ticket', async () => {
+  const { customer } = await createHiddenTicket();
+  await createTicket(admin, { customerId: customer.id });
+
+  const { phone } = await contractor.patch(`/customers/${customer.id}`, {
+    email: customer.email,
+    phone: '0491 570 159',
+  });
+
+  assert.equal(phone, '0491 570 159');
+});
+
+test('a change of a customer’s email is in the audit log', async () => {
+  const { customer } = await createHiddenTicket();
+
+  await technician.patch(`/customers/${customer.id}`, {
+    email: 'accounts@customer.example',
+  });
+
+  const [event] = (await admin.get('/audit-events')).items;
+  assert.equal(event.actorId, technician.id);
+  assert.equal(
+    event.summary,
+    `Changed the customer ${customer.name}’s email from ${customer.email} to accounts@customer.example`,
+  );
+});

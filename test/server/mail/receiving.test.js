@@ -118,6 +118,14 @@ test('an answer to mail that was sent to staff is set aside', async () => {
   assert.equal(outcome, 'set-aside');
 });
 
+test('an answer to a sign-in code is set aside even without reply headers', async () => {
+  const { outcome } = await deliverMail(server, {
+    From: admin.email,
+    Subject: 'Fwd: 482916 is your Kelpie sign-in code',
+  });
+  assert.equal(outcome, 'set-aside');
+});
+
 for (const [name, headers] of [
   ['with a Message-ID', {}],
   ['with no Message-ID', { 'Message-ID': null }],

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MINUTE_MS } from '@kelpie/rules/duration';
 import { sumCents } from '@kelpie/rules/money';
-import { issueInvoice, voidInvoice } from '../../support/billingFixtures.js';
+import {
+  issueInvoice,
+  recordCash,
+  voidInvoice,
+} from '../../support/billingFixtures.js';
 import { moveTicket } from '../../support/fixtures.js';
 import { addPart } from '../../support/partFixtures.js';
 import { createAcceptedQuote } from '../../support/quoteFixtures.js';
@@ -62,6 +66,22 @@ test('a closed ticket lists only the work that arrived after it closed', async (
   server.clock.advance(MINUTE_MS);
   await logTime(admin, ticket, { billable: true, minutes: 30 });
   assert.equal(await getUninvoicedCents(), 50_00);
+});
+
+test('work stays listed when paying an earlier invoice closes its ticket', async () => {
+  const invoice = await issueInvoice(admin, ticket);
+  await moveTicket(admin, ticket, 'resolved');
+  await recordCash(admin, ticket, invoice.totalCents);
+
+  assert.equal(await getUninvoicedCents(), 83_33);
+});
+
+test('work stays listed when its ticket closes as a duplicate', async () => {
+  await admin.post(`/tickets/${ticket.id}/close-as-duplicate`, {
+    duplicateOfId: (await createAssignedTicket()).id,
+  });
+
+  assert.equal(await getUninvoicedCents(), 83_33);
 });
 
 test('a deleted ticket is not listed', async () => {

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { issueInvoice, setUpBusiness } from '../../support/billingFixtures.js';
+import {
+  issueInvoice,
+  recordCash,
+  setUpBusiness,
+} from '../../support/billingFixtures.js';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { deliverMail } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -126,6 +130,15 @@ test('a ticket with an unpaid invoice cannot close as a duplicate', async () => 
   const response = await closeAsDuplicate(ticket, await createTicket(admin));
 
   assert.equal(response.body.code, 'money_owed');
+});
+
+test('a ticket that holds a deposit cannot close as a duplicate', async () => {
+  const ticket = await createTicket(admin);
+  await recordCash(admin, ticket, 50_00);
+
+  const response = await closeAsDuplicate(ticket, await createTicket(admin));
+
+  assert.equal(response.body.code, 'money_held');
 });
 
 test('later mail about a duplicate joins the original', async () => {
