@@ -28,7 +28,10 @@ export const useServerWrite = (
 
   return async (args = {}) => {
     if (!selectIsOnline(store.getState())) {
-      showErrorToast('Connect to send');
+      showErrorToast(
+        'Connect to send',
+        'You’re offline, so nothing was changed.',
+      );
       dispatch(syncRequested());
       return null;
     }

@@ -3,7 +3,6 @@ import { signOut } from '../Controller/Session/signIn';
 import { selectOutboxItems } from '../Redux/outboxSelectors';
 import { selectTimer } from '../Redux/timeSelectors';
 import { formatCount } from '../Utils/formatCount';
-import { formatEntryTicket } from '../Utils/formatTimeEntry';
 import { useConfirm } from './useConfirm';
 
 const DEFAULT_QUESTION = {
@@ -22,7 +21,8 @@ function buildQuestion(unsentCount, timer) {
     },
     timer && {
       title: 'Your timer is still running',
-      message: `The timer (${formatEntryTicket(timer)}) keeps counting, and its time isn’t saved, until you sign in here again and stop it.`,
+      message:
+        'Stop the timer first to save its time. Otherwise it keeps counting until you sign in here again.',
     },
   ].filter(Boolean);
 

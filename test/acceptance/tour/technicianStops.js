@@ -1,4 +1,5 @@
 import { addLine } from '../support/paymentSteps.js';
+import { addNote } from '../support/ticketScreens.js';
 import {
   chooseTab,
   defineRootScreen,
@@ -9,7 +10,7 @@ import {
 } from './walkTour.js';
 
 const TICKET_STOPS = [
-  defineSheet('#', ['More actions']),
+  defineSheet('#10', ['More actions']),
   defineSheet(
     'Change the visit',
     [/^Visit,/],
@@ -86,7 +87,7 @@ const QUOTE_STOPS = [
     'Quote',
     ['More actions', 'Write a quote', 'Email quote'],
     [
-      defineSheet('QU', ['Quote actions']),
+      defineSheet('QUO-', ['Quote actions']),
       defineSheet('What did the customer say?', ['Record the answer']),
       defineState('Email invoice for', ['Record the answer', 'Save answer']),
     ],
@@ -98,8 +99,15 @@ const PROFILE_STOPS = [
   defineScreen('Devices', ['Signed-in devices']),
   defineScreen('ChangePassword', ['Change password']),
   defineScreen('NotificationSettings', ['Notification settings']),
-  defineScreen('Sync', ['Sync']),
   defineSheet('Your timer is still running', ['Sign out']),
+];
+
+const OFFLINE_STOPS = [
+  defineState('1 change saved on this phone', [
+    page => page.context().setOffline(true),
+    page => addNote(page, 'Hot water is back on.'),
+  ]),
+  defineScreen('Sync', [/^Offline/]),
 ];
 
 export const TECHNICIAN_STOPS = [
@@ -147,4 +155,9 @@ export const TECHNICIAN_STOPS = [
     ],
   ),
   defineRootScreen('Profile', [chooseTab('Profile')], PROFILE_STOPS),
+  defineScreen(
+    'TicketDetail',
+    [chooseTab('Tickets'), /No hot water in the surgery/],
+    OFFLINE_STOPS,
+  ),
 ];

@@ -2,9 +2,9 @@ import { listTotalRows } from '@kelpie/rules/documentText';
 import { getLinesError } from '@kelpie/rules/lineItems';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import Button from '../../../Control/Button';
 import ButtonRow from '../../../Control/ButtonRow';
 import ErrorText from '../../../Control/ErrorText';
+import SendButton from '../../../Control/SendButton';
 import { selectIsOnline } from '../../../Redux/selectors';
 import TotalRows from '../../Invoice/Control/TotalRows';
 
@@ -24,6 +24,12 @@ const InvoiceTabFooter = ({ ticket, draft, isDisabled }) => {
     }
   };
 
+  const sendButtonProps = {
+    title: ticket.customer.email ? 'Email invoice' : 'Issue invoice',
+    isDisabled: !canSend,
+    onPress: sendInvoice,
+  };
+
   return (
     <>
       <TotalRows rows={listTotalRows(draft.totals)} />
@@ -35,14 +41,10 @@ const InvoiceTabFooter = ({ ticket, draft, isDisabled }) => {
             isDisabled: !canSend,
             onPress: draft.previewInvoice,
           }}
-          primary={{
-            title: ticket.customer.email ? 'Email invoice' : 'Issue invoice',
-            isDisabled: !canSend,
-            onPress: sendInvoice,
-          }}
+          primary={sendButtonProps}
         />
       ) : (
-        <Button title="Connect to send" icon="cloud-off-outline" isDisabled />
+        <SendButton {...sendButtonProps} />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import { formatCents } from '@kelpie/rules/money';
 import { useDispatch, useSelector } from 'react-redux';
 import { invoiceQuote } from '../../../API/QuoteAPI';
+import SendButton from '../../../Control/SendButton';
 import { sendQueuedWork } from '../../../Controller/Billing/invoiceDraft';
 import { saveQuoteExtraIds } from '../../../Controller/Billing/quoteDraft';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectQuoteExtraIds } from '../../../Redux/quoteSelectors';
-import SendButton from './SendButton';
 
 /** Issues the invoice of an accepted quote. */
 const InvoiceQuoteButton = ({ ticket, quote }) => {

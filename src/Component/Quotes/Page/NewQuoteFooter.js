@@ -8,11 +8,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { sendQuote } from '../../../API/QuoteAPI';
 import ErrorText from '../../../Control/ErrorText';
+import SendButton from '../../../Control/SendButton';
 import { sendQueuedWork } from '../../../Controller/Billing/invoiceDraft';
 import { removeQuoteDraft } from '../../../Controller/Billing/quoteDraft';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import TotalRows from '../../Invoice/Control/TotalRows';
-import SendButton from '../Control/SendButton';
 
 const NewQuoteFooter = ({ ticket, draft, isDisabled }) => {
   const ticketId = ticket.id;

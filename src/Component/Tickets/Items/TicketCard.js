@@ -81,9 +81,13 @@ const TicketCard = ({
       </View>
       <CardDetail icon="calendar-clock-outline" text={visit} />
       {showsAssignee && (
-        <View style={[styles.row, styles.wrapping]}>
-          <CardDetail icon="account-outline" text={assigneeName} />
-          <AppText variant="caption" color="muted" style={styles.trailing}>
+        <View style={styles.row}>
+          <CardDetail
+            icon="account-outline"
+            text={assigneeName}
+            style={styles.name}
+          />
+          <AppText variant="caption" color="muted">
             {formatTicketNumber(ticket.number)}
           </AppText>
         </View>

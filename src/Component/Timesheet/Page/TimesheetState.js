@@ -20,8 +20,9 @@ const TimesheetState = ({ timesheet, userId, children }) => {
       {!timesheet.data && timesheet.error && (
         <Banner
           isInline
-          icon="cellphone"
-          message="Only the time on this phone is shown. Connect to see the whole week."
+          tone="neutral"
+          message="Only the time on this phone is shown."
+          action={{ title: 'Try again', onPress: timesheet.refetch }}
         />
       )}
       {children}
