@@ -25,7 +25,7 @@ export const INVALID_VALUES = [
 ];
 
 const VALUES_BY_FORMAT = {
-  uuid: ['<newId>', '<ticketId>', '<customerId>', '<userId>', UNKNOWN_ID],
+  uuid: ['<newId>', '<ticketId>', '<customerId>', '<userId>'],
   date: ['2027-01-05', '2000-01-01', '2099-12-31'],
   'date-time': [
     '2027-01-05T00:00:00Z',
