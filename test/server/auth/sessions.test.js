@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@kelpie/rules/duration';
+import { createAuthenticator } from '../../../server/auth/authenticateRequest.js';
 import { addJob } from '../../../server/jobs/addJob.js';
 import {
   createAccount,
@@ -136,4 +137,24 @@ test('the cleanup job deletes expired challenges, sessions, tokens and failure c
     'signInFailures',
   ];
   assert.deepEqual(await Promise.all(tables.map(countRows)), [0, 0, 0, 0]);
+});
+
+test('requests that share a session query each get their own session or refusal', async () => {
+  const first = await server.createUser();
+  const disabled = await server.createUser({ active: false });
+  const second = await server.createUser();
+  const authenticateRequest = createAuthenticator(server);
+
+  const results = await Promise.allSettled(
+    [second, disabled, first, second].map(({ accessToken }) =>
+      authenticateRequest({
+        headers: { authorization: `Bearer ${accessToken}` },
+      }),
+    ),
+  );
+
+  assert.deepEqual(
+    results.map(({ value, reason }) => value?.user.id ?? reason.code),
+    [second.id, 'unauthenticated', first.id, second.id],
+  );
 });
