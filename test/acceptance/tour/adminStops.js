@@ -48,12 +48,12 @@ const REFUND_STOPS = [
 ];
 
 const TICKET_STOPS = [
+  defineScreen('DuplicateTicket', ['More actions', 'Close as duplicate']),
   defineScreen(
     'Payment',
     ['Payment', chooseTab('Invoice')],
     [defineScreen('Invoice', [/^INV-/], [...INVOICE_STOPS, ...REFUND_STOPS])],
   ),
-  defineScreen('DuplicateTicket', ['More actions', 'Close as duplicate']),
   defineScreen(
     'Customer',
     [/^Northside Strata/],
