@@ -3,12 +3,18 @@ import {
   createImportTooLargeError,
 } from '@kelpie/rules/imports';
 import Papa from 'papaparse';
-import { createInvalidFileError, truncateCell } from '../importErrors.js';
+import {
+  createInvalidFileError,
+  quoteCell,
+  truncateCell,
+} from '../importErrors.js';
 import { mapInBatches } from '../mapInBatches.js';
 import { findHeader } from './findHeader.js';
 
 // Bounds the work per cell. Every field's limit is lower, so a cut value is never saved.
 const MAX_CELL_LENGTH = 400;
+// Bounds the parser's work on one line.
+const MAX_LINE_LENGTH = 50_000;
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|#?n\/a|none|null|nil|unknown|tb[ac])$/i;
 // Exports write ="0491" or '0491 to stop a spreadsheet from converting a cell.
@@ -16,6 +22,7 @@ const TEXT_ESCAPE = /^="(.*)"$|^'(?=[\d=+\-@])/;
 
 function cleanCell(cell = '') {
   const text = cell
+    .slice(0, MAX_LINE_LENGTH)
     .replace(INVISIBLE_CHARACTERS, '')
     .trim()
     .replace(/\s+/g, space => (space.includes('\n') ? '\n' : ' '))
@@ -24,6 +31,16 @@ function cleanCell(cell = '') {
     .slice(0, MAX_CELL_LENGTH)
     .normalize();
   return EMPTY_PLACEHOLDER.test(text) ? '' : text;
+}
+
+function assertLineLengths(text) {
+  for (const [line] of text.matchAll(/[^\n]+/g)) {
+    if (line.length > MAX_LINE_LENGTH) {
+      throw createInvalidFileError(
+        `The row that starts ${quoteCell(line)} has over ${MAX_LINE_LENGTH.toLocaleString('en-AU')} characters. Shorten or remove it`,
+      );
+    }
+  }
 }
 
 function parseRows(text, header) {
@@ -94,6 +111,7 @@ export async function readSheet(fileText, layout) {
     throw createInvalidFileError('This file is empty');
   }
 
+  assertLineLengths(text);
   const header = findHeader(text, layout);
   const rawRows = parseRows(text, header);
   const rows = await mapInBatches(rawRows, (rawCells, index) =>

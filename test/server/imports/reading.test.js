@@ -77,6 +77,11 @@ for (const [description, text, expectedMessage] of [
     `Name,Phone${'\na,1'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`,
     /up to 50,000 rows/,
   ],
+  [
+    'a row of 50,001 commas',
+    `Name,Phone\n${','.repeat(50_001)}`,
+    /over 50,000 characters/,
+  ],
 ]) {
   test(`a file with ${description} is refused with the cause`, () =>
     assert.rejects(readSheet(text, customerLayout), expectedMessage));
