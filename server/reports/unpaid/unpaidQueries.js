@@ -54,6 +54,9 @@ export function listUnpaidInvoices(db, { dueDateRange, after }) {
       'balanceCents',
       'tickets.id as ticketId',
       'tickets.subject',
+      sql`case when tickets.id is null then invoices.ticket_id end`.as(
+        'deletedTicketId',
+      ),
       'reminder.createdAt as remindedAt',
       'reminder.sendState as reminderState',
     ])

@@ -65,6 +65,20 @@ describe('unpaid invoices', () => {
     );
     assert.deepEqual([balanceCents, ticketId, subject], [200_00, null, null]);
   });
+
+  it('name the ticket to restore only while it is deleted', async () => {
+    const ticket = await createAssignedTicket();
+    const invoice = await issueInvoice(admin, ticket);
+    async function getDeletedTicketId() {
+      const items = await listAllItems(admin, '/reports/unpaid-invoices');
+      return items.find(({ id }) => id === invoice.id).deletedTicketId;
+    }
+    assert.equal(await getDeletedTicketId(), null);
+
+    await admin.post('/tickets/delete', { ids: [ticket.id] });
+
+    assert.equal(await getDeletedTicketId(), ticket.id);
+  });
 });
 
 describe('a reminder', () => {
