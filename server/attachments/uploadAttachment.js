@@ -88,11 +88,13 @@ export async function uploadAttachment(context) {
 
   return runWithPendingFiles(context, async saveFile => {
     const content = await receiveFile(request, fileName, saveFile);
-    return context.runWrite(writeContext =>
-      recordAttachment(
-        { ...writeContext, now: clock.now() },
-        { ...content, fileName, mimeType },
-      ),
+    return context.runWrite(
+      writeContext =>
+        recordAttachment(
+          { ...writeContext, now: clock.now() },
+          { ...content, fileName, mimeType },
+        ),
+      content.contentHash,
     );
   });
 }

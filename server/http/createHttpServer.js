@@ -20,6 +20,14 @@ const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
 // A phone that loses signal never closes its socket.
 const IDLE_TIMEOUT_MS = 120_000;
+// Node's default list also has CBC suites, and suites without forward secrecy.
+const TLS_CIPHERS = [
+  'TLS_AES_256_GCM_SHA384',
+  'TLS_CHACHA20_POLY1305_SHA256',
+  'TLS_AES_128_GCM_SHA256',
+  'ECDHE+AESGCM',
+  'ECDHE+CHACHA20',
+].join(':');
 
 // The route pattern is logged, not the URL, which can hold a token or a search.
 function logResponse(request, reply, done) {
@@ -57,7 +65,7 @@ function closeConnectionWhenDraining(request, reply, _payload, done) {
 export async function createHttpServer(services, routes) {
   const { settings, logger } = services;
   const app = Fastify({
-    https: settings.tls,
+    https: settings.tls && { ...settings.tls, ciphers: TLS_CIPHERS },
     trustProxy: settings.trustProxy,
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),

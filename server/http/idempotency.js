@@ -8,8 +8,8 @@ import { errors } from '../errors.js';
 export const MAX_KEY_LENGTH = 200;
 const KEY_RETENTION_MS = 180 * DAY_MS;
 
-function hashRequest({ request, body }, route) {
-  const content = [request.method, request.url, route.streamsBody || body];
+function hashRequest({ request, body, contentHash }) {
+  const content = [request.method, request.url, contentHash ?? body];
   return hash('sha256', JSON.stringify(content), 'base64');
 }
 
@@ -48,7 +48,7 @@ export async function runIdempotentWrite(context, route, write) {
       `Idempotency-Key must have ${MAX_KEY_LENGTH} characters or fewer`,
     );
   }
-  const requestHash = hashRequest(context, route);
+  const requestHash = hashRequest(context);
 
   try {
     return await runTransaction(db, async transaction => {

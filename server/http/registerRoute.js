@@ -37,7 +37,8 @@ function createHandler(services, route) {
       query: request.query,
       body: acceptsBody ? request.body : undefined,
       now: services.clock.now(),
-      runWrite: write => runIdempotentWrite(context, route, write),
+      runWrite: (write, contentHash) =>
+        runIdempotentWrite({ ...context, contentHash }, route, write),
     };
     return isTransactional
       ? context.runWrite(route.handler)
@@ -66,7 +67,8 @@ function getRateLimit(route) {
  * - `secretFields`: response fields that are not stored for a replay.
  * - `allowsTemporaryPassword`: callable before the forced password change.
  * - `streamsBody`: `body` is the unparsed request stream, of any content type.
- *   The handler enforces its own size limit.
+ *   The handler enforces its own size limit, and passes a hash of the content
+ *   as the second argument of `runWrite`.
  * - `hasRawBody`: `body` is a Buffer of the exact bytes, for checking a signature.
  * - `requestsPerMinute`: per user, or per IP address on a public route.
  * - `fastifyOptions`: passed to Fastify, such as `compress` or `wsHandler`.

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { acquireTransactionLock } from '../database/expressions.js';
 import { planImport } from './planImport.js';
 import { readSheet } from './reading/readSheet.js';
@@ -57,10 +58,13 @@ export function createImportRoute(importer) {
       if (context.query.preview) {
         return runImport(context, importer, sheet);
       }
-      return context.runWrite(async writeContext => {
-        await acquireTransactionLock(writeContext.db, importer.url);
-        return runImport(writeContext, importer, sheet);
-      });
+      return context.runWrite(
+        async writeContext => {
+          await acquireTransactionLock(writeContext.db, importer.url);
+          return runImport(writeContext, importer, sheet);
+        },
+        hash('sha256', text),
+      );
     },
   };
 }

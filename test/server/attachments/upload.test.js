@@ -172,3 +172,18 @@ test('a queued upload is refused 31 days after a reassignment', async t => {
 
   assert.equal(response.status, 404);
 });
+
+test('an Idempotency-Key that is reused for other content is refused', async () => {
+  const path = getUploadPath(await createOwnTicket());
+  const headers = { 'idempotency-key': 'upload' };
+  await technician.put(path, CONTENT, headers);
+
+  const { body } = await technician.request(
+    'PUT',
+    path,
+    Buffer.from('Tested NO'),
+    headers,
+  );
+
+  assert.equal(body.code, 'idempotency_key_reused');
+});

@@ -195,3 +195,14 @@ for (const [description, content, status, message] of [
     assert.match(response.message, message);
   });
 }
+
+test('an Idempotency-Key that is reused for another file is refused', async () => {
+  const headers = { 'content-type': 'text/csv', 'idempotency-key': 'import' };
+  const postRow = row =>
+    admin.request('POST', PATH, Buffer.from(`${HEADER}\n${row}`), headers);
+  await postRow(ROWS[0]);
+
+  const { body } = await postRow(ROWS[1]);
+
+  assert.equal(body.code, 'idempotency_key_reused');
+});

@@ -13,6 +13,7 @@ import { getToday } from '../../../Utils/formatDate';
 import Amount from '../../Invoice/Control/Amount';
 import RemindButton from '../Control/RemindButton';
 import ReminderStatus from '../Control/ReminderStatus';
+import RestoreTicketButton from '../Control/RestoreTicketButton';
 
 function getDueChipProps(dueDate, today) {
   const overdueDayCount = countDaysBetween(dueDate, today);
@@ -50,7 +51,11 @@ const UnpaidInvoiceCard = ({ invoice }) => {
           {invoice.remindedAt && <ReminderStatus invoice={invoice} />}
         </View>
         {/* The key keeps a recycled row from showing another invoice's progress. */}
-        {ticketId && <RemindButton key={invoiceId} invoice={invoice} />}
+        {ticketId ? (
+          <RemindButton key={invoiceId} invoice={invoice} />
+        ) : (
+          <RestoreTicketButton key={invoiceId} invoice={invoice} />
+        )}
       </View>
     </Card>
   );
