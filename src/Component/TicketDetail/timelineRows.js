@@ -12,7 +12,8 @@ import NoteRow from './Items/NoteRow';
 
 /**
  * The row component of each ticket section on the timeline. A row takes
- * `{ ticket, record }`. Rows are recycled, so state uses `useRecyclingState`.
+ * `{ ticket, record }`, where `ticket` lacks the fields that Timeline omits.
+ * Rows are recycled, so state uses `useRecyclingState`.
  */
 export const TIMELINE_ROWS = {
   notes: NoteRow,

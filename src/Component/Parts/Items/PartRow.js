@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import Chip from '../../../Control/Chip';
 import { spacing } from '../../../Themes';
 import TimelineCard from '../../TicketDetail/Control/TimelineCard';
-import { memoByRecord } from '../../TicketDetail/Control/memoByRecord';
 import PartSummary from './PartSummary';
 
 const PartRow = ({ record }) => (
@@ -21,4 +20,4 @@ const PartRow = ({ record }) => (
 
 const styles = StyleSheet.create({ summary: { marginVertical: -spacing.sm } });
 
-export default memoByRecord(PartRow);
+export default PartRow;

@@ -6,7 +6,6 @@ import { describeEvent } from '../../../Controller/Tickets/describeEvent';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
 import { formatTimestamp } from '../../../Utils/formatDate';
-import { memoByRecord } from '../Control/memoByRecord';
 
 const FIELD_ICONS = {
   status: 'swap-horizontal',
@@ -40,4 +39,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default memoByRecord(EventRow);
+export default EventRow;

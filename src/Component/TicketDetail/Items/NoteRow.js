@@ -1,7 +1,6 @@
 import AppText from '../../../Control/AppText';
 import { useTheme } from '../../../Hooks/useTheme';
 import TimelineCard from '../Control/TimelineCard';
-import { memoByRecord } from '../Control/memoByRecord';
 
 const NoteRow = ({ record }) => {
   const { palette } = useTheme();
@@ -19,4 +18,4 @@ const NoteRow = ({ record }) => {
   );
 };
 
-export default memoByRecord(NoteRow);
+export default NoteRow;

@@ -7,12 +7,20 @@ import { synchronize } from '../../../Controller/Sync/synchronize';
 import { buildTimeline } from '../../../Controller/Tickets/buildTimeline';
 import { useScrollToNewEntry } from '../../../Hooks/useScrollToNewEntry';
 import { radii, shadows, spacing } from '../../../Themes';
+import TimelineRow from '../Items/TimelineRow';
 import { TIMELINE_ROWS } from '../timelineRows';
 
 // With more entries than this below the screen, a button jumps to the last.
 const MAX_ENTRIES_BELOW = 4;
 
 const getItemType = entry => entry.section;
+
+// No row reads these fields, and they would re-render every row for each new note.
+function omitActivity(ticket) {
+  const { notes, events, revision, updatedAt, lastActivityAt, ...otherFields } =
+    ticket;
+  return otherFields;
+}
 
 const Timeline = ({ ticket, header }) => {
   const dispatch = useDispatch();
@@ -35,10 +43,10 @@ const Timeline = ({ ticket, header }) => {
     setIsFarFromEnd(entries.length - 1 - lastIndex > MAX_ENTRIES_BELOW);
   };
 
-  const renderEntry = ({ item: { section, record } }) => {
-    const Row = TIMELINE_ROWS[section];
-    return <Row ticket={ticket} record={record} />;
-  };
+  const rowTicket = omitActivity(ticket);
+  const renderEntry = ({ item: { section, record } }) => (
+    <TimelineRow section={section} ticket={rowTicket} record={record} />
+  );
 
   return (
     <>
