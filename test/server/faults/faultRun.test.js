@@ -28,7 +28,6 @@ describe('after kills and outages under steady writes', () => {
   let workload;
   let flows;
   let longestLockSeconds;
-  let admin;
   const tickets = [];
 
   before(
@@ -45,7 +44,7 @@ describe('after kills and outages under steady writes', () => {
       longestLockSeconds = await stopWatchingLocks();
 
       const [{ url }] = cluster.servers;
-      admin = createApiClient(url, workload.admin.accessToken);
+      const admin = createApiClient(url, workload.admin.accessToken);
       for (const { ticketId } of flows) {
         tickets.push(await admin.get(`/tickets/${ticketId}`));
       }

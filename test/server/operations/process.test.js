@@ -95,6 +95,9 @@ test('SIGTERM lets a running job finish', async context => {
 
   // The job cannot record its delivery while this transaction locks the ticket.
   const { exit } = await server.db.transaction().execute(async transaction => {
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(
+      transaction,
+    );
     await findTicket(transaction, ticket.id);
     const child = await startProcess(context);
     await smtp.waitForMail(mail => mail.messageId === providerMessageId);
