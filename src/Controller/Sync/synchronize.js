@@ -5,6 +5,19 @@ import { sendLane } from '../Outbox/sendLane';
 import { flushWrites } from '../recordWrites';
 import { pullChanges, pullTicket } from './pullChanges';
 
+/** Resolves to null, or to the message of a 408, 429 or 5xx, after which a pull may still work. */
+const sendChanges = session => async dispatch => {
+  try {
+    await dispatch(sendLane(session, { isUpload: false }));
+    return null;
+  } catch (error) {
+    if (error.status >= 408) {
+      return error.message;
+    }
+    throw error;
+  }
+};
+
 /**
  * Sends the queued changes, then pulls the server's. Never rejects: a failure
  * is stored in the sync slice, and the scheduler retries.
@@ -17,10 +30,10 @@ export const synchronize =
       session.waitingSync = null;
       try {
         await dispatch(flushWrites(session));
-        await dispatch(sendLane(session, { isUpload: false }));
+        const sendErrorMessage = await dispatch(sendChanges(session));
         await dispatch(pullChanges(session));
         dispatch(invalidateServerData());
-        dispatch(syncFinished(null));
+        dispatch(syncFinished(sendErrorMessage));
       } catch (error) {
         dispatch(syncFinished(session.isOpen ? error.message : null));
       }

@@ -57,6 +57,13 @@ it.each([408, 429, 503])(
   },
 );
 
+it('still pulls while the server delays an item', async () => {
+  failRequests('Gate code', 429);
+  db.updateTicket(ticket, { subject: 'Leaking tap' });
+  await phone.dispatch(queueNote(ticket, 'Gate code'));
+  expect(getShownTicket().subject).toBe('Leaking tap');
+});
+
 it('moves on from an item whose 500 keeps repeating', async () => {
   failRequests('First', 500);
   await phone.dispatch(queueNote(ticket, 'First'));

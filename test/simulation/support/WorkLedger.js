@@ -36,7 +36,8 @@ export class WorkLedger {
   }
 
   recordRestart(state) {
-    const isMissing = ({ type, ticketId, body }) =>
+    const isMissing = ({ id, type, ticketId, body }) =>
+      !this.discardedIds.has(id) &&
       selectTicket(state, ticketId)?.[SECTIONS_BY_TYPE[type]]?.every(
         record => record.id !== body.id,
       );
