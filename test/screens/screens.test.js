@@ -6,6 +6,7 @@ import { signOut } from '../../src/Controller/Session/signIn';
 import { buildPickedFile } from '../support/memoryServices';
 import { PASSWORD } from './support/TestPhone';
 import {
+  finishAnimations,
   pressHardwareBack,
   pressText,
   pullToRefresh,
@@ -35,7 +36,7 @@ beforeEach(async () => {
 afterEach(async () => {
   phone.app.stop();
   // A sheet that is left closing would stop the next test's sheets from opening.
-  await runAndSettle(() => screen.unmount());
+  await finishAnimations();
 });
 
 it('signs in with a password and a code', async () => {

@@ -4,18 +4,26 @@ import { AppState, DeviceEventEmitter, RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../../App';
 
-// Longer than a transition, a closing sheet or a double-tap guard.
-const ANIMATION_DURATION_MS = 1000;
+const ANIMATION_DURATION_MS = 600;
+// A sheet closes, then reports that it is gone, and then a screen slides in.
+const MAX_CHAINED_ANIMATION_COUNT = 4;
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+/** React renders only at the end of an `act`, so each animation gets its own. */
+export async function finishAnimations() {
+  for (let index = 0; index < MAX_CHAINED_ANIMATION_COUNT; index += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
+  }
+}
+
 /** Runs `action`, then advances the fake timers past the animations that it started. */
 export async function runAndSettle(action) {
   await act(async () => action());
-  await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
+  await finishAnimations();
 }
 
 export async function renderApp({ services, app }) {
@@ -24,7 +32,7 @@ export async function renderApp({ services, app }) {
       <App services={services} store={app.store} />
     </SafeAreaProvider>,
   );
-  await runAndSettle(() => {});
+  await finishAnimations();
 }
 
 /** Presses the control with `text` on the topmost screen or sheet. */
