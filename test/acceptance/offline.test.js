@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 import { createTicket, moveTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import {
-  addNote,
-  choosePickerOption,
-  getButton,
-  getTicketCard,
-} from './support/ticketScreens.js';
+import { choosePickerOption, getButton } from './support/controls.js';
+import { addNote, getTicketCard } from './support/ticketScreens.js';
 
 let stack, admin;
 
