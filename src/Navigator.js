@@ -2,62 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
-import CameraScreen from './Component/Attachments/CameraScreen';
-import PhotoViewerScreen from './Component/Attachments/PhotoViewerScreen';
-import AuditLogScreen from './Component/Audit/AuditLogScreen';
-import BusinessScreen from './Component/Business/BusinessScreen';
-import CustomerScreen from './Component/Customers/CustomerScreen';
-import EditCustomerScreen from './Component/Customers/EditCustomerScreen';
-import MergeCustomerScreen from './Component/Customers/MergeCustomerScreen';
-import ImportScreen from './Component/Import/ImportScreen';
-import InvoiceScreen from './Component/Invoice/InvoiceScreen';
 import LaunchScreen from './Component/Launch/LaunchScreen';
-import BlockedSendersScreen from './Component/Mailbox/BlockedSendersScreen';
-import MailboxScreen from './Component/Mailbox/MailboxScreen';
-import SetAsideMailScreen from './Component/Mailbox/SetAsideMailScreen';
-import CashEntriesScreen from './Component/Money/CashEntriesScreen';
-import ExportScreen from './Component/Money/ExportScreen';
-import MoneyScreen from './Component/Money/MoneyScreen';
-import UninvoicedWorkScreen from './Component/Money/UninvoicedWorkScreen';
-import UnpaidInvoicesScreen from './Component/Money/UnpaidInvoicesScreen';
-import NoteScreen from './Component/Notes/NoteScreen';
-import NotificationListScreen from './Component/Notifications/NotificationListScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
-import NotificationSettingsScreen from './Component/Notifications/NotificationSettingsScreen';
-import PartsScreen from './Component/Parts/PartsScreen';
-import PriceListScreen from './Component/Parts/PriceListScreen';
-import PaymentDetailScreen from './Component/Payment/PaymentDetailScreen';
-import PaymentScreen from './Component/Payment/PaymentScreen';
-import ChangePasswordScreen from './Component/Profile/ChangePasswordScreen';
-import DevicesScreen from './Component/Profile/DevicesScreen';
-import ProfileScreen from './Component/Profile/ProfileScreen';
-import SignatureScreen from './Component/Profile/SignatureScreen';
-import NewQuoteScreen from './Component/Quotes/NewQuoteScreen';
-import QuoteScreen from './Component/Quotes/QuoteScreen';
-import ScheduleScreen from './Component/Schedule/ScheduleScreen';
-import ReplyScreen from './Component/Reply/ReplyScreen';
-import SavedReplyListScreen from './Component/Reply/SavedReplyListScreen';
-import SavedReplyScreen from './Component/Reply/SavedReplyScreen';
-import ChoosePasswordScreen from './Component/SignIn/ChoosePasswordScreen';
-import SignInCodeScreen from './Component/SignIn/SignInCodeScreen';
-import SignInScreen from './Component/SignIn/SignInScreen';
-import SyncScreen from './Component/Sync/SyncScreen';
-import TicketDetailScreen from './Component/TicketDetail/TicketDetailScreen';
-import EditTicketScreen from './Component/TicketForm/EditTicketScreen';
-import NewTicketScreen from './Component/TicketForm/NewTicketScreen';
-import DuplicateTicketScreen from './Component/Tickets/DuplicateTicketScreen';
-import TicketListScreen from './Component/Tickets/TicketListScreen';
-import EditUserScreen from './Component/Users/EditUserScreen';
-import NewUserScreen from './Component/Users/NewUserScreen';
-import UserListScreen from './Component/Users/UserListScreen';
-import UserScreen from './Component/Users/UserScreen';
 import HomeTimerBar from './Component/TimeLog/Control/HomeTimerBar';
-import TimeEntryScreen from './Component/TimeLog/TimeEntryScreen';
-import TimeLogScreen from './Component/TimeLog/TimeLogScreen';
-import TimerScreen from './Component/TimeLog/TimerScreen';
-import PayrollScreen from './Component/Timesheet/PayrollScreen';
-import TimesheetDayScreen from './Component/Timesheet/TimesheetDayScreen';
-import TimesheetScreen from './Component/Timesheet/TimesheetScreen';
 import BottomBar from './Control/BottomBar';
 import { useBusinessSetup } from './Hooks/useBusinessSetup';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
@@ -70,97 +17,128 @@ import {
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-// Each is `{ name, icon, component, isAdminOnly }`.
+// A screen is required when it first opens, which keeps its modules out of start-up.
+// Each tab is `{ name, icon, getComponent, isAdminOnly }`.
 const TABS = [
   // Everyone
   {
     name: 'Tickets',
     icon: 'clipboard-text-outline',
-    component: TicketListScreen,
+    getComponent: () => require('./Component/Tickets/TicketListScreen').default,
   },
-  { name: 'Schedule', icon: 'calendar-outline', component: ScheduleScreen },
-  { name: 'Timesheet', icon: 'clock-outline', component: TimesheetScreen },
+  {
+    name: 'Schedule',
+    icon: 'calendar-outline',
+    getComponent: () => require('./Component/Schedule/ScheduleScreen').default,
+  },
+  {
+    name: 'Timesheet',
+    icon: 'clock-outline',
+    getComponent: () =>
+      require('./Component/Timesheet/TimesheetScreen').default,
+  },
   // Admins
   {
     name: 'Money',
     icon: 'cash-multiple',
-    component: MoneyScreen,
+    getComponent: () => require('./Component/Money/MoneyScreen').default,
     isAdminOnly: true,
   },
   // Settings
-  { name: 'Profile', icon: 'account-circle-outline', component: ProfileScreen },
+  {
+    name: 'Profile',
+    icon: 'account-circle-outline',
+    getComponent: () => require('./Component/Profile/ProfileScreen').default,
+  },
 ];
 
 const SIGNED_OUT_SCREENS = {
-  SignIn: SignInScreen,
-  SignInCode: SignInCodeScreen,
+  SignIn: () => require('./Component/SignIn/SignInScreen').default,
+  SignInCode: () => require('./Component/SignIn/SignInCodeScreen').default,
 };
 
-const TEMPORARY_PASSWORD_SCREENS = { ChoosePassword: ChoosePasswordScreen };
+const TEMPORARY_PASSWORD_SCREENS = {
+  ChoosePassword: () =>
+    require('./Component/SignIn/ChoosePasswordScreen').default,
+};
 
 const USER_SCREENS = {
   // Tickets
-  TicketDetail: TicketDetailScreen,
-  NewTicket: NewTicketScreen,
-  EditTicket: EditTicketScreen,
-  DuplicateTicket: DuplicateTicketScreen,
-  Note: NoteScreen,
+  TicketDetail: () =>
+    require('./Component/TicketDetail/TicketDetailScreen').default,
+  NewTicket: () => require('./Component/TicketForm/NewTicketScreen').default,
+  EditTicket: () => require('./Component/TicketForm/EditTicketScreen').default,
+  DuplicateTicket: () =>
+    require('./Component/Tickets/DuplicateTicketScreen').default,
+  Note: () => require('./Component/Notes/NoteScreen').default,
   // Customers
-  Customer: CustomerScreen,
-  EditCustomer: EditCustomerScreen,
+  Customer: () => require('./Component/Customers/CustomerScreen').default,
+  EditCustomer: () =>
+    require('./Component/Customers/EditCustomerScreen').default,
   // Replies
-  Reply: ReplyScreen,
+  Reply: () => require('./Component/Reply/ReplyScreen').default,
   // Attachments
-  Camera: CameraScreen,
-  PhotoViewer: PhotoViewerScreen,
+  Camera: () => require('./Component/Attachments/CameraScreen').default,
+  PhotoViewer: () =>
+    require('./Component/Attachments/PhotoViewerScreen').default,
   // Time
-  TimeLog: TimeLogScreen,
-  Timer: TimerScreen,
-  TimeEntry: TimeEntryScreen,
-  TimesheetDay: TimesheetDayScreen,
+  TimeLog: () => require('./Component/TimeLog/TimeLogScreen').default,
+  Timer: () => require('./Component/TimeLog/TimerScreen').default,
+  TimeEntry: () => require('./Component/TimeLog/TimeEntryScreen').default,
+  TimesheetDay: () =>
+    require('./Component/Timesheet/TimesheetDayScreen').default,
   // Parts and quotes
-  Parts: PartsScreen,
-  NewQuote: NewQuoteScreen,
-  Quote: QuoteScreen,
+  Parts: () => require('./Component/Parts/PartsScreen').default,
+  NewQuote: () => require('./Component/Quotes/NewQuoteScreen').default,
+  Quote: () => require('./Component/Quotes/QuoteScreen').default,
   // Money
-  Payment: PaymentScreen,
-  PaymentDetail: PaymentDetailScreen,
-  Invoice: InvoiceScreen,
+  Payment: () => require('./Component/Payment/PaymentScreen').default,
+  PaymentDetail: () =>
+    require('./Component/Payment/PaymentDetailScreen').default,
+  Invoice: () => require('./Component/Invoice/InvoiceScreen').default,
   // Profile
-  Signature: SignatureScreen,
-  Devices: DevicesScreen,
-  ChangePassword: ChangePasswordScreen,
+  Signature: () => require('./Component/Profile/SignatureScreen').default,
+  Devices: () => require('./Component/Profile/DevicesScreen').default,
+  ChangePassword: () =>
+    require('./Component/Profile/ChangePasswordScreen').default,
   // Notifications and sync
-  Notifications: NotificationListScreen,
-  NotificationSettings: NotificationSettingsScreen,
-  Sync: SyncScreen,
+  Notifications: () =>
+    require('./Component/Notifications/NotificationListScreen').default,
+  NotificationSettings: () =>
+    require('./Component/Notifications/NotificationSettingsScreen').default,
+  Sync: () => require('./Component/Sync/SyncScreen').default,
 };
 
 const ADMIN_SCREENS = {
   // Customers
-  MergeCustomer: MergeCustomerScreen,
+  MergeCustomer: () =>
+    require('./Component/Customers/MergeCustomerScreen').default,
   // Team and business
-  Users: UserListScreen,
-  User: UserScreen,
-  NewUser: NewUserScreen,
-  EditUser: EditUserScreen,
-  Business: BusinessScreen,
-  PriceList: PriceListScreen,
-  AuditLog: AuditLogScreen,
-  Import: ImportScreen,
+  Users: () => require('./Component/Users/UserListScreen').default,
+  User: () => require('./Component/Users/UserScreen').default,
+  NewUser: () => require('./Component/Users/NewUserScreen').default,
+  EditUser: () => require('./Component/Users/EditUserScreen').default,
+  Business: () => require('./Component/Business/BusinessScreen').default,
+  PriceList: () => require('./Component/Parts/PriceListScreen').default,
+  AuditLog: () => require('./Component/Audit/AuditLogScreen').default,
+  Import: () => require('./Component/Import/ImportScreen').default,
   // Mailbox
-  Mailbox: MailboxScreen,
-  SetAsideMail: SetAsideMailScreen,
-  BlockedSenders: BlockedSendersScreen,
-  SavedReplies: SavedReplyListScreen,
-  SavedReply: SavedReplyScreen,
+  Mailbox: () => require('./Component/Mailbox/MailboxScreen').default,
+  SetAsideMail: () => require('./Component/Mailbox/SetAsideMailScreen').default,
+  BlockedSenders: () =>
+    require('./Component/Mailbox/BlockedSendersScreen').default,
+  SavedReplies: () => require('./Component/Reply/SavedReplyListScreen').default,
+  SavedReply: () => require('./Component/Reply/SavedReplyScreen').default,
   // Accounts
-  UnpaidInvoices: UnpaidInvoicesScreen,
-  UninvoicedWork: UninvoicedWorkScreen,
-  CashEntries: CashEntriesScreen,
-  Export: ExportScreen,
-  Payroll: PayrollScreen,
-  PayrollTimesheet: TimesheetScreen,
+  UnpaidInvoices: () =>
+    require('./Component/Money/UnpaidInvoicesScreen').default,
+  UninvoicedWork: () =>
+    require('./Component/Money/UninvoicedWorkScreen').default,
+  CashEntries: () => require('./Component/Money/CashEntriesScreen').default,
+  Export: () => require('./Component/Money/ExportScreen').default,
+  Payroll: () => require('./Component/Timesheet/PayrollScreen').default,
+  PayrollTimesheet: () =>
+    require('./Component/Timesheet/TimesheetScreen').default,
 };
 
 // FlashList mounts every row unless its screen has a bounded height.
@@ -188,7 +166,7 @@ const HomeTabs = () => {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          component={tab.component}
+          getComponent={tab.getComponent}
           options={{ icon: tab.icon }}
         />
       ))}
@@ -203,7 +181,11 @@ function getScreens({ status, isSessionReady, isAdmin }) {
   if (!isSessionReady) {
     return TEMPORARY_PASSWORD_SCREENS;
   }
-  return { Home: HomeTabs, ...USER_SCREENS, ...(isAdmin && ADMIN_SCREENS) };
+  return {
+    Home: () => HomeTabs,
+    ...USER_SCREENS,
+    ...(isAdmin && ADMIN_SCREENS),
+  };
 }
 
 const Navigator = () => {
@@ -224,8 +206,8 @@ const Navigator = () => {
         screenOptions={STACK_OPTIONS}
         detachInactiveScreens={false}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       <NotificationOpener />

@@ -56,7 +56,7 @@ async function listNavigatorRoutes() {
     new URL('../../src/Navigator.js', import.meta.url),
     'utf8',
   );
-  return source.match(/(?<=name: ')\w+|\b[A-Z]\w*(?=: \w+Screen\b)/g);
+  return source.match(/(?<=name: ')\w+|\b[A-Z]\w*(?=: \(\) =>\s+require)/g);
 }
 
 test('the tours open every route of the navigator', async () => {
