@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import { SECOND_MS } from './duration.js';
-import { idSchema } from './fields.js';
 
 export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -15,14 +13,4 @@ export const TYPES_BY_TOGGLE = {
   newTicket: 'new_ticket',
 };
 
-export const togglesSchema = z.partialRecord(
-  z.enum(Object.keys(TYPES_BY_TOGGLE)),
-  z.boolean(),
-);
-
 export const MAX_UNREAD_COUNT = 100;
-
-/** Without `ids`, every notification is marked as read. */
-export const markReadSchema = z.object({
-  ids: z.array(idSchema).max(MAX_UNREAD_COUNT).optional(),
-});

@@ -1,5 +1,6 @@
 import { getPhoneDigits } from './phone.js';
 
+export const MAX_SEARCH_LENGTH = 200;
 const MIN_PHONE_DIGIT_COUNT = 6;
 
 // An iPhone keyboard types a curly apostrophe, and most others a straight one.

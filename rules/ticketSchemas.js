@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { newCustomerSchema, siteFields } from './customerSchemas.js';
 import { createTextSchema, idSchema, instantSchema } from './fields.js';
+import { MAX_SEARCH_LENGTH } from './search.js';
 import { PRIORITIES } from './ticketPriority.js';
 import { STATUSES } from './ticketStatus.js';
 
 export const MAX_SUBJECT_LENGTH = 300;
 export const MAX_NOTE_LENGTH = 5000;
-export const MAX_SEARCH_LENGTH = 200;
 const MAX_ENQUIRY_LENGTH = 20_000;
 const MAX_BULK_TICKET_COUNT = 500;
 

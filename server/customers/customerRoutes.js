@@ -4,8 +4,7 @@ import {
 } from '@kelpie/rules/customerSchemas';
 import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
 import { canSeeTicket } from '@kelpie/rules/permissions';
-import { parseSearchQuery } from '@kelpie/rules/search';
-import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
+import { MAX_SEARCH_LENGTH, parseSearchQuery } from '@kelpie/rules/search';
 import { z } from 'zod';
 import {
   getVisibleCustomer,

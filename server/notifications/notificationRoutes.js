@@ -1,5 +1,8 @@
 import { idSchema, instantSchema } from '@kelpie/rules/fields';
-import { markReadSchema, togglesSchema } from '@kelpie/rules/notifications';
+import {
+  markReadSchema,
+  togglesSchema,
+} from '@kelpie/rules/notificationSchemas';
 import { z } from 'zod';
 import {
   buildList,

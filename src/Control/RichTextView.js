@@ -1,4 +1,5 @@
-import RenderHTML from '@native-html/render';
+// Metro defers a named import until its first use, but not a default import.
+import { RenderHTML } from '@native-html/render';
 import { useWindowDimensions } from 'react-native';
 import { useStyles } from '../Hooks/useStyles';
 import { MAX_FONT_SCALE, fonts, spacing, typography } from '../Themes';

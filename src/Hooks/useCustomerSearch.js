@@ -1,5 +1,8 @@
-import { matchesCustomer, parseSearchQuery } from '@kelpie/rules/search';
-import { MAX_SEARCH_LENGTH } from '@kelpie/rules/ticketSchemas';
+import {
+  MAX_SEARCH_LENGTH,
+  matchesCustomer,
+  parseSearchQuery,
+} from '@kelpie/rules/search';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listCustomers } from '../API/CustomerAPI';
