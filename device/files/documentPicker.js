@@ -1,3 +1,4 @@
+import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/attachments';
 import {
   errorCodes,
   keepLocalCopy,
@@ -30,9 +31,14 @@ const pickDocuments = async ({ kind = 'any', allowsMultiple = true } = {}) => {
   }
 };
 
-const copyDocument = async ({ uri, name, type }) => {
+const copyDocument = async ({ uri, name, type, size }) => {
   const fileName = name || 'file';
   const mimeType = type || 'application/octet-stream';
+  // The caller refuses this by its size, and copying a long video could fill the disk.
+  if (size > MAX_ATTACHMENT_BYTES && !isPhotoType(mimeType)) {
+    return { path: uri, fileName, mimeType, sizeBytes: size };
+  }
+
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: uuid.v4() }],
     destination: 'cachesDirectory',
