@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 import LaunchScreen from './Component/Launch/LaunchScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
+import { useOpenRequest } from './Component/Notifications/useOpenRequest';
 import HomeTimerBar from './Component/TimeLog/Control/HomeTimerBar';
 import BottomBar from './Control/BottomBar';
 import { useBusinessSetup } from './Hooks/useBusinessSetup';
@@ -190,6 +191,7 @@ function getScreens({ status, isSessionReady, isAdmin }) {
 
 const Navigator = () => {
   const theme = useNavigationTheme();
+  const openRequest = useOpenRequest();
   const status = useSelector(selectSessionStatus);
   const isSessionReady = useSelector(selectIsSessionReady);
   const isAdmin = useSelector(selectIsAdmin);
@@ -210,7 +212,7 @@ const Navigator = () => {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      <NotificationOpener />
+      <NotificationOpener {...openRequest} />
     </NavigationContainer>
   );
 };

@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
+import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { signOut } from '../../src/Controller/Session/signIn';
 import { buildPickedFile } from '../support/memoryServices';
 import { PASSWORD } from './support/TestPhone';
@@ -50,6 +51,20 @@ it('signs in with a password and a code', async () => {
   await typeText('Code', db.challenges.at(-1).code);
   await pressText('Sign in');
   expectText('No hot water');
+});
+
+it('opens a link that arrived while signed out after sign-in', async () => {
+  await runAndSettle(() => phone.dispatch(signOut()));
+  const event = { url: TICKET_LINK_PREFIX + ticket.id };
+  await runAndSettle(() =>
+    Linking.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(event),
+    ),
+  );
+
+  await runAndSettle(() => phone.signIn(user));
+
+  expectText('The taps run cold.');
 });
 
 it.each([
