@@ -40,9 +40,8 @@ create index tickets_closed_assignee_order on tickets (assignee_id, is_urgent, l
 -- Unclosed tickets are few enough to scan, and every write to one would index its trigrams again.
 create index tickets_closed_search on tickets using gin (search_text gin_trgm_ops)
   with (fastupdate = off) where not deleted and status = 'closed';
-create index on tickets (customer_id);
+create index on tickets (customer_id) include (assignee_id, deleted);
 create index on tickets (duplicate_of_id) where duplicate_of_id is not null;
-create index on tickets (assignee_id, scheduled_start) where scheduled_start is not null;
 
 create table ticket_events (
   id bigint primary key generated always as identity,

@@ -25,7 +25,7 @@ export const CARD_FIELDS = [
 ];
 
 const CARD_JSON = sql.raw(
-  buildObjectSql({ table: 'page', fields: CARD_FIELDS }),
+  buildObjectSql({ table: 'tickets', fields: CARD_FIELDS }),
 );
 
 function buildQueryFilter(user, query) {
@@ -40,10 +40,9 @@ function buildQueryFilter(user, query) {
 export async function getTicketPageJson(db, user, query) {
   const { rows } = await sql`
     select ${CARD_JSON}::text as card from (
-      select * from tickets
-      where ${buildVisibilityFilter(user)} and ${buildQueryFilter(user, query)}
-      ${ORDER_AND_LIMIT}
-    ) page
+      select * from tickets where ${buildQueryFilter(user, query)} ${ORDER_AND_LIMIT}
+    ) tickets
+    where ${buildVisibilityFilter(user)}
   `.execute(db);
 
   const { items, nextCursor } = buildPage(

@@ -2,6 +2,7 @@ import { idSchema, instantSchema } from '@kelpie/rules/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { PAGE_SIZE, decodeCursor } from '../database/pagination.js';
+import { buildVisibilityFilter } from './ticketAccess.js';
 
 const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
 
@@ -22,15 +23,22 @@ export function buildStatusFilter(status) {
   return sql`status = ${sql.lit(status)}`;
 }
 
+// A tab implies visibility. Given both, PostgreSQL underestimates the rows and sorts them all.
+function buildTabFilter(user, tab) {
+  switch (tab) {
+    case 'mine':
+      return sql`not deleted and assignee_id = ${user.id}`;
+    case 'unassigned':
+      return sql`not deleted and assignee_id is null`;
+    default:
+      return buildVisibilityFilter(user);
+  }
+}
+
 /** The condition on `tickets` for a list's optional `tab`, `status` and `cursor`. */
 export function buildListFilter(user, { tab, status, cursor }) {
-  const filters = [sql`not deleted`];
+  const filters = [buildTabFilter(user, tab)];
 
-  if (tab === 'mine') {
-    filters.push(sql`assignee_id = ${user.id}`);
-  } else if (tab === 'unassigned') {
-    filters.push(sql`assignee_id is null`);
-  }
   if (status) {
     filters.push(buildStatusFilter(status));
   }

@@ -3,7 +3,6 @@ import { parseSearchQuery } from '@kelpie/rules/search';
 import { sql } from 'kysely';
 import { listContactFilters } from '../customers/customerQueries.js';
 import { containsAnyOf } from '../database/expressions.js';
-import { buildVisibilityFilter } from './ticketAccess.js';
 import {
   IS_UNCLOSED,
   ORDER_AND_LIMIT,
@@ -47,14 +46,14 @@ function listIdentifierFilters(terms) {
 export function buildTicketSearchFilter(user, query) {
   const terms = parseSearchQuery(query.q);
   const textFilter = containsAnyOf(sql`search_text`, terms.spellings);
-  const scopeFilter = sql`${buildVisibilityFilter(user)} and ${buildListFilter(user, query)}`;
+  const listFilter = buildListFilter(user, query);
 
   const subqueries = [
     ...listRangeFilters(user, query).map(
       filter => sql`${filter} and ${textFilter}`,
     ),
     ...listIdentifierFilters(terms).map(
-      filter => sql`${filter} and ${scopeFilter}`,
+      filter => sql`${filter} and ${listFilter}`,
     ),
   ].map(
     filter =>
