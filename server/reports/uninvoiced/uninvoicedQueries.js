@@ -3,6 +3,7 @@ import { PAGE_SIZE } from '../../database/pagination.js';
 
 const LATE_WORK_DAYS = 90;
 const IS_ACTIVE = sql`status not in ('resolved', 'closed')`;
+const IS_UNCLOSED = sql`not deleted and status <> 'closed'`;
 const WORK_ITEMS = sql`(
   select ticket_id, created_at, start as worked_at, minutes, null::json as part, null::integer as quoted_cents
   from time_entries where billable and invoice_id is null
@@ -34,6 +35,10 @@ function selectInvoiceableItems({ db, now }) {
     .select(['number', 'status']);
 
   const lateItems = items
+    // Spares a lookup for each item on an unclosed ticket, which most are.
+    .where(
+      sql`not exists (select from tickets where id = items.ticket_id and ${IS_UNCLOSED})`,
+    )
     .innerJoinLateral(CLOSED_TICKET.as('ticket'), join =>
       join.on(sql`(items.created_at > closed_at or not is_written_off)`),
     )
@@ -45,7 +50,7 @@ function selectInvoiceableItems({ db, now }) {
 
   return items
     .innerJoin('tickets', 'tickets.id', 'items.ticketId')
-    .where(sql`not deleted and status <> 'closed'`)
+    .where(IS_UNCLOSED)
     .unionAll(lateItems);
 }
 
