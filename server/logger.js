@@ -1,5 +1,8 @@
 import pino from 'pino';
 
+const BUFFER_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 100;
+
 // Other error properties can hold user data: pg's `detail` quotes the row.
 function serializeError(error) {
   const { name, code, message, stack } = error;
@@ -17,4 +20,13 @@ export function createLogger(level, destination) {
     },
     destination,
   );
+}
+
+/** Standard output, written in batches so that no request waits for it. It is flushed on exit. */
+export function createBufferedOutput() {
+  return pino.destination({
+    sync: false,
+    minLength: BUFFER_BYTES,
+    periodicFlush: FLUSH_INTERVAL_MS,
+  });
 }

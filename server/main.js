@@ -1,5 +1,5 @@
 import { createHttpCardProcessor } from './card/httpCardProcessor.js';
-import { createLogger } from './logger.js';
+import { createBufferedOutput, createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runCommand } from './runCommand.js';
 import { readSettings } from './settings.js';
@@ -10,7 +10,7 @@ const DRAIN_TIMEOUT_MS = 30_000;
 
 await runCommand(async () => {
   const settings = readSettings(process.env);
-  const logger = createLogger(settings.logLevel);
+  const logger = createLogger(settings.logLevel, createBufferedOutput());
 
   const server = await startServer({
     settings,
