@@ -1,5 +1,6 @@
 import { listWeekDates } from '@kelpie/rules/businessTime';
 import { formatWeek } from '@kelpie/rules/formatWeek';
+import moment from 'moment';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Button from '../../Control/Button';
@@ -53,7 +54,11 @@ const ScheduleScreen = () => {
   return (
     <Screen
       title={viewedUser.colleagueName ?? 'Schedule'}
-      subtitle={formatWeek(schedule.days[0].date)}
+      subtitle={
+        view === 'week'
+          ? formatWeek(days[0].date)
+          : moment(date).format('MMMM YYYY')
+      }
       actions={[
         viewedUser.action,
         {
