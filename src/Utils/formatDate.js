@@ -2,6 +2,7 @@ import { countDaysBetween, toLocalDate } from '@kelpie/rules/businessTime';
 import moment from 'moment';
 import momentTimezone from 'moment-timezone';
 
+const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function getToday(timeZone) {
@@ -31,7 +32,8 @@ export function formatDayAndTime(instant, timeZone) {
 
 /** The time alone for an instant today, and the day too for any other. */
 export function formatTimestamp(instant, timeZone) {
-  return toLocalDate(instant, timeZone) === getToday(timeZone)
-    ? formatTime(instant, timeZone)
-    : formatDayAndTime(instant, timeZone);
+  const isToday = toLocalDate(instant, timeZone) === getToday(timeZone);
+  const format = isToday ? formatTime : formatDayAndTime;
+  // A timestamp often ends a line, where "pm" would wrap alone.
+  return format(instant, timeZone).replace(/ (?=[ap]m$)/, NO_BREAK_SPACE);
 }

@@ -89,6 +89,24 @@ test('the bell counts unread notifications, and opening one marks it as read', a
   await bell.getByText('1').waitFor();
 });
 
+test('the bell keeps its count after a start with no connection', async () => {
+  const { user, page } = await openTechnicianPhone();
+  await createTicket(admin, { assigneeId: user.id });
+  const badge = getButton(page, 'Notifications').getByText('1');
+  await badge.waitFor();
+  // Storage is written in order, so the count is stored once this ticket is shown.
+  await createTicket(user, { assigneeId: user.id, subject: 'Leaking tap' });
+  await page.getByText('Leaking tap').waitFor();
+
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    route => route.abort(),
+  );
+  await page.reload();
+
+  await badge.waitFor();
+});
+
 test('a link opens its ticket after sign-in', async () => {
   const user = await stack.createUser();
   const ticket = await createTicket(admin, { assigneeId: user.id });

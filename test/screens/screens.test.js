@@ -133,6 +133,35 @@ it('syncs on returning to the foreground', async () => {
   expectText('Leaking tap');
 });
 
+it('steps the schedule’s day view to the next week', async () => {
+  await pressText('Schedule');
+  await runAndSettle(() => fireEvent.press(screen.getByLabelText('Next week')));
+  expect(screen.getByLabelText(/^Tuesday 12 January/)).toBeChecked();
+});
+
+it('shows progress until picked photos are compressed', async () => {
+  phone.services.photoLibrary.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressText('No hot water');
+  await pressText('Attach');
+  await pressText('Photo library');
+  expectText('Adding');
+});
+
+it('closes no other screen when a save ends after its form was left', async () => {
+  await pressText('No hot water');
+  await pressText('Note');
+  await typeText('Note', 'Element has failed');
+  const releaseStorage = await phone.dispatch(
+    (_dispatch, _getState, { session }) => session.storageLock.acquire(),
+  );
+  await pressText('Save note');
+  await runAndSettle(() => fireEvent.press(screen.getByLabelText('Close')));
+  await pressText('Discard');
+
+  await runAndSettle(releaseStorage);
+  expectText('The taps run cold.');
+});
+
 describe('with the camera permission denied', () => {
   beforeEach(async () => {
     phone.services.camera.requestPermission.mockResolvedValue('refused');
