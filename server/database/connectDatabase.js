@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { PreparingClient } from './PreparingClient.js';
+import { PipeliningClient } from './PipeliningClient.js';
 import { createPool } from './createPool.js';
 
 const { builtins } = pg.types;
@@ -17,7 +17,8 @@ types.setTypeParser(builtins.NUMERIC, Number);
 
 export function connectDatabase(databaseUrl, logger) {
   const pool = createPool(databaseUrl, logger, {
-    Client: PreparingClient,
+    Client: PipeliningClient,
+    pipeline: true,
     types,
   });
 

@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { sql } from 'kysely';
+import { DEFERRED_MARKER } from '../database/PipeliningClient.js';
 import { isConnectionError } from '../database/databaseErrors.js';
 import { precompileQuery } from '../database/precompileQuery.js';
 import { runTransaction } from '../database/runTransaction.js';
@@ -22,7 +24,10 @@ function serializeWithoutSecrets(response, secretFields) {
 }
 
 const insertStoredWrite = precompileQuery((db, values) =>
-  db.insertInto('idempotencyKeys').values(values),
+  db
+    .insertInto('idempotencyKeys')
+    .values(values)
+    .modifyEnd(sql.raw(DEFERRED_MARKER)),
 );
 
 function findStoredWrite(db, userId, key) {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { DEFERRED_MARKER } from '../database/PipeliningClient.js';
 import { precompileQuery } from '../database/precompileQuery.js';
 
 export const eventSection = {
@@ -39,6 +40,7 @@ const insertRows = precompileQuery(
     insert into ticket_events (ticket_id, actor_id, field, from_value, to_value, created_at)
     select *, ${now} from json_to_recordset(${rowsJson})
       as ("ticketId" uuid, "actorId" uuid, field text, "fromValue" text, "toValue" text)
+    ${sql.raw(DEFERRED_MARKER)}
   `,
 );
 
