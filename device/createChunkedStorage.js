@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 // Android stores a row over 2 MB but can't read it back. This many UTF-16 code
 // units take at most 750 kB as UTF-8.
 const MAX_CHUNK_LENGTH = 250_000;
@@ -53,14 +55,11 @@ const splitIntoBatches = keys => packIntoBatches(keys.map(key => [key]));
 /** Builds the `storage` service on `database`, an async-storage instance. */
 export const createChunkedStorage = database => {
   let storedChunkKeys;
-  let lastOperation = Promise.resolve();
+  const lock = new Mutex();
 
   // An operation takes several database calls, which must not interleave.
-  const serializeCalls = operation => argument => {
-    const result = lastOperation.then(() => operation(argument));
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  };
+  const serializeCalls = operation => argument =>
+    lock.runExclusive(() => operation(argument));
 
   const loadChunkKeys = async () => {
     storedChunkKeys ??= new Set(
