@@ -1,6 +1,6 @@
-import { toInstant, toLocalDate, toLocalTime } from './businessTime.js';
+import { toInstant } from './businessTime.js';
 import { HOUR_MS, MINUTE_MS, addDuration } from './duration.js';
-import { hasOverlap } from './period.js';
+import { hasOverlap, toLocalPeriod } from './period.js';
 import { isActiveStatus } from './ticketStatus.js';
 
 export const VISIT_ORDER_MESSAGE = 'The visit must end after it starts';
@@ -31,16 +31,9 @@ export function findClashes(ticket, otherTickets) {
 
 // The booking form holds a visit as `{ date, startTime, endTime }` in the business's time zone.
 
-function toBookingForm({ start, end }, timeZone) {
-  const date = toLocalDate(start, timeZone);
-  return {
-    date,
-    startTime: toLocalTime(start, timeZone),
-    endTime:
-      toLocalDate(end, timeZone) === date
-        ? toLocalTime(end, timeZone)
-        : '23:59',
-  };
+function toBookingForm(period, timeZone) {
+  const { endsNextDay, ...booking } = toLocalPeriod(period, timeZone);
+  return endsNextDay ? { ...booking, endTime: '23:59' } : booking;
 }
 
 /** The ticket's visit, or else an hour from the next half hour. */

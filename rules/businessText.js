@@ -7,3 +7,8 @@ export function formatAbn(digits) {
 export function formatBsb(digits) {
   return digits.replace(/^(\d{3})(\d{3})$/, '$1-$2');
 }
+
+/** "ABN 51 824 753 556 · 0491 570 156", without a part that is not set. */
+export function formatContactLine({ abn, phone }) {
+  return [abn && `ABN ${formatAbn(abn)}`, phone].filter(Boolean).join(' · ');
+}

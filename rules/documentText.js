@@ -42,6 +42,11 @@ export function listAdjustmentRows({ subtotalCents, gstCents, totalCents }) {
   ];
 }
 
+/** `totalRows` as `[label, value]` pairs, for an email or a web page. */
+export function formatTotalRows(totalRows) {
+  return totalRows.map(({ label, cents }) => [label, formatCents(cents)]);
+}
+
 /** The `[label, value]` pairs of a payment's receipt and screen. */
 export function listPaymentDetails(account, payment) {
   const getInvoiceNumber = invoiceId =>

@@ -1,4 +1,10 @@
-import { addDays, getDayStart, getWeekStart } from './businessTime.js';
+import {
+  addDays,
+  getDayStart,
+  getWeekStart,
+  toLocalDate,
+  toLocalTime,
+} from './businessTime.js';
 import { MINUTE_MS } from './duration.js';
 
 // A period is `{ start, end }`: UTC ISO strings, with `end` excluded.
@@ -29,4 +35,15 @@ export function countMinutes(period) {
 
 export function hasOverlap(period, otherPeriod) {
   return period.start < otherPeriod.end && otherPeriod.start < period.end;
+}
+
+/** A period as a form shows it: `{ date, startTime, endTime, endsNextDay }`. */
+export function toLocalPeriod({ start, end }, timeZone) {
+  const date = toLocalDate(start, timeZone);
+  return {
+    date,
+    startTime: toLocalTime(start, timeZone),
+    endTime: toLocalTime(end, timeZone),
+    endsNextDay: toLocalDate(end, timeZone) !== date,
+  };
 }

@@ -78,7 +78,7 @@ export function getStatusAfterInboundMessage(status) {
  * A closed one returns to resolved when money is owed again.
  */
 export function getStatusAfterSettlement(status, invoices) {
-  if (status === 'closed' && hasInvoiceWithStatus(invoices, 'sent')) {
+  if (status === 'closed' && hasUnpaidInvoice(invoices)) {
     return 'resolved';
   }
   const shouldClose =

@@ -12,17 +12,6 @@ import { descriptionSchema } from './timeSchemas.js';
 
 const SKIPPED_TIME_MESSAGE = 'Daylight saving skips this time. Choose another';
 
-/** A period as the form shows it: `{ date, startTime, endTime, endsNextDay }`. */
-export function toLocalPeriod({ start, end }, timeZone) {
-  const date = toLocalDate(start, timeZone);
-  return {
-    date,
-    startTime: toLocalTime(start, timeZone),
-    endTime: toLocalTime(end, timeZone),
-    endsNextDay: toLocalDate(end, timeZone) !== date,
-  };
-}
-
 export function roundDownInstant(instant, stepMs) {
   return new Date(
     Math.floor(Date.parse(instant) / stepMs) * stepMs,

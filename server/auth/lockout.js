@@ -1,7 +1,6 @@
 import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
 import { recordAuditEvent } from '../audit/auditQueries.js';
-import { createNotifications } from '../notifications/createNotifications.js';
-import { listActiveUserIds } from '../users/userQueries.js';
+import { notifyAdmins } from '../notifications/createNotifications.js';
 import { authErrors } from './authErrors.js';
 import {
   acquireCredentialsLock,
@@ -24,8 +23,7 @@ async function reportLockout(context, account, lockCount) {
     `Locked ${account.name}’s account after ${MAX_FAILURE_COUNT} failed attempts`,
   );
   if (lockCount % LOCKS_BETWEEN_NOTIFICATIONS === FIRST_NOTIFIED_LOCK_COUNT) {
-    const adminIds = await listActiveUserIds(context.db, { role: 'admin' });
-    await createNotifications(context, adminIds, {
+    await notifyAdmins(context, {
       type: 'account_locked',
       title: `${account.name}’s account keeps locking`,
       body: `It has locked ${lockCount} times in a row. Someone may be guessing the password or code.`,

@@ -1,10 +1,5 @@
 import { RuleError } from '@kelpie/rules/RuleError';
-import { formatCents } from '@kelpie/rules/money';
 import { queueCustomerMail } from '../messages/queueCustomerMail.js';
-
-export function toMailDetails(totalRows) {
-  return totalRows.map(({ label, cents }) => [label, formatCents(cents)]);
-}
 
 /** Checked before an automatic email, whose refusal would roll back an invoice or a payment. */
 export function canEmailAddress({ settings }, address) {

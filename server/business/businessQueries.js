@@ -1,4 +1,4 @@
-export const BUSINESS_FIELDS = [
+const BUSINESS_FIELDS = [
   'name',
   'abn',
   'address',

@@ -1,13 +1,14 @@
-import { createNotifications } from '../notifications/createNotifications.js';
-import { listActiveUserIds } from '../users/userQueries.js';
+import { notifyAdmins } from '../notifications/createNotifications.js';
 
 /** Tells every admin, the one whose request led here included. */
 export async function notifyCardProblem(context, ticket, { title, body }) {
-  const adminIds = await listActiveUserIds(context.db, { role: 'admin' });
-  await createNotifications({ ...context, user: undefined }, adminIds, {
-    type: 'card_problem',
-    ticketId: ticket.deleted ? undefined : ticket.id,
-    title,
-    body,
-  });
+  await notifyAdmins(
+    { ...context, user: undefined },
+    {
+      type: 'card_problem',
+      ticketId: ticket.deleted ? undefined : ticket.id,
+      title,
+      body,
+    },
+  );
 }

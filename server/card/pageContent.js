@@ -1,9 +1,9 @@
 import {
   formatLongDate,
   listInvoiceTotalRows,
+  formatTotalRows,
 } from '@kelpie/rules/documentText';
 import { formatCents } from '@kelpie/rules/money';
-import { toMailDetails } from '../billing/billingMail.js';
 import { buildPaymentInstructions } from '../billing/invoices/paymentInstructions.js';
 import { renderLink } from '../pages/pageLayout.js';
 
@@ -14,7 +14,7 @@ function buildUnpaidContent(invoice, isPayableByCard) {
     paragraphs: [`Tax invoice ${invoice.number} for job ${invoice.reference}`],
     details: [
       ['Due date', formatLongDate(invoice.dueDate)],
-      ...toMailDetails(listInvoiceTotalRows(invoice)),
+      ...formatTotalRows(listInvoiceTotalRows(invoice)),
     ],
   };
 

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
-import { z } from 'zod';
+import { idParamsSchema } from '@kelpie/rules/fields';
+import { pageQuerySchema } from '../database/pagination.js';
 import { errors } from '../errors.js';
 import { getMailbox } from './imap/mailboxQueries.js';
 import {
@@ -76,9 +76,7 @@ export const mailboxRoutes = [
     url: '/mailbox/set-aside',
     summary: 'List mail that was set aside',
     access: 'admin',
-    schema: {
-      querystring: z.object({ cursor: createTextSchema(200).optional() }),
-    },
+    schema: { querystring: pageQuerySchema },
     handler: ({ db, query }) => listSetAsideMails(db, query.cursor),
   },
   {

@@ -1,6 +1,6 @@
 import { canSeeTicket } from '@kelpie/rules/permissions';
 import { createNotifications } from '../notifications/createNotifications.js';
-import { findUser, listActiveUserIds } from '../users/userQueries.js';
+import { findUser, listActiveAdminIds } from '../users/userQueries.js';
 import { updateMessage } from './messageQueries.js';
 
 /** The author, or whoever has the ticket when the author cannot open it to retry. */
@@ -9,9 +9,7 @@ async function listResponsibleUserIds(db, ticket, authorId) {
   if (author?.active && canSeeTicket(author, ticket)) {
     return [author.id];
   }
-  return ticket.assigneeId
-    ? [ticket.assigneeId]
-    : listActiveUserIds(db, { role: 'admin' });
+  return ticket.assigneeId ? [ticket.assigneeId] : listActiveAdminIds(db);
 }
 
 /** Marks a message on the locked `ticket` as failed, and notifies its author. */

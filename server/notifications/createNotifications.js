@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
 import { isAnyOf } from '../database/expressions.js';
 import { queueEmailNotices } from './emailNotice.js';
 import { insertNotifications } from './notificationQueries.js';
+
+export const IS_ADMIN = sql`users.role = 'admin'`;
 
 /**
  * Notifies the active users that match `userFilter`, a condition on `users`,
@@ -14,4 +17,8 @@ export async function notifyMatchingUsers(context, userFilter, content) {
 
 export function createNotifications(context, userIds, content) {
   return notifyMatchingUsers(context, isAnyOf('users.id', userIds), content);
+}
+
+export function notifyAdmins(context, content) {
+  return notifyMatchingUsers(context, IS_ADMIN, content);
 }

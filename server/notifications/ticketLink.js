@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@kelpie/rules/fields';
 import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
 import { renderLink, renderPage } from '../pages/pageLayout.js';
+import { HTML_TYPE } from '../pages/pageRoute.js';
 
 const PATH_PREFIX = '/open/tickets/';
 
@@ -24,7 +25,7 @@ export const ticketLinkRoute = {
       footnotes: ['This works on a phone that has the Kelpie app.'],
     };
 
-    reply.type('text/html; charset=utf-8').header('refresh', `0; url=${url}`);
+    reply.type(HTML_TYPE).header('refresh', `0; url=${url}`);
     return renderPage({ name: 'Kelpie' }, content);
   },
 };

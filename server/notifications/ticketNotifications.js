@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import { findUser } from '../users/userQueries.js';
-import { notifyMatchingUsers } from './createNotifications.js';
+import { IS_ADMIN, notifyMatchingUsers } from './createNotifications.js';
 
 const ALL_USERS = sql`true`;
-const ADMINS = sql`users.role = 'admin'`;
 
 function buildAssigneeFilter(ticket) {
   return sql`users.id = ${ticket.assigneeId}`;
@@ -40,7 +39,7 @@ export function notifyUnassignedTicket(context, ticket) {
 /** A closed ticket can have a disabled assignee, and is then treated as unassigned. */
 async function notifyAssigneeOrAdmins(context, ticket, type, title) {
   const assignee = await findUser(context.db, ticket.assigneeId);
-  const userFilter = assignee?.active ? buildAssigneeFilter(ticket) : ADMINS;
+  const userFilter = assignee?.active ? buildAssigneeFilter(ticket) : IS_ADMIN;
   await notifyAboutTicket(context, userFilter, ticket, type, title);
 }
 

@@ -142,7 +142,7 @@ button:active,
   color: var(--danger);
 }
 
-.tick {
+.checkmark {
   width: 56px;
   fill: none;
   stroke: var(--success);

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { formatAbn } from '@kelpie/rules/businessText';
+import { formatContactLine } from '@kelpie/rules/businessText';
 import escapeHtml from 'escape-html';
 
 const STYLES = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
-const TICK_HTML =
-  '<svg class="tick" viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="11"/><path d="m7 12.5 3.5 3.5 6.5-7"/></svg>';
+const CHECKMARK_HTML =
+  '<svg class="checkmark" viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="11"/><path d="m7 12.5 3.5 3.5 6.5-7"/></svg>';
 
 /** `details` is `[[label, value]]`, as plain text. */
-export function renderDetails(details) {
+function renderDetails(details) {
   const rows = details.map(
     ([label, value]) =>
       `<div><dt>${escapeHtml(label)}</dt><dd>${escapeHtml(value)}</dd></div>`,
@@ -28,7 +28,7 @@ function renderContent({
   footnotes = [],
 }) {
   return [
-    isSuccess && TICK_HTML,
+    isSuccess && CHECKMARK_HTML,
     `<h1>${escapeHtml(heading)}</h1>`,
     ...paragraphs.map(text => `<p>${escapeHtml(text)}</p>`),
     details && renderDetails(details),
@@ -41,12 +41,12 @@ function renderContent({
 
 /**
  * A web page under the name of `business`. The parts of `content` are shown in
- * this order, and all but `heading` are optional: a tick if `isSuccess`,
+ * this order, and all but `heading` are optional: a checkmark if `isSuccess`,
  * `heading`, `paragraphs`, `details`, `html` and `footnotes`. They are plain
  * text, except for `html`, such as a form, which the caller must escape.
  */
-export function renderPage({ name, abn, phone }, content) {
-  const footerParts = [abn && `ABN ${formatAbn(abn)}`, phone].filter(Boolean);
+export function renderPage(business, content) {
+  const { name } = business;
   const title = [content.heading, name].filter(Boolean).join(' · ');
 
   return `<!doctype html>
@@ -61,7 +61,7 @@ export function renderPage({ name, abn, phone }, content) {
 <body>
 <header>${escapeHtml(name)}</header>
 <main>${renderContent(content)}</main>
-<footer>${escapeHtml(footerParts.join(' · '))}</footer>
+<footer>${escapeHtml(formatContactLine(business))}</footer>
 </body>
 </html>`;
 }

@@ -2,7 +2,7 @@ import { getBusiness } from '../business/businessQueries.js';
 import { reportError } from '../http/errorHandler.js';
 import { renderPage } from './pageLayout.js';
 
-const HTML_TYPE = 'text/html; charset=utf-8';
+export const HTML_TYPE = 'text/html; charset=utf-8';
 
 const NOT_FOUND_CONTENT = {
   heading: 'This link doesn’t work',

@@ -17,7 +17,7 @@ export async function countPriceItems(db) {
     .selectFrom('priceItems')
     .select(({ fn }) => fn.countAll().as('itemCount'))
     .executeTakeFirstOrThrow();
-  return Number(itemCount);
+  return itemCount;
 }
 
 async function savePriceItem(query, { code }) {

@@ -1,6 +1,10 @@
-import { formatLongDate, listTotalRows } from '@kelpie/rules/documentText';
+import {
+  formatLongDate,
+  listTotalRows,
+  formatTotalRows,
+} from '@kelpie/rules/documentText';
 import { getBuyerEmail } from '@kelpie/rules/invoice';
-import { queueBillingMail, toMailDetails } from '../billing/billingMail.js';
+import { queueBillingMail } from '../billing/billingMail.js';
 import { renderDocumentPdf } from '../billing/pdf/renderDocumentPdf.js';
 import { getQuoteToken } from './quoteQueries.js';
 
@@ -48,7 +52,7 @@ export async function queueQuoteMail(context, ticket, quote) {
       heading: `Quote ${quote.number}`,
       paragraphs: [`Our quote for job ${quote.reference} is attached.`],
       details: [
-        ...toMailDetails(listTotalRows(quote)),
+        ...formatTotalRows(listTotalRows(quote)),
         ['Valid until', formatLongDate(quote.expiryDate)],
       ],
       button: {

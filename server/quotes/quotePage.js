@@ -1,8 +1,11 @@
-import { formatLongDate, listTotalRows } from '@kelpie/rules/documentText';
+import {
+  formatLongDate,
+  listTotalRows,
+  formatTotalRows,
+} from '@kelpie/rules/documentText';
 import { formatCents } from '@kelpie/rules/money';
 import { MAX_COMMENT_LENGTH, getQuoteState } from '@kelpie/rules/quote';
-import escapeHtml from 'escape-html';
-import { toMailDetails } from '../billing/billingMail.js';
+import { renderLink } from '../pages/pageLayout.js';
 
 const ANSWER_FORM_HTML = `<form method="post">
 <label>Message (optional)<textarea name="comment" rows="2" maxlength="${MAX_COMMENT_LENGTH}"></textarea></label>
@@ -58,7 +61,7 @@ function toLineDetail({ description, qty, unitCents, amountCents }) {
 export function buildQuotePage(quote, token, today) {
   const state = getQuoteState(quote, today);
   const { heading, text } = describeState(quote, state);
-  const pdfLinkHtml = `<a class="button secondary" href="${escapeHtml(token)}/pdf">Download PDF</a>`;
+  const pdfLinkHtml = renderLink('Download PDF', `${token}/pdf`);
 
   return {
     isSuccess: quote.status === 'accepted',
@@ -66,7 +69,7 @@ export function buildQuotePage(quote, token, today) {
     paragraphs: [`${quote.number}, for job ${quote.reference}`, text],
     details: [
       ...quote.lines.map(toLineDetail),
-      ...toMailDetails(listTotalRows(quote)),
+      ...formatTotalRows(listTotalRows(quote)),
     ],
     html: state === 'sent' ? ANSWER_FORM_HTML + pdfLinkHtml : pdfLinkHtml,
   };

@@ -3,7 +3,7 @@ import { scheduleQuerySchema } from '@kelpie/rules/schedule';
 import { getBusiness } from '../business/businessQueries.js';
 import { buildList } from '../database/pagination.js';
 import { errors } from '../errors.js';
-import { getViewedUser } from '../time/viewedUser.js';
+import { getManagedUser } from '../users/userAccess.js';
 import { listAppointments } from './scheduleQueries.js';
 
 const MAX_APPOINTMENT_COUNT = 2000;
@@ -31,7 +31,7 @@ export const scheduleFeature = {
       schema: { querystring: scheduleQuerySchema },
       async handler(context) {
         const { db, query } = context;
-        const assignee = await getViewedUser(context, query.userId);
+        const assignee = await getManagedUser(context, query.userId);
 
         const appointments = await listAppointments(db, {
           assigneeId: assignee.id,

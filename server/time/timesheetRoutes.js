@@ -6,10 +6,10 @@ import {
 } from '@kelpie/rules/timeSchemas';
 import { buildList } from '../database/pagination.js';
 import { createCsvDownload } from '../exports/csv.js';
+import { getManagedUser } from '../users/userAccess.js';
 import { approveTimesheets, reopenTimesheet } from './approvals.js';
 import { buildPayrollExport } from './payrollExport.js';
 import { getTimesheet, getWeek, listTeamTotals } from './timesheets.js';
-import { getViewedUser } from './viewedUser.js';
 
 export const timesheetRoutes = [
   {
@@ -19,7 +19,7 @@ export const timesheetRoutes = [
     access: 'user',
     schema: { querystring: timesheetQuerySchema },
     async handler(context) {
-      const owner = await getViewedUser(context, context.query.userId);
+      const owner = await getManagedUser(context, context.query.userId);
       const week = await getWeek(context, context.query.weekOf);
       return getTimesheet(context, week, owner.id);
     },
@@ -67,7 +67,7 @@ export const timesheetRoutes = [
     access: 'admin',
     schema: { body: reopeningSchema },
     async handler(context) {
-      const owner = await getViewedUser(context, context.body.userId);
+      const owner = await getManagedUser(context, context.body.userId);
       const week = await getWeek(context, context.body.weekOf);
       await reopenTimesheet(context, week, owner);
     },

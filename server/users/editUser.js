@@ -10,7 +10,7 @@ import { errors } from '../errors.js';
 import { sanitizeRichText } from '../mail/sanitizeRichText.js';
 import { getManagedUser } from './userAccess.js';
 import { assertEmailAvailable } from './userEmail.js';
-import { listActiveUserIds, updateUser } from './userQueries.js';
+import { listActiveAdminIds, updateUser } from './userQueries.js';
 
 const SELF_EDITABLE_FIELDS = ['signatureHtml'];
 
@@ -53,7 +53,7 @@ function isActiveAdmin(user) {
 }
 
 async function assertAnotherAdminRemains(db, user) {
-  const adminIds = await listActiveUserIds(db, { role: 'admin' });
+  const adminIds = await listActiveAdminIds(db);
   if (adminIds.every(adminId => adminId === user.id)) {
     throw new RuleError(
       'last_admin',

@@ -27,12 +27,12 @@ export function listColleagues(db) {
     .execute();
 }
 
-export async function listActiveUserIds(db, { role } = {}) {
+export async function listActiveAdminIds(db) {
   const users = await db
     .selectFrom('users')
     .select('id')
     .where('active', '=', true)
-    .$if(role !== undefined, query => query.where('role', '=', role))
+    .where('role', '=', 'admin')
     .execute();
   return users.map(user => user.id);
 }

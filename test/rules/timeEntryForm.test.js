@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { countMinutes } from '@kelpie/rules/period';
-import {
-  createTimeEntryFormSchema,
-  toLocalPeriod,
-} from '@kelpie/rules/timeEntryForm';
+import { countMinutes, toLocalPeriod } from '@kelpie/rules/period';
+import { createTimeEntryFormSchema } from '@kelpie/rules/timeEntryForm';
 import { fc } from '../support/property.js';
 import {
   entryArbitrary,

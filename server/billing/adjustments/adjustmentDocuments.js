@@ -1,8 +1,12 @@
-import { formatLongDate, listAdjustmentRows } from '@kelpie/rules/documentText';
+import {
+  formatLongDate,
+  listAdjustmentRows,
+  formatTotalRows,
+} from '@kelpie/rules/documentText';
 import { getBuyerEmail } from '@kelpie/rules/invoice';
 import { priceLine } from '@kelpie/rules/lineItems';
 import { formatCents } from '@kelpie/rules/money';
-import { queueBillingMail, toMailDetails } from '../billingMail.js';
+import { queueBillingMail } from '../billingMail.js';
 import { renderDocumentPdf } from '../pdf/renderDocumentPdf.js';
 
 function describeChange(invoice, note) {
@@ -45,7 +49,7 @@ export async function queueAdjustmentMail(context, ticket, invoice, note) {
     content: {
       heading: `Adjustment note ${note.number}`,
       paragraphs: [describeChange(invoice, note), `Reason: ${note.reason}`],
-      details: toMailDetails([
+      details: formatTotalRows([
         ...listAdjustmentRows(note),
         { label: 'Balance due', cents: invoice.balanceCents },
       ]),

@@ -2,18 +2,19 @@ import { RuleError } from '@kelpie/rules/RuleError';
 import {
   formatLongDate,
   listInvoiceTotalRows,
+  formatTotalRows,
 } from '@kelpie/rules/documentText';
 import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/invoice';
 import { formatCents } from '@kelpie/rules/money';
 import { addPayUrl } from '../../card/payLinks.js';
-import { queueBillingMail, toMailDetails } from '../billingMail.js';
+import { queueBillingMail } from '../billingMail.js';
 import { renderInvoicePdf } from './invoicePdf.js';
 import { buildPaymentInstructions } from './paymentInstructions.js';
 
 export function buildInvoiceMailContent(invoice) {
   const heading = `Tax invoice ${invoice.number}`;
   const introduction = `Your tax invoice for job ${invoice.reference} is attached.`;
-  const details = toMailDetails(listInvoiceTotalRows(invoice));
+  const details = formatTotalRows(listInvoiceTotalRows(invoice));
 
   if (invoice.status === 'paid') {
     const paragraphs = [introduction, 'It is paid in full. Thank you.'];

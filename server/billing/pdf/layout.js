@@ -1,16 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { COLORS } from '../../colors.js';
 
 const A4_WIDTH = 595.28;
 const CELL_GAP = 3;
 
 export const MARGIN = 48;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * MARGIN;
-export const COLORS = {
-  brand: '#0B5563',
-  text: '#12222A',
-  muted: '#4E6069',
-  line: '#D5DDE1',
-};
 
 // Inter without its GSUB, GPOS and GDEF tables (fonttools' `--drop-tables`),
 // which pdfkit would parse again for every document.

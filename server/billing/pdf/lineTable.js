@@ -1,13 +1,8 @@
 import { formatLongDate } from '@kelpie/rules/documentText';
 import { formatQuantity } from '@kelpie/rules/lineItems';
 import { formatCents } from '@kelpie/rules/money';
-import {
-  COLORS,
-  CONTENT_WIDTH,
-  drawRow,
-  drawRule,
-  fitsOnPage,
-} from './layout.js';
+import { COLORS } from '../../colors.js';
+import { CONTENT_WIDTH, drawRow, drawRule, fitsOnPage } from './layout.js';
 
 const COLUMNS = [
   {

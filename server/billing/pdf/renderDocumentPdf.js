@@ -3,14 +3,8 @@ import { formatAbn } from '@kelpie/rules/businessText';
 import { formatCents } from '@kelpie/rules/money';
 import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import PDFDocument from 'pdfkit';
-import {
-  COLORS,
-  CONTENT_WIDTH,
-  FONTS,
-  MARGIN,
-  drawBlock,
-  drawRow,
-} from './layout.js';
+import { COLORS } from '../../colors.js';
+import { CONTENT_WIDTH, FONTS, MARGIN, drawBlock, drawRow } from './layout.js';
 import { drawLineTable } from './lineTable.js';
 
 const FOOTER_HEIGHT = 20;

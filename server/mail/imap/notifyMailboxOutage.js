@@ -1,6 +1,5 @@
 import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
-import { createNotifications } from '../../notifications/createNotifications.js';
-import { listActiveUserIds } from '../../users/userQueries.js';
+import { notifyAdmins } from '../../notifications/createNotifications.js';
 import { claimOutageNotice } from './mailboxQueries.js';
 
 const OUTAGE_NOTICE_MINUTES = 15;
@@ -15,12 +14,14 @@ export async function notifyMailboxOutage(services) {
   await services.db.transaction().execute(async db => {
     const mailbox = await claimOutageNotice(db, cutoff);
     if (mailbox) {
-      const adminIds = await listActiveUserIds(db, { role: 'admin' });
-      await createNotifications({ ...services, db, now }, adminIds, {
-        type: 'mailbox',
-        title: `Customer email hasn’t been read for ${OUTAGE_NOTICE_MINUTES} minutes`,
-        body: mailbox.lastError,
-      });
+      await notifyAdmins(
+        { ...services, db, now },
+        {
+          type: 'mailbox',
+          title: `Customer email hasn’t been read for ${OUTAGE_NOTICE_MINUTES} minutes`,
+          body: mailbox.lastError,
+        },
+      );
     }
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { listActiveUserIds } from '../../../server/users/userQueries.js';
+import { listActiveAdminIds } from '../../../server/users/userQueries.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
@@ -37,9 +37,6 @@ for (const [outcome, edit] of Object.entries(ADMIN_REMOVALS)) {
       secondAdmin.request('PATCH', `/users/${firstAdmin.id}`, edit),
     ]);
 
-    assert.equal(
-      (await listActiveUserIds(server.db, { role: 'admin' })).length,
-      1,
-    );
+    assert.equal((await listActiveAdminIds(server.db)).length, 1);
   });
 }
