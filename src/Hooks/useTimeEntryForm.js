@@ -1,9 +1,8 @@
 import { addDuration, MINUTE_MS } from '@kelpie/rules/duration';
-import { getDurationMs } from '@kelpie/rules/period';
+import { getDurationMs, toLocalPeriod } from '@kelpie/rules/period';
 import { MAX_ENTRY_MS } from '@kelpie/rules/timeEntry';
 import {
   createTimeEntryFormSchema,
-  toLocalPeriod,
   toPeriod,
 } from '@kelpie/rules/timeEntryForm';
 import { useNavigation } from '@react-navigation/native';
