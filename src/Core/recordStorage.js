@@ -15,6 +15,18 @@ export function createRecordStorage(storage) {
     return keys.filter(key => key.startsWith(prefix));
   }
 
+  async function readMatchingRecords(keys, prefix) {
+    const values = await storage.getMany(
+      keys.filter(key => key.startsWith(prefix)),
+    );
+    return Object.fromEntries(
+      Object.entries(values).map(([key, json]) => [
+        key.slice(prefix.length),
+        JSON.parse(json),
+      ]),
+    );
+  }
+
   async function runWrite(write) {
     try {
       await write();
@@ -28,13 +40,17 @@ export function createRecordStorage(storage) {
 
     /** The records whose keys start with `prefix`, by the rest of their key. */
     async readRecords(prefix) {
-      const values = await storage.getMany(await listKeys(prefix));
-      return Object.fromEntries(
-        Object.entries(values).map(([key, json]) => [
-          key.slice(prefix.length),
-          JSON.parse(json),
-        ]),
-      );
+      return readMatchingRecords(await storage.getAllKeys(), prefix);
+    },
+
+    /** `readRecords` for each `[name, prefix]`, by name. It lists the keys only once. */
+    async readRecordGroups(groups) {
+      const keys = await storage.getAllKeys();
+      const recordsByName = {};
+      for (const [name, prefix] of groups) {
+        recordsByName[name] = await readMatchingRecords(keys, prefix);
+      }
+      return recordsByName;
     },
 
     /** Writes `[key, record]` entries in one transaction. */

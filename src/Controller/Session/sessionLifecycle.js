@@ -76,13 +76,9 @@ export const openSession =
     const prefixes = getUserPrefixes(user.id);
 
     await clearCache(storage, prefixes.cache);
-    const recordEntries = await Promise.all(
-      recordSlices.map(async ({ name }) => [
-        name,
-        await storage.readRecords(prefixes[name]),
-      ]),
+    const records = await storage.readRecordGroups(
+      recordSlices.map(({ name }) => [name, prefixes[name]]),
     );
-    const records = Object.fromEntries(recordEntries);
     const sequences = Object.values(records.outbox).map(item => item.sequence);
 
     runtime.session = {
