@@ -31,8 +31,13 @@ export function buildAppointments(sources) {
       !localIds.has(appointment.id) && !isInWorkingSet(user, appointment),
   );
 
-  return [...localTickets.map(toAppointment), ...otherAppointments]
-    .filter(visit => visit.scheduledStart && visit.assigneeId === assigneeId)
+  const isListed = visit =>
+    visit.scheduledStart && visit.assigneeId === assigneeId;
+
+  return [
+    ...localTickets.filter(isListed).map(toAppointment),
+    ...otherAppointments.filter(isListed),
+  ]
     .map(visit => ({ ...visit, hasUnsentChanges: queuedIds.has(visit.id) }))
     .sort(
       (left, right) =>

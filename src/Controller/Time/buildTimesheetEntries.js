@@ -9,10 +9,11 @@ import { getTicketFields } from './timeEntries';
 export function buildTimesheetEntries(sources) {
   const { timesheet, sentEntries, items, tickets, currentUserId, userId } =
     sources;
+  const ticketsById = new Map(tickets.map(ticket => [ticket.id, ticket]));
   const entries = new Map();
 
   function findTicketFields({ ticketId }) {
-    const ticket = tickets.find(({ id }) => id === ticketId);
+    const ticket = ticketsById.get(ticketId);
     return ticketId && !ticket
       ? { isTicketHidden: true }
       : getTicketFields(ticket);

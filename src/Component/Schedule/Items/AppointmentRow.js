@@ -2,8 +2,9 @@ import { toLocalDate } from '@kelpie/rules/businessTime';
 import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
+import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';
 import IconButton from '../../../Control/IconButton';
@@ -104,4 +105,9 @@ const styles = StyleSheet.create({
   actions: { position: 'absolute', right: 0, bottom: 0, flexDirection: 'row' },
 });
 
-export default AppointmentRow;
+// A change to any ticket rebuilds every appointment.
+const arePropsEqual = (previous, next) =>
+  previous.date === next.date &&
+  shallowEqual(previous.appointment, next.appointment);
+
+export default memo(AppointmentRow, arePropsEqual);
