@@ -9,7 +9,10 @@ export const idSchema = z.uuid().toLowerCase();
 
 /** Accepts any UTC offset and outputs the instant in UTC, so instants compare as strings. */
 export const instantSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    error: 'Invalid time. Use the form 2027-01-12T09:00:00+11:00',
+  })
   .regex(SUPPORTED_YEAR, UNSUPPORTED_YEAR_MESSAGE)
   .transform(value => new Date(value).toISOString());
 

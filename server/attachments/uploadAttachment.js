@@ -7,12 +7,14 @@ import { keepFiles, runWithPendingFiles } from '../files/pendingFiles.js';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
 import { findIdenticalUpload, insertAttachment } from './attachmentQueries.js';
 
+// curl sends the second type unless it is given another.
+const GENERIC_TYPES = [BINARY_TYPE, 'application/x-www-form-urlencoded'];
+
 function readMetadata({ request, query: { fileName } }) {
   const declaredType = request.mediaType ?? BINARY_TYPE;
-  const mimeType =
-    declaredType === BINARY_TYPE
-      ? libmime.detectMimeType(fileName)
-      : declaredType;
+  const mimeType = GENERIC_TYPES.includes(declaredType)
+    ? libmime.detectMimeType(fileName)
+    : declaredType;
   return cleanFileMetadata({ fileName, mimeType }, 'attachment');
 }
 

@@ -62,6 +62,17 @@ function closeConnectionWhenDraining(request, reply, _payload, done) {
   done();
 }
 
+// Many clients send a JSON content type with every request, even one that has no body.
+function acceptEmptyJsonBody(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 export async function createHttpServer(services, routes) {
   const { settings, logger } = services;
   const app = Fastify({
@@ -78,6 +89,7 @@ export async function createHttpServer(services, routes) {
 
   app.decorate('authenticateRequest', createAuthenticator(services));
   app.decorateRequest('session', null);
+  acceptEmptyJsonBody(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {

@@ -79,6 +79,7 @@ for (const [mimeType, fileName, expectedType] of [
   ['Text/CSV; charset=utf-8', 'parts', 'text/csv'],
   ['application/json', 'not-json.json', 'application/json'],
   ['application/octet-stream', 'plan.PDF', 'application/pdf'],
+  ['application/x-www-form-urlencoded', 'plan.pdf', 'application/pdf'],
   ['application/octet-stream', 'unknown', 'application/octet-stream'],
   ['application/octet-stream', 'a.constructor', 'application/octet-stream'],
 ]) {

@@ -98,6 +98,23 @@ describe('limits', () => {
   });
 });
 
+describe('an empty body with a JSON content type', () => {
+  async function postEmptyBody(path) {
+    const user = await server.createUser();
+    return user.request('POST', path, undefined, {
+      'content-type': 'application/json',
+    });
+  }
+
+  test('is accepted by a route that takes no body', async () => {
+    assert.equal((await postEmptyBody('/auth/logout')).status, 200);
+  });
+
+  test('is invalid input to a route that takes one', async () => {
+    assert.equal((await postEmptyBody('/tickets')).body.code, 'invalid_input');
+  });
+});
+
 describe('the OpenAPI document', async () => {
   const document = await server.anonymous.get('/openapi.json');
   const findOperation = ({ method, url }) =>

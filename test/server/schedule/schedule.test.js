@@ -84,6 +84,18 @@ describe('GET /schedule', () => {
     assert.deepEqual(await listTicketIds(query), [afternoon.id]);
   });
 
+  it('accepts an offset whose plus sign is not escaped', async () => {
+    await bookVisit('07T08:00', '07T09:00');
+    const afternoon = await bookVisit('07T14:00', '07T15:00');
+    const { items } = await technician.get(
+      `/schedule?from=${DATE}T12:00:00+11:00&to=${DATE}`,
+    );
+    assert.deepEqual(
+      items.map(visit => visit.ticketId),
+      [afternoon.id],
+    );
+  });
+
   it('keeps the visit of a closed ticket', async () => {
     const ticket = await bookVisit('07T08:00', '07T09:00');
     await moveTicket(technician, ticket, 'resolved', 'closed');
