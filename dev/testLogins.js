@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '@kelpie/rules/userLabels';
+import { ROLE_LABELS } from '@kelpie/rules/users/userLabels';
 
 export const TEST_PASSWORD = 'kelpie-test-login';
 

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
-import { TEMPORARY_PASSWORD_HOURS } from '@kelpie/rules/authSchemas';
-import { userDetailsSchema } from '@kelpie/rules/userSchemas';
+import { TEMPORARY_PASSWORD_HOURS } from '@kelpie/rules/users/authSchemas';
+import { userDetailsSchema } from '@kelpie/rules/users/userSchemas';
 import { connectDatabase } from './database/connectDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { errors } from './errors.js';

@@ -1,5 +1,5 @@
 import formBody from '@fastify/formbody';
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { renderPage } from '../../server/pages/pageLayout.js';
 import { TEST_CARDS } from './ledger.js';
 

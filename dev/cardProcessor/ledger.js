@@ -1,4 +1,4 @@
-import { sumCents } from '@kelpie/rules/money';
+import { sumCents } from '@kelpie/rules/billing/money';
 import { generateToken } from '../../server/auth/tokens.js';
 
 const MIN_AMOUNT_CENTS = 50;

@@ -4,7 +4,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { TEST_CARDS } from '../cardProcessor/ledger.js';
 
 /** Runs `request`, then waits for its mail, so that the customer can reply to it. */

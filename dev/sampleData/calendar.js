@@ -1,5 +1,9 @@
-import { addDays, toInstant, toLocalDate } from '@kelpie/rules/businessTime';
-import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import {
+  addDays,
+  toInstant,
+  toLocalDate,
+} from '@kelpie/rules/dates/businessTime';
+import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { SAMPLE_BUSINESS } from './business.js';
 
 const { timeZone } = SAMPLE_BUSINESS;

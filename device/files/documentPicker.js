@@ -1,4 +1,4 @@
-import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/attachments';
+import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/tickets/attachments';
 import {
   errorCodes,
   keepLocalCopy,

@@ -1,4 +1,4 @@
-import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications';
+import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications/notifications';
 
 const CONNECT_TIMEOUT_MS = 20_000;
 const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 15_000;

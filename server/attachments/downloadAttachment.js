@@ -1,4 +1,4 @@
-import { isImage } from '@kelpie/rules/attachments';
+import { isImage } from '@kelpie/rules/tickets/attachments';
 import { create as createDisposition } from 'content-disposition';
 import { errors } from '../errors.js';
 import { BINARY_TYPE } from '../files/fileMetadata.js';

@@ -1,7 +1,7 @@
 import {
   attachmentParamsSchema,
   uploadQuerySchema,
-} from '@kelpie/rules/attachments';
+} from '@kelpie/rules/tickets/attachments';
 import { downloadAttachment, downloadThumbnail } from './downloadAttachment.js';
 import { uploadAttachment } from './uploadAttachment.js';
 

@@ -1,4 +1,4 @@
-import { isImage } from '@kelpie/rules/attachments';
+import { isImage } from '@kelpie/rules/tickets/attachments';
 import { Mutex } from 'async-mutex';
 import sharp from 'sharp';
 import { errors } from '../errors.js';

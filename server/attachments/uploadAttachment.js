@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { assertAttachmentSize } from '@kelpie/rules/attachments';
+import { assertAttachmentSize } from '@kelpie/rules/tickets/attachments';
 import libmime from 'libmime';
 import { errors } from '../errors.js';
 import { BINARY_TYPE, cleanFileMetadata } from '../files/fileMetadata.js';

@@ -1,4 +1,4 @@
-import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/auditCategories';
+import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/users/auditCategories';
 import { z } from 'zod';
 import {
   buildPage,

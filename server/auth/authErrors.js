@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { MINUTE_MS } from '@kelpie/rules/duration';
 
 function formatMinutes(durationMs) {
   const minutes = Math.ceil(durationMs / MINUTE_MS);

@@ -3,7 +3,7 @@ import {
   passwordChangeSchema,
   refreshSchema,
   verificationSchema,
-} from '@kelpie/rules/authSchemas';
+} from '@kelpie/rules/users/authSchemas';
 import { changePassword } from './credentials.js';
 import { endSession } from './sessionQueries.js';
 import { refreshSession } from './sessions.js';

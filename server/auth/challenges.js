@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH } from '@kelpie/rules/authSchemas';
-import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
+import { CODE_LENGTH } from '@kelpie/rules/users/authSchemas';
 import { addJob } from '../jobs/addJob.js';
 import { sendStaffMail } from '../mail/sendStaffMail.js';
 import { authErrors } from './authErrors.js';

@@ -1,5 +1,5 @@
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
-import { getDeviceLabel } from '@kelpie/rules/userLabels';
+import { getDeviceLabel } from '@kelpie/rules/users/userLabels';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { buildList } from '../database/pagination.js';
 import { errors } from '../errors.js';

@@ -1,4 +1,4 @@
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { authRoutes } from './authRoutes.js';
 import { deleteExpiredChallenges } from './challengeQueries.js';
 import { sendSignInCode } from './challenges.js';

@@ -1,4 +1,4 @@
-import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { notifyAdmins } from '../notifications/createNotifications.js';
 import { authErrors } from './authErrors.js';

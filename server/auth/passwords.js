@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
+import { HOUR_MS, addDuration } from '@kelpie/rules/dates/duration';
 import {
   TEMPORARY_PASSWORD_HOURS,
   foldPassword,
-} from '@kelpie/rules/authSchemas';
-import { HOUR_MS, addDuration } from '@kelpie/rules/duration';
+} from '@kelpie/rules/users/authSchemas';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { generateToken } from './tokens.js';

@@ -1,4 +1,4 @@
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, addDuration } from '@kelpie/rules/dates/duration';
 
 const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 

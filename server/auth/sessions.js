@@ -1,4 +1,4 @@
-import { HOUR_MS, addDuration } from '@kelpie/rules/duration';
+import { HOUR_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { errors } from '../errors.js';
 import {

@@ -1,4 +1,4 @@
-import { getDeviceLabel } from '@kelpie/rules/userLabels';
+import { getDeviceLabel } from '@kelpie/rules/users/userLabels';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { getUserDocument } from '../users/userDocument.js';
 import { findAccount } from '../users/userQueries.js';

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { getBusiness } from '../business/businessQueries.js';
 
 /** The date of `now` in the business's time zone. */

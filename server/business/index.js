@@ -1,4 +1,4 @@
-import { businessEditSchema } from '@kelpie/rules/businessSchemas';
+import { businessEditSchema } from '@kelpie/rules/business/businessSchemas';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { getBusiness, updateBusiness } from './businessQueries.js';
 

@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { settleTicket } from '../billing/account/settleTicket.js';
 import { getBusinessDate } from '../billing/businessDate.js';
 import { updatePayment } from '../billing/payments/paymentQueries.js';

@@ -1,7 +1,7 @@
 import {
   listPendingPayments,
   matchesInvoiceBalance,
-} from '@kelpie/rules/cardPayment';
+} from '@kelpie/rules/billing/cardPayment';
 import { updatePayment } from '../billing/payments/paymentQueries.js';
 import { addJob } from '../jobs/addJob.js';
 

@@ -1,5 +1,5 @@
 import { Agent } from 'node:https';
-import { SECOND_MS } from '@kelpie/rules/duration';
+import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import axios from 'axios';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';

@@ -1,8 +1,8 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import {
   NO_PROCESSOR_MESSAGE,
   getCardPaymentError,
-} from '@kelpie/rules/cardPayment';
+} from '@kelpie/rules/billing/cardPayment';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { generateToken } from '../auth/tokens.js';
 import {
   getRecord,

@@ -2,8 +2,8 @@ import {
   formatLongDate,
   listInvoiceTotalRows,
   formatTotalRows,
-} from '@kelpie/rules/documentText';
-import { formatCents } from '@kelpie/rules/money';
+} from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { buildPaymentInstructions } from '../billing/invoices/paymentInstructions.js';
 import { renderLink } from '../pages/pageLayout.js';
 

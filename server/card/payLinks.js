@@ -1,4 +1,4 @@
-import { getCardPaymentError } from '@kelpie/rules/cardPayment';
+import { getCardPaymentError } from '@kelpie/rules/billing/cardPayment';
 import { z } from 'zod';
 import { findLinkedInvoice } from './cardQueries.js';
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 
 export const CURRENCY = 'AUD';
 

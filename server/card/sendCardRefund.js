@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { settleTicket } from '../billing/account/settleTicket.js';
 import { findPayment } from '../billing/payments/paymentQueries.js';

@@ -1,6 +1,6 @@
-import { getMissingDetails } from '@kelpie/rules/customerDetails';
+import { getMissingDetails } from '@kelpie/rules/customers/customerDetails';
+import { getPhoneDigits } from '@kelpie/rules/customers/phone';
 import { canSeeAllCustomers } from '@kelpie/rules/permissions';
-import { getPhoneDigits } from '@kelpie/rules/phone';
 import { sql } from 'kysely';
 import { acquireTransactionLock } from '../database/expressions.js';
 import {

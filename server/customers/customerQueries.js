@@ -1,6 +1,6 @@
+import { getPhoneDigits } from '@kelpie/rules/customers/phone';
 import { createTextSchema, idSchema } from '@kelpie/rules/fields';
 import { canSeeAllCustomers } from '@kelpie/rules/permissions';
-import { getPhoneDigits } from '@kelpie/rules/phone';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { containsAnyOf } from '../database/expressions.js';

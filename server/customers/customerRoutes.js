@@ -1,10 +1,13 @@
 import {
   customerEditSchema,
   customerMergeSchema,
-} from '@kelpie/rules/customerSchemas';
+} from '@kelpie/rules/customers/customerSchemas';
 import { createTextSchema, idParamsSchema } from '@kelpie/rules/fields';
 import { canSeeTicket } from '@kelpie/rules/permissions';
-import { MAX_SEARCH_LENGTH, parseSearchQuery } from '@kelpie/rules/search';
+import {
+  MAX_SEARCH_LENGTH,
+  parseSearchQuery,
+} from '@kelpie/rules/tickets/search';
 import { z } from 'zod';
 import {
   getVisibleCustomer,

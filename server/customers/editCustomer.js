@@ -1,7 +1,7 @@
 import {
   CONTACT_REQUIRED_MESSAGE,
   hasContactDetails,
-} from '@kelpie/rules/customerSchemas';
+} from '@kelpie/rules/customers/customerSchemas';
 import { canSeeAllCustomers, canSeeTicket } from '@kelpie/rules/permissions';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { errors } from '../errors.js';

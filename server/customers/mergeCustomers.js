@@ -1,5 +1,5 @@
+import { getMissingDetails } from '@kelpie/rules/customers/customerDetails';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { getMissingDetails } from '@kelpie/rules/customerDetails';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { acquireTransactionLock, isAnyOf } from '../database/expressions.js';

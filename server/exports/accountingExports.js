@@ -1,4 +1,4 @@
-import { getExportFileName } from '@kelpie/rules/accountingExports';
+import { getExportFileName } from '@kelpie/rules/reports/accountingExports';
 import { errors } from '../errors.js';
 import { buildCsv } from './csv.js';
 import { gstExport } from './gstExport.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { EXPORT_LABELS } from '@kelpie/rules/accountingExports';
-import { formatLongDate } from '@kelpie/rules/documentText';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
 import { isAdmin } from '@kelpie/rules/permissions';
+import { EXPORT_LABELS } from '@kelpie/rules/reports/accountingExports';
 import { addJob } from '../jobs/addJob.js';
 import { sendStaffMail } from '../mail/sendStaffMail.js';
 import { findUser } from '../users/userQueries.js';

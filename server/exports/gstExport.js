@@ -1,4 +1,4 @@
-import { formatDecimal } from '@kelpie/rules/money';
+import { formatDecimal } from '@kelpie/rules/billing/money';
 import { formatCsvDate } from './formatCsvDate.js';
 import { getGstSummary } from './gstSummary.js';
 

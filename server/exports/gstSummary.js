@@ -1,4 +1,4 @@
-import { GST_PERCENT, scaleCents, sumCents } from '@kelpie/rules/money';
+import { GST_PERCENT, scaleCents, sumCents } from '@kelpie/rules/billing/money';
 import { listTakingsTotals } from './paymentQueries.js';
 import { listSalesTotals } from './salesQueries.js';
 

@@ -2,7 +2,7 @@ import {
   EXPORT_LABELS,
   dateRangeSchema,
   exportOptionsSchema,
-} from '@kelpie/rules/accountingExports';
+} from '@kelpie/rules/reports/accountingExports';
 import { z } from 'zod';
 import { getBusiness } from '../business/businessQueries.js';
 import { assertExportSize, buildExportDownload } from './accountingExports.js';

@@ -1,5 +1,5 @@
-import { formatDecimal } from '@kelpie/rules/money';
-import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/payment';
+import { formatDecimal } from '@kelpie/rules/billing/money';
+import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/billing/payment';
 import { formatCsvDate } from './formatCsvDate.js';
 import { listTakings } from './paymentQueries.js';
 

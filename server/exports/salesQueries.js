@@ -1,4 +1,4 @@
-import { getDayPeriod } from '@kelpie/rules/period';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
 import { sql } from 'kysely';
 import { isInDateRange } from '../reports/reportExpressions.js';
 

@@ -1,6 +1,13 @@
-import { XERO_DOCUMENTS_PER_FILE } from '@kelpie/rules/accountingExports';
-import { formatQuantity, hasExactAmount } from '@kelpie/rules/lineItems';
-import { calculateGst, formatCents, formatDecimal } from '@kelpie/rules/money';
+import {
+  formatQuantity,
+  hasExactAmount,
+} from '@kelpie/rules/billing/lineItems';
+import {
+  calculateGst,
+  formatCents,
+  formatDecimal,
+} from '@kelpie/rules/billing/money';
+import { XERO_DOCUMENTS_PER_FILE } from '@kelpie/rules/reports/accountingExports';
 import { formatCsvDate } from './formatCsvDate.js';
 import { listSalesDocuments } from './salesQueries.js';
 

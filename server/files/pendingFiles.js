@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { isAnyOf } from '../database/expressions.js';
 
 const ABANDONED_FILE_AGE_MS = DAY_MS;

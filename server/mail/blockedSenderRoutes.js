@@ -1,6 +1,6 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import { idParamsSchema } from '@kelpie/rules/fields';
-import { addressSchema } from '@kelpie/rules/messageSchemas';
+import { addressSchema } from '@kelpie/rules/mail/messageSchemas';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { buildList } from '../database/pagination.js';
 import { findEnquiryMessage } from '../messages/messageQueries.js';
 import { getVisibleTicket } from '../tickets/ticketAccess.js';

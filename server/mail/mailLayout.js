@@ -1,4 +1,4 @@
-import { formatContactLine } from '@kelpie/rules/businessText';
+import { formatContactLine } from '@kelpie/rules/business/businessText';
 import escapeHtml from 'escape-html';
 import { COLORS } from '../colors.js';
 import { convertHtmlToText } from './parsing/convertHtmlToText.js';

@@ -3,7 +3,7 @@ import {
   draftSchema,
   replySchema,
   retrySchema,
-} from '@kelpie/rules/messageSchemas';
+} from '@kelpie/rules/mail/messageSchemas';
 import { errors } from '../errors.js';
 import { sanitizeRichText } from '../mail/sanitizeRichText.js';
 import { getVisibleTicket } from '../tickets/ticketAccess.js';

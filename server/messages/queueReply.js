@@ -1,9 +1,9 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import {
   TOO_BIG_TO_EMAIL_MESSAGE,
   isTooBigToEmail,
-} from '@kelpie/rules/mailLimits';
-import { getStatusAfterReply } from '@kelpie/rules/ticketStatus';
+} from '@kelpie/rules/mail/mailLimits';
+import { RuleError } from '@kelpie/rules/RuleError';
+import { getStatusAfterReply } from '@kelpie/rules/tickets/ticketStatus';
 import { listAttachments } from '../attachments/attachmentQueries.js';
 import { errors } from '../errors.js';
 import { updateTicket } from '../tickets/updateTicket.js';

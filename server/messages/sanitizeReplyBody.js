@@ -1,5 +1,5 @@
-import { EMPTY_REPLY_MESSAGE } from '@kelpie/rules/messageSchemas';
-import { hasVisibleText } from '@kelpie/rules/richText';
+import { EMPTY_REPLY_MESSAGE } from '@kelpie/rules/mail/messageSchemas';
+import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { errors } from '../errors.js';
 import { sanitizeRichText } from '../mail/sanitizeRichText.js';
 

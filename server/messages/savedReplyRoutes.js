@@ -1,6 +1,6 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import { idParamsSchema } from '@kelpie/rules/fields';
-import { savedReplySchema } from '@kelpie/rules/savedReplies';
+import { savedReplySchema } from '@kelpie/rules/mail/savedReplies';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { buildList } from '../database/pagination.js';
 import { errors } from '../errors.js';
 import { sanitizeReplyBody } from './sanitizeReplyBody.js';

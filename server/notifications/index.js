@@ -1,4 +1,4 @@
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { sendEmailNotice } from './emailNotice.js';
 import { deleteNotificationsBefore } from './notificationQueries.js';
 import { notificationRoutes } from './notificationRoutes.js';

@@ -1,4 +1,4 @@
-import { MAX_UNREAD_COUNT } from '@kelpie/rules/notifications';
+import { MAX_UNREAD_COUNT } from '@kelpie/rules/notifications/notifications';
 import { canSeeTicket } from '@kelpie/rules/permissions';
 import { sql } from 'kysely';
 import { isAnyOf } from '../database/expressions.js';

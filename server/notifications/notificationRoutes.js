@@ -2,7 +2,7 @@ import { idSchema, instantSchema } from '@kelpie/rules/fields';
 import {
   markReadSchema,
   togglesSchema,
-} from '@kelpie/rules/notificationSchemas';
+} from '@kelpie/rules/notifications/notificationSchemas';
 import { z } from 'zod';
 import {
   buildList,

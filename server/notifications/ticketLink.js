@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@kelpie/rules/fields';
-import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
+import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications/notifications';
 import { renderLink, renderPage } from '../pages/pageLayout.js';
 import { HTML_TYPE } from '../pages/pageRoute.js';
 

@@ -1,4 +1,4 @@
-import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications';
+import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications/notifications';
 
 export async function getToggles(db, userId) {
   const rows = await db

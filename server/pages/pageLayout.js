@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { formatContactLine } from '@kelpie/rules/businessText';
+import { formatContactLine } from '@kelpie/rules/business/businessText';
 import escapeHtml from 'escape-html';
 
 const STYLES = readFileSync(new URL('./page.css', import.meta.url), 'utf8');

@@ -1,5 +1,5 @@
+import { assertPartNotInvoiced, partSchema } from '@kelpie/rules/billing/parts';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
-import { assertPartNotInvoiced, partSchema } from '@kelpie/rules/parts';
 import { canSeeTicket } from '@kelpie/rules/permissions';
 import { errors } from '../errors.js';
 import { findCoveringInvoiceId } from '../quotes/quoteQueries.js';

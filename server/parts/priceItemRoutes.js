@@ -1,5 +1,8 @@
+import {
+  MAX_PRICE_ITEM_COUNT,
+  priceItemSchema,
+} from '@kelpie/rules/billing/priceList';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { MAX_PRICE_ITEM_COUNT, priceItemSchema } from '@kelpie/rules/priceList';
 import { z } from 'zod';
 import { buildList } from '../database/pagination.js';
 import { errors } from '../errors.js';

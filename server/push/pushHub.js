@@ -1,11 +1,11 @@
-import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications';
+import { HEARTBEAT_INTERVAL_MS } from '@kelpie/rules/notifications/notifications';
 import { listDeliveries } from '../notifications/notificationQueries.js';
-import { ConnectionRegistry } from './ConnectionRegistry.js';
-import { PushConnection } from './PushConnection.js';
 import { startChangePublisher } from './changePublisher.js';
+import { ConnectionRegistry } from './ConnectionRegistry.js';
 import { createBatcher } from './createBatcher.js';
 import { startDatabaseListener } from './databaseListener.js';
 import { GENERAL_NUDGE, sendTicketNudges } from './nudges.js';
+import { PushConnection } from './PushConnection.js';
 import {
   getRolesBySessionId,
   insertReceipts,

@@ -1,4 +1,4 @@
-import { getStatusAfterInboundMessage } from '@kelpie/rules/ticketStatus';
+import { getStatusAfterInboundMessage } from '@kelpie/rules/tickets/ticketStatus';
 import { notifyQuoteAnswer } from '../notifications/ticketNotifications.js';
 import { updateTicket } from '../tickets/updateTicket.js';
 import { updateQuote } from './quoteQueries.js';

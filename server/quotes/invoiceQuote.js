@@ -1,7 +1,7 @@
+import { isInvoiceableTime } from '@kelpie/rules/billing/invoice';
+import { isInvoiceablePart } from '@kelpie/rules/billing/parts';
+import { isInvoiceableQuote } from '@kelpie/rules/billing/quote';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { isInvoiceableTime } from '@kelpie/rules/invoice';
-import { isInvoiceablePart } from '@kelpie/rules/parts';
-import { isInvoiceableQuote } from '@kelpie/rules/quote';
 import { getRecord } from '../billing/account/accountAccess.js';
 import { linkInvoiceRecords } from '../billing/invoices/invoiceQueries.js';
 import { saveDraftInvoice } from '../billing/invoices/saveDraftInvoice.js';

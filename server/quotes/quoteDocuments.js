@@ -2,8 +2,8 @@ import {
   formatLongDate,
   listTotalRows,
   formatTotalRows,
-} from '@kelpie/rules/documentText';
-import { getBuyerEmail } from '@kelpie/rules/invoice';
+} from '@kelpie/rules/billing/documentText';
+import { getBuyerEmail } from '@kelpie/rules/billing/invoice';
 import { queueBillingMail } from '../billing/billingMail.js';
 import { renderDocumentPdf } from '../billing/pdf/renderDocumentPdf.js';
 import { getQuoteToken } from './quoteQueries.js';

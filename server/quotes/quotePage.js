@@ -2,9 +2,9 @@ import {
   formatLongDate,
   listTotalRows,
   formatTotalRows,
-} from '@kelpie/rules/documentText';
-import { formatCents } from '@kelpie/rules/money';
-import { MAX_COMMENT_LENGTH, getQuoteState } from '@kelpie/rules/quote';
+} from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { MAX_COMMENT_LENGTH, getQuoteState } from '@kelpie/rules/billing/quote';
 import { renderLink } from '../pages/pageLayout.js';
 
 const ANSWER_FORM_HTML = `<form method="post">

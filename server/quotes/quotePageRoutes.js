@@ -1,4 +1,4 @@
-import { getQuoteState, quoteAnswerSchema } from '@kelpie/rules/quote';
+import { getQuoteState, quoteAnswerSchema } from '@kelpie/rules/billing/quote';
 import { z } from 'zod';
 import { getBusinessDate } from '../billing/businessDate.js';
 import { sendPdf } from '../billing/pdf/sendPdf.js';

@@ -1,10 +1,10 @@
-import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import {
   assertQuoteChangeable,
   quoteAnswerSchema,
   quoteInvoiceSchema,
   quoteSchema,
-} from '@kelpie/rules/quote';
+} from '@kelpie/rules/billing/quote';
+import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import {
   getRecord,
   getVisibleAccount,

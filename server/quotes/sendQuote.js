@@ -1,12 +1,12 @@
-import { RuleError } from '@kelpie/rules/RuleError';
-import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
-import { assertBusinessSetUp } from '@kelpie/rules/invoice';
+import { assertBusinessSetUp } from '@kelpie/rules/billing/invoice';
 import {
   assertValidLines,
   calculateTotals,
   priceLine,
-} from '@kelpie/rules/lineItems';
-import { DEFAULT_VALIDITY_DAYS } from '@kelpie/rules/quote';
+} from '@kelpie/rules/billing/lineItems';
+import { DEFAULT_VALIDITY_DAYS } from '@kelpie/rules/billing/quote';
+import { addDays, toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { generateToken } from '../auth/tokens.js';
 import { canEmailAddress } from '../billing/billingMail.js';
 import { takeDocumentNumber } from '../billing/documentNumbers.js';

@@ -1,6 +1,13 @@
-import { addDays, getWeekStart, toLocalDate } from '@kelpie/rules/businessTime';
-import { INVOICE_AGES, getDueDateRange } from '@kelpie/rules/invoiceAge';
-import { sumCents } from '@kelpie/rules/money';
+import { sumCents } from '@kelpie/rules/billing/money';
+import {
+  addDays,
+  getWeekStart,
+  toLocalDate,
+} from '@kelpie/rules/dates/businessTime';
+import {
+  INVOICE_AGES,
+  getDueDateRange,
+} from '@kelpie/rules/reports/invoiceAge';
 import { getBusiness } from '../business/businessQueries.js';
 import { listCashHolders } from './cash/cashQueries.js';
 import { listDailyTakings } from './takingsQueries.js';

@@ -1,5 +1,5 @@
-import { getDayPeriod } from '@kelpie/rules/period';
-import { scheduleQuerySchema } from '@kelpie/rules/schedule';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
+import { scheduleQuerySchema } from '@kelpie/rules/tickets/schedule';
 import { getBusiness } from '../business/businessQueries.js';
 import { buildList } from '../database/pagination.js';
 import { errors } from '../errors.js';

@@ -1,6 +1,6 @@
+import { formatWeek } from '@kelpie/rules/dates/businessTime';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { formatWeek } from '@kelpie/rules/formatWeek';
-import { getTotals } from '@kelpie/rules/timesheet';
+import { getTotals } from '@kelpie/rules/time/timesheet';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { errors } from '../errors.js';
 import { listColleagues } from '../users/userQueries.js';

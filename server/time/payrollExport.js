@@ -1,6 +1,6 @@
-import { listWeekDates, toLocalTime } from '@kelpie/rules/businessTime';
-import { getDayPeriod } from '@kelpie/rules/period';
-import { clipEntries } from '@kelpie/rules/timesheet';
+import { listWeekDates, toLocalTime } from '@kelpie/rules/dates/businessTime';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
+import { clipEntries } from '@kelpie/rules/time/timesheet';
 import { listTeamMembers } from './timesheets.js';
 
 function describeApproval({ isLate, member }) {

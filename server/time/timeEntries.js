@@ -3,7 +3,7 @@ import {
   assertCorrectable,
   assertValidEntry,
   canManageTime,
-} from '@kelpie/rules/timeEntry';
+} from '@kelpie/rules/time/timeEntry';
 import { errors } from '../errors.js';
 import { findCoveringInvoiceId } from '../quotes/quoteQueries.js';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';

@@ -2,7 +2,7 @@ import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import {
   newTimeEntrySchema,
   timeEntryEditSchema,
-} from '@kelpie/rules/timeSchemas';
+} from '@kelpie/rules/time/timeSchemas';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
 import {
   correctTimeEntry,

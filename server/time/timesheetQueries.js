@@ -1,5 +1,5 @@
-import { addDuration } from '@kelpie/rules/duration';
-import { MAX_ENTRY_MS } from '@kelpie/rules/timeEntry';
+import { addDuration } from '@kelpie/rules/dates/duration';
+import { MAX_ENTRY_MS } from '@kelpie/rules/time/timeEntry';
 import { sql } from 'kysely';
 import { isAnyOf } from '../database/expressions.js';
 import { buildVisibilityFilter } from '../tickets/ticketAccess.js';

@@ -3,7 +3,7 @@ import {
   reopeningSchema,
   timesheetQuerySchema,
   weekQuerySchema,
-} from '@kelpie/rules/timeSchemas';
+} from '@kelpie/rules/time/timeSchemas';
 import { buildList } from '../database/pagination.js';
 import { createCsvDownload } from '../exports/csv.js';
 import { getManagedUser } from '../users/userAccess.js';

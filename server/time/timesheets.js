@@ -1,6 +1,6 @@
-import { getWeekStart, toLocalDate } from '@kelpie/rules/businessTime';
-import { getWeekPeriod } from '@kelpie/rules/period';
-import { getTotals, listDayTotals } from '@kelpie/rules/timesheet';
+import { getWeekStart, toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { getWeekPeriod } from '@kelpie/rules/dates/period';
+import { getTotals, listDayTotals } from '@kelpie/rules/time/timesheet';
 import { getBusiness } from '../business/businessQueries.js';
 import { listColleagues } from '../users/userQueries.js';
 import { listApprovals } from './approvalQueries.js';

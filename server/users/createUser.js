@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '@kelpie/rules/userLabels';
+import { ROLE_LABELS } from '@kelpie/rules/users/userLabels';
 import escapeHtml from 'escape-html';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { clearFailures } from '../auth/lockoutQueries.js';

@@ -1,7 +1,7 @@
-import { RuleError } from '@kelpie/rules/RuleError';
+import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { isAdmin } from '@kelpie/rules/permissions';
-import { hasVisibleText } from '@kelpie/rules/richText';
-import { ROLE_LABELS } from '@kelpie/rules/userLabels';
+import { RuleError } from '@kelpie/rules/RuleError';
+import { ROLE_LABELS } from '@kelpie/rules/users/userLabels';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { deleteUserChallenges } from '../auth/challengeQueries.js';
 import { revokeAccess } from '../auth/credentials.js';

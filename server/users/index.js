@@ -3,7 +3,7 @@ import {
   newUserSchema,
   reassignmentSchema,
   userEditSchema,
-} from '@kelpie/rules/userSchemas';
+} from '@kelpie/rules/users/userSchemas';
 import { resetPassword } from '../auth/credentials.js';
 import { liftLockout } from '../auth/lockout.js';
 import { buildList } from '../database/pagination.js';

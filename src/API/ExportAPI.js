@@ -1,4 +1,4 @@
-import { getExportFileName } from '@kelpie/rules/accountingExports';
+import { getExportFileName } from '@kelpie/rules/reports/accountingExports';
 import { defineRead, defineWrite } from './serverApi';
 
 export const getExportTotals = defineRead('/exports/totals');

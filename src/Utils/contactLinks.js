@@ -1,4 +1,4 @@
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 import { Linking, Platform } from 'react-native';
 import { showErrorToast } from './toast';
 

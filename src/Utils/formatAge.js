@@ -1,5 +1,8 @@
-import { countDaysBetween, toLocalDate } from '@kelpie/rules/businessTime';
-import { HOUR_MS, MINUTE_MS } from '@kelpie/rules/duration';
+import {
+  countDaysBetween,
+  toLocalDate,
+} from '@kelpie/rules/dates/businessTime';
+import { HOUR_MS, MINUTE_MS } from '@kelpie/rules/dates/duration';
 import moment from 'moment';
 
 /** How long before `nowMs` an instant was: "Now", "4 min", "1 h", "Yesterday", "Mon" or "7 Jan". */

@@ -1,4 +1,7 @@
-import { countDaysBetween, toLocalDate } from '@kelpie/rules/businessTime';
+import {
+  countDaysBetween,
+  toLocalDate,
+} from '@kelpie/rules/dates/businessTime';
 import moment from 'moment';
 import momentTimezone from 'moment-timezone';
 

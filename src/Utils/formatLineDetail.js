@@ -1,5 +1,5 @@
-import { formatQuantity } from '@kelpie/rules/lineItems';
-import { formatCents } from '@kelpie/rules/money';
+import { formatQuantity } from '@kelpie/rules/billing/lineItems';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { formatDay } from './formatDate';
 
 /** "1 × $68.00" or, for time, "Today · 2 h at $100.00". */

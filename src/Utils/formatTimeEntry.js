@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kelpie/rules/duration';
+import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import { formatDayAndTime, formatTime } from './formatDate';
 import { formatTicketNumber } from './formatTicketNumber';
 

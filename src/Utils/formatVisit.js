@@ -1,4 +1,4 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { formatDayAndTime, formatTime } from './formatDate';
 
 /** "Today, 8:30 am – 10:30 am" */

@@ -1,5 +1,5 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { countMinutes } from '@kelpie/rules/period';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { countMinutes } from '@kelpie/rules/dates/period';
 import { showSuccessToast } from './toast';
 
 export function showTimeSavedToast(period) {

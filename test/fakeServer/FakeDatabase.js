@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { canSeeTicket } from '@kelpie/rules/permissions';
-import { buildNewTicket } from '@kelpie/rules/ticketEdit';
+import { buildNewTicket } from '@kelpie/rules/tickets/ticketEdit';
 import { SAMPLE_BUSINESS } from '../../dev/sampleData/business.js';
 import { errors } from '../../server/errors.js';
 

@@ -3,8 +3,8 @@ import {
   credentialsSchema,
   refreshSchema,
   verificationSchema,
-} from '@kelpie/rules/authSchemas';
-import { newUserSchema, userEditSchema } from '@kelpie/rules/userSchemas';
+} from '@kelpie/rules/users/authSchemas';
+import { newUserSchema, userEditSchema } from '@kelpie/rules/users/userSchemas';
 import { authErrors } from '../../server/auth/authErrors.js';
 import { errors } from '../../server/errors.js';
 

@@ -1,16 +1,16 @@
-import { settleAccount } from '@kelpie/rules/account';
+import { settleAccount } from '@kelpie/rules/billing/account';
 import {
   draftInvoiceSchema,
   paymentSchema,
-} from '@kelpie/rules/billingSchemas';
-import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
+} from '@kelpie/rules/billing/billingSchemas';
 import {
   assertValidLines,
   buildTimeLine,
   calculateTotals,
   priceLine,
-} from '@kelpie/rules/lineItems';
-import { getStatusAfterSettlement } from '@kelpie/rules/ticketStatus';
+} from '@kelpie/rules/billing/lineItems';
+import { addDays, toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { getStatusAfterSettlement } from '@kelpie/rules/tickets/ticketStatus';
 import pick from 'lodash/pick.js';
 import { getNow } from './FakeDatabase.js';
 

@@ -1,8 +1,11 @@
-import { getWeekStart } from '@kelpie/rules/businessTime';
-import { getDayPeriod, getWeekPeriod } from '@kelpie/rules/period';
-import { isVisitInPeriod, scheduleQuerySchema } from '@kelpie/rules/schedule';
-import { timesheetQuerySchema } from '@kelpie/rules/timeSchemas';
-import { getTotals, listDayTotals } from '@kelpie/rules/timesheet';
+import { getWeekStart } from '@kelpie/rules/dates/businessTime';
+import { getDayPeriod, getWeekPeriod } from '@kelpie/rules/dates/period';
+import {
+  isVisitInPeriod,
+  scheduleQuerySchema,
+} from '@kelpie/rules/tickets/schedule';
+import { timesheetQuerySchema } from '@kelpie/rules/time/timeSchemas';
+import { getTotals, listDayTotals } from '@kelpie/rules/time/timesheet';
 import pick from 'lodash/pick.js';
 import { getNow } from './FakeDatabase.js';
 import { buildCard } from './ticketRoutes.js';

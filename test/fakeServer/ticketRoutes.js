@@ -3,17 +3,17 @@ import {
   diffTicketRevisions,
   groupSyncDocuments,
   syncRequestSchema,
-} from '@kelpie/rules/sync';
-import { computeSyncDigest } from '@kelpie/rules/syncDigest';
-import { getTicketChanges } from '@kelpie/rules/ticketEdit';
-import { createListFilter } from '@kelpie/rules/ticketList';
-import { compareTickets } from '@kelpie/rules/ticketPriority';
+} from '@kelpie/rules/sync/sync';
+import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
+import { getTicketChanges } from '@kelpie/rules/tickets/ticketEdit';
+import { createListFilter } from '@kelpie/rules/tickets/ticketList';
+import { compareTickets } from '@kelpie/rules/tickets/ticketPriority';
 import {
   newTicketSchema,
   ticketEditSchema,
   ticketIdsSchema,
   ticketListQuerySchema,
-} from '@kelpie/rules/ticketSchemas';
+} from '@kelpie/rules/tickets/ticketSchemas';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';

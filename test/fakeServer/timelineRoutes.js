@@ -1,10 +1,10 @@
-import { uploadQuerySchema } from '@kelpie/rules/attachments';
-import { draftSchema, replySchema } from '@kelpie/rules/messageSchemas';
-import { countMinutes } from '@kelpie/rules/period';
-import { noteSchema } from '@kelpie/rules/ticketSchemas';
-import { getStatusAfterReply } from '@kelpie/rules/ticketStatus';
-import { assertValidEntry } from '@kelpie/rules/timeEntry';
-import { newTimeEntrySchema } from '@kelpie/rules/timeSchemas';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { draftSchema, replySchema } from '@kelpie/rules/mail/messageSchemas';
+import { uploadQuerySchema } from '@kelpie/rules/tickets/attachments';
+import { noteSchema } from '@kelpie/rules/tickets/ticketSchemas';
+import { getStatusAfterReply } from '@kelpie/rules/tickets/ticketStatus';
+import { assertValidEntry } from '@kelpie/rules/time/timeEntry';
+import { newTimeEntrySchema } from '@kelpie/rules/time/timeSchemas';
 import { getNow } from './FakeDatabase.js';
 
 /** A route that adds `buildRecord(context, ticket)` to a ticket's `section`. */

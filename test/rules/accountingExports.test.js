@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listRangePresets } from '@kelpie/rules/accountingExports';
+import { listRangePresets } from '@kelpie/rules/reports/accountingExports';
 
 const PRESET_CASES = [
   ['2027-01-09', 'Last month', '2026-12-01', '2026-12-31'],

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import {
   MAX_ATTACHMENT_BYTES,
   formatFileSize,
-} from '@kelpie/rules/attachments';
+} from '@kelpie/rules/tickets/attachments';
 
 for (const [sizeBytes, expectedText] of [
   [1, '1 kB'],

@@ -5,7 +5,7 @@ import {
   getInitialBooking,
   moveBookingStart,
   toVisit,
-} from '@kelpie/rules/booking';
+} from '@kelpie/rules/tickets/booking';
 
 const TIME_ZONE = 'Australia/Sydney';
 const BOOKING = { date: '2027-01-11', startTime: '09:00', endTime: '11:00' };

@@ -4,7 +4,7 @@ import {
   businessEditSchema,
   businessFormSchema,
   toBusinessFormValues,
-} from '@kelpie/rules/businessSchemas';
+} from '@kelpie/rules/business/businessSchemas';
 import { fc } from '../support/property.js';
 
 const BUSINESS = {

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import {
   cashFormSchema,
   lineFormSchema,
-} from '@kelpie/rules/billingFormSchemas';
+} from '@kelpie/rules/billing/billingFormSchemas';
 import {
   buildTimeLine,
   calculateTotals,
   priceLine,
-} from '@kelpie/rules/lineItems';
+} from '@kelpie/rules/billing/lineItems';
 
 const LINE_FORM = {
   description: 'Pipe',

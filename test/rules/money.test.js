@@ -6,7 +6,7 @@ import {
   formatDecimal,
   parseAmount,
   scaleCents,
-} from '@kelpie/rules/money';
+} from '@kelpie/rules/billing/money';
 import { fc } from '../support/property.js';
 
 const anyCents = fc.integer({ min: -MAX_AMOUNT_CENTS, max: MAX_AMOUNT_CENTS });

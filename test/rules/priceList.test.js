@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { searchPriceItems } from '@kelpie/rules/priceList';
+import { searchPriceItems } from '@kelpie/rules/billing/priceList';
 
 const ELEMENT = { code: 'EL-36', description: 'Heating element 3.6 kW' };
 const VALVE = { code: '', description: 'Ball valve 1/2"' };

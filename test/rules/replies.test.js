@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getReplyRecipients } from '@kelpie/rules/replyRecipients';
-import { linkSchema } from '@kelpie/rules/richText';
+import { getReplyRecipients } from '@kelpie/rules/mail/replyRecipients';
+import { linkSchema } from '@kelpie/rules/mail/richText';
 import {
   canFillSavedReply,
   fillSavedReply,
   savedReplySchema,
-} from '@kelpie/rules/savedReplies';
+} from '@kelpie/rules/mail/savedReplies';
 
 const TIME_ZONE = 'Australia/Sydney';
 const customer = { name: 'Ann Lee', email: 'ann@example.com' };

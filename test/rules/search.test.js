@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { matchesTicket, parseSearchQuery } from '@kelpie/rules/search';
+import { matchesTicket, parseSearchQuery } from '@kelpie/rules/tickets/search';
 import { fc } from '../support/property.js';
 
 function isMatch(query, { phone = '', ...fields }) {

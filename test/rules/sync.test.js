@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { canSeeTicket, isInWorkingSet } from '@kelpie/rules/permissions';
-import { diffTicketRevisions } from '@kelpie/rules/sync';
-import { computeSyncDigest } from '@kelpie/rules/syncDigest';
+import { diffTicketRevisions } from '@kelpie/rules/sync/sync';
+import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
 import { fc } from '../support/property.js';
 import {
   createTicketsArbitrary,

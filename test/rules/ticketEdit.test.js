@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { getTicketChanges } from '@kelpie/rules/ticketEdit';
-import { getStatusOptions } from '@kelpie/rules/ticketStatus';
+import { getTicketChanges } from '@kelpie/rules/tickets/ticketEdit';
+import { getStatusOptions } from '@kelpie/rules/tickets/ticketStatus';
 import { fc } from '../support/property.js';
 import {
   assigneeIdArbitrary,

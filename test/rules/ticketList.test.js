@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mergeTicketLists } from '@kelpie/rules/ticketList';
-import { compareTickets } from '@kelpie/rules/ticketPriority';
+import { mergeTicketLists } from '@kelpie/rules/tickets/ticketList';
+import { compareTickets } from '@kelpie/rules/tickets/ticketPriority';
 import { fc } from '../support/property.js';
 import {
   createTicketsArbitrary,

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { HOUR_MS, SECOND_MS, addDuration } from '@kelpie/rules/duration';
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { formatWeek } from '@kelpie/rules/formatWeek';
-import { countMinutes } from '@kelpie/rules/period';
-import { getPeriodError } from '@kelpie/rules/timeEntry';
+import { formatWeek } from '@kelpie/rules/dates/businessTime';
+import {
+  addDuration,
+  formatDuration,
+  HOUR_MS,
+  SECOND_MS,
+} from '@kelpie/rules/dates/duration';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { getPeriodError } from '@kelpie/rules/time/timeEntry';
 
 const START = '2027-01-05T00:00:00.000Z';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { countMinutes, toLocalPeriod } from '@kelpie/rules/period';
-import { createTimeEntryFormSchema } from '@kelpie/rules/timeEntryForm';
+import { countMinutes, toLocalPeriod } from '@kelpie/rules/dates/period';
+import { createTimeEntryFormSchema } from '@kelpie/rules/time/timeEntryForm';
 import { fc } from '../support/property.js';
 import {
   entryArbitrary,

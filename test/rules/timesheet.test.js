@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
-import { getWeekPeriod } from '@kelpie/rules/period';
+import { addDays, toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { getWeekPeriod } from '@kelpie/rules/dates/period';
 import {
   findOverlap,
   getTotals,
   listDayTotals,
   sumMinutes,
-} from '@kelpie/rules/timesheet';
+} from '@kelpie/rules/time/timesheet';
 import { fc } from '../support/property.js';
 import {
   entryArbitrary,

@@ -1,11 +1,10 @@
 import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
-import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
+import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications/notifications';
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { signOut } from '../../src/Controller/Session/signIn';
 import { buildPickedFile } from '../support/memoryServices';
-import { PASSWORD } from './support/TestPhone';
 import {
   finishAnimations,
   pressHardwareBack,
@@ -17,6 +16,7 @@ import {
   typeText,
 } from './support/screenSteps';
 import { NOW, startSignedInPhone } from './support/signedInPhone';
+import { PASSWORD } from './support/TestPhone';
 
 // One file holds every test that renders, because each file loads the whole app again.
 

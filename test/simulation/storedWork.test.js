@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
-import { HOUR_MS, addDuration } from '@kelpie/rules/duration';
+import { HOUR_MS, addDuration } from '@kelpie/rules/dates/duration';
 import mapValues from 'lodash/mapValues';
 import { operations } from '../../src/API/Outbox/operations';
 import { selectDraft } from '../../src/Controller/Reply/drafts';

@@ -1,4 +1,4 @@
-import { settleAccount } from '@kelpie/rules/account';
+import { settleAccount } from '@kelpie/rules/billing/account';
 import { extractText, getDocumentProxy } from 'unpdf';
 
 export const BUSINESS_DETAILS = {

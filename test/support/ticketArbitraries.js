@@ -1,5 +1,5 @@
-import { PRIORITIES } from '@kelpie/rules/ticketPriority';
-import { STATUSES } from '@kelpie/rules/ticketStatus';
+import { PRIORITIES } from '@kelpie/rules/tickets/ticketPriority';
+import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { fc } from './property.js';
 
 const USER_IDS = ['user-1', 'user-2', 'user-3'];

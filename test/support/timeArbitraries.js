@@ -1,6 +1,6 @@
-import { DAY_MS, SECOND_MS, addDuration } from '@kelpie/rules/duration';
-import { countMinutes } from '@kelpie/rules/period';
-import { MAX_ENTRY_MS } from '@kelpie/rules/timeEntry';
+import { DAY_MS, SECOND_MS, addDuration } from '@kelpie/rules/dates/duration';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { MAX_ENTRY_MS } from '@kelpie/rules/time/timeEntry';
 import { fc } from './property.js';
 
 // Each is the Friday before a daylight saving change or a new year's first Monday.

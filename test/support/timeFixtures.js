@@ -1,4 +1,4 @@
-import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 
 /** The Monday of the week that a default entry falls in. */
 export const WEEK_START = '2027-01-04';

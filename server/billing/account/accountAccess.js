@@ -1,4 +1,4 @@
-import { settleAccount } from '@kelpie/rules/account';
+import { settleAccount } from '@kelpie/rules/billing/account';
 import { errors } from '../../errors.js';
 import { getVisibleTicket } from '../../tickets/ticketAccess.js';
 import { findTicketDocument } from '../../tickets/ticketDocument.js';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { settleAccount } from '@kelpie/rules/account';
-import { getStatusAfterSettlement } from '@kelpie/rules/ticketStatus';
+import { settleAccount } from '@kelpie/rules/billing/account';
+import { getStatusAfterSettlement } from '@kelpie/rules/tickets/ticketStatus';
 import { failOutdatedCardPayments } from '../../card/failCardPayment.js';
 import { findTicketDocument } from '../../tickets/ticketDocument.js';
 import { updateTicket } from '../../tickets/updateTicket.js';

@@ -2,10 +2,10 @@ import {
   formatLongDate,
   listAdjustmentRows,
   formatTotalRows,
-} from '@kelpie/rules/documentText';
-import { getBuyerEmail } from '@kelpie/rules/invoice';
-import { priceLine } from '@kelpie/rules/lineItems';
-import { formatCents } from '@kelpie/rules/money';
+} from '@kelpie/rules/billing/documentText';
+import { getBuyerEmail } from '@kelpie/rules/billing/invoice';
+import { priceLine } from '@kelpie/rules/billing/lineItems';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { queueBillingMail } from '../billingMail.js';
 import { renderDocumentPdf } from '../pdf/renderDocumentPdf.js';
 

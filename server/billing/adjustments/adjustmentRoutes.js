@@ -1,4 +1,4 @@
-import { adjustmentNoteSchema } from '@kelpie/rules/billingSchemas';
+import { adjustmentNoteSchema } from '@kelpie/rules/billing/billingSchemas';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import {
   getRecord,

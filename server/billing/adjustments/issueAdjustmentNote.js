@@ -1,10 +1,10 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import {
   calculateAdjustment,
   getAdjustmentError,
   getBuyerEmail,
-} from '@kelpie/rules/invoice';
-import { formatCents } from '@kelpie/rules/money';
+} from '@kelpie/rules/billing/invoice';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { getRecord } from '../account/accountAccess.js';
 import { settleTicket } from '../account/settleTicket.js';

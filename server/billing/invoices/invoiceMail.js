@@ -1,11 +1,11 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import {
   formatLongDate,
   listInvoiceTotalRows,
   formatTotalRows,
-} from '@kelpie/rules/documentText';
-import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/invoice';
-import { formatCents } from '@kelpie/rules/money';
+} from '@kelpie/rules/billing/documentText';
+import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/billing/invoice';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { addPayUrl } from '../../card/payLinks.js';
 import { queueBillingMail } from '../billingMail.js';
 import { renderInvoicePdf } from './invoicePdf.js';

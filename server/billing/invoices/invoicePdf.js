@@ -1,7 +1,7 @@
 import {
   formatLongDate,
   listInvoiceTotalRows,
-} from '@kelpie/rules/documentText';
+} from '@kelpie/rules/billing/documentText';
 import { renderDocumentPdf } from '../pdf/renderDocumentPdf.js';
 import { buildPaymentInstructions } from './paymentInstructions.js';
 

@@ -1,4 +1,4 @@
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { isAnyOf } from '../../database/expressions.js';
 
 const DRAFT_RETENTION_MS = 7 * DAY_MS;

@@ -1,4 +1,7 @@
-import { draftInvoiceSchema, reasonSchema } from '@kelpie/rules/billingSchemas';
+import {
+  draftInvoiceSchema,
+  reasonSchema,
+} from '@kelpie/rules/billing/billingSchemas';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import { getBusiness } from '../../business/businessQueries.js';
 import { addPayUrl } from '../../card/payLinks.js';

@@ -1,4 +1,4 @@
-import { formatBsb } from '@kelpie/rules/businessText';
+import { formatBsb } from '@kelpie/rules/business/businessText';
 
 function listBankDetails({ seller, number }) {
   if (!seller.bankBsb || !seller.bankAccountNumber) {

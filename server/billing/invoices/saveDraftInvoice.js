@@ -1,12 +1,15 @@
-import { RuleError } from '@kelpie/rules/RuleError';
-import { assertBusinessSetUp } from '@kelpie/rules/invoice';
+import { assertBusinessSetUp } from '@kelpie/rules/billing/invoice';
 import {
   assertValidLines,
   buildTimeLine,
   calculateTotals,
   priceLine,
-} from '@kelpie/rules/lineItems';
-import { assertPartNotInvoiced, buildPartLine } from '@kelpie/rules/parts';
+} from '@kelpie/rules/billing/lineItems';
+import {
+  assertPartNotInvoiced,
+  buildPartLine,
+} from '@kelpie/rules/billing/parts';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { getBusiness } from '../../business/businessQueries.js';
 import { errors } from '../../errors.js';
 import { getRecord } from '../account/accountAccess.js';

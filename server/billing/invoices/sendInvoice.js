@@ -1,7 +1,7 @@
+import { assertBusinessSetUp } from '@kelpie/rules/billing/invoice';
+import { assertPartNotInvoiced } from '@kelpie/rules/billing/parts';
+import { addDays, toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { addDays, toLocalDate } from '@kelpie/rules/businessTime';
-import { assertBusinessSetUp } from '@kelpie/rules/invoice';
-import { assertPartNotInvoiced } from '@kelpie/rules/parts';
 import { getBusiness } from '../../business/businessQueries.js';
 import { getRecord } from '../account/accountAccess.js';
 import { settleTicket } from '../account/settleTicket.js';

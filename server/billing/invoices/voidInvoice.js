@@ -1,6 +1,6 @@
+import { canVoidInvoice } from '@kelpie/rules/billing/invoice';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { canVoidInvoice } from '@kelpie/rules/invoice';
-import { formatCents } from '@kelpie/rules/money';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { settleTicket } from '../account/settleTicket.js';

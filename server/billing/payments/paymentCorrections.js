@@ -1,10 +1,10 @@
-import { RuleError } from '@kelpie/rules/RuleError';
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import {
   PAYMENT_METHOD_LABELS,
   getRefundError,
   getReversalError,
-} from '@kelpie/rules/payment';
+} from '@kelpie/rules/billing/payment';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { addJob } from '../../jobs/addJob.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';

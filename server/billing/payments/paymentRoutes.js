@@ -2,7 +2,7 @@ import {
   paymentSchema,
   reasonSchema,
   refundSchema,
-} from '@kelpie/rules/billingSchemas';
+} from '@kelpie/rules/billing/billingSchemas';
 import { idParamsSchema, idSchema } from '@kelpie/rules/fields';
 import { canSeeTicket } from '@kelpie/rules/permissions';
 import { openCardPayment } from '../../card/openCardPayment.js';

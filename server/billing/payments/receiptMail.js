@@ -1,7 +1,10 @@
+import { listPaymentDetails } from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
+import {
+  getPayerEmail,
+  isReceivedPayment,
+} from '@kelpie/rules/billing/payment';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { listPaymentDetails } from '@kelpie/rules/documentText';
-import { formatCents } from '@kelpie/rules/money';
-import { getPayerEmail, isReceivedPayment } from '@kelpie/rules/payment';
 import { canEmailAddress, queueBillingMail } from '../billingMail.js';
 
 /** Queues a receipt for a payment on a settled `ticket`, and resolves to the Message. */

@@ -1,5 +1,5 @@
+import { addDays } from '@kelpie/rules/dates/businessTime';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { addDays } from '@kelpie/rules/businessTime';
 import { errors } from '../../errors.js';
 import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';

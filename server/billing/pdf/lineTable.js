@@ -1,6 +1,6 @@
-import { formatLongDate } from '@kelpie/rules/documentText';
-import { formatQuantity } from '@kelpie/rules/lineItems';
-import { formatCents } from '@kelpie/rules/money';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { formatQuantity } from '@kelpie/rules/billing/lineItems';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { COLORS } from '../../colors.js';
 import { CONTENT_WIDTH, drawRow, drawRule, fitsOnPage } from './layout.js';
 

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
-import { formatAbn } from '@kelpie/rules/businessText';
-import { formatCents } from '@kelpie/rules/money';
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { formatAbn } from '@kelpie/rules/business/businessText';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 import PDFDocument from 'pdfkit';
 import { COLORS } from '../../colors.js';
 import { CONTENT_WIDTH, FONTS, MARGIN, drawBlock, drawRow } from './layout.js';

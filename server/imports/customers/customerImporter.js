@@ -1,6 +1,6 @@
+import { getPhoneDigits } from '@kelpie/rules/customers/phone';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 import { importQuerySchema } from '@kelpie/rules/imports';
-import { getPhoneDigits } from '@kelpie/rules/phone';
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
 import { foldText } from '../foldText.js';
 import {
   listMatchableCustomers,

@@ -1,9 +1,9 @@
 import {
   customerEditSchema,
   hasContactDetails,
-} from '@kelpie/rules/customerSchemas';
-import { getPhoneDigits } from '@kelpie/rules/phone';
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+} from '@kelpie/rules/customers/customerSchemas';
+import { getPhoneDigits } from '@kelpie/rules/customers/phone';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 import { foldText } from '../foldText.js';
 import { InvalidRowError, parseRowValues } from '../importErrors.js';
 import { readPhone } from './readPhone.js';

@@ -1,7 +1,7 @@
-import { RuleError } from '@kelpie/rules/RuleError';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/billing/priceList';
 import { priceImportQuerySchema } from '@kelpie/rules/imports';
-import { formatCents } from '@kelpie/rules/money';
-import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/priceList';
+import { RuleError } from '@kelpie/rules/RuleError';
 import { listPriceItems } from '../../parts/priceItemQueries.js';
 import { foldText } from '../foldText.js';
 import { insertRecords, updateRecords } from '../importQueries.js';

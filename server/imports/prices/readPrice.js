@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { InvalidRowError, quoteCell } from '../importErrors.js';
 
 const CURRENCY = /^(?:AUD)?\s?(?:A?U?\$)?\s?|\s?(?:AUD|\$)$/gi;

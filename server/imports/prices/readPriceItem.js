@@ -1,5 +1,9 @@
-import { GST_PERCENT, formatCents, scaleCents } from '@kelpie/rules/money';
-import { priceItemSchema } from '@kelpie/rules/priceList';
+import {
+  GST_PERCENT,
+  formatCents,
+  scaleCents,
+} from '@kelpie/rules/billing/money';
+import { priceItemSchema } from '@kelpie/rules/billing/priceList';
 import { foldText } from '../foldText.js';
 import {
   InvalidRowError,

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { MINUTE_MS, SECOND_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS, SECOND_MS } from '@kelpie/rules/dates/duration';
 import { describeImapError } from '../mailErrors.js';
 import { recordReadFailure } from './mailboxQueries.js';
 import { withReaderLock } from './readerLock.js';

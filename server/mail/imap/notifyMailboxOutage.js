@@ -1,4 +1,4 @@
-import { MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { notifyAdmins } from '../../notifications/createNotifications.js';
 import { claimOutageNotice } from './mailboxQueries.js';
 

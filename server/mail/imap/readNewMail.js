@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
+import { DAY_MS, MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
 import { receiveMail } from '../inbound/receiveMail.js';
 import { getMailbox, recordCaughtUp, recordRead } from './mailboxQueries.js';
 

@@ -1,6 +1,6 @@
 import { addAbortListener, on } from 'node:events';
 import { promisify } from 'node:util';
-import { MINUTE_MS, SECOND_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS, SECOND_MS } from '@kelpie/rules/dates/duration';
 import { ImapFlow } from 'imapflow';
 import XOAuth2 from 'nodemailer/lib/xoauth2';
 import { parseMailServerUrl } from '../mailServerUrl.js';

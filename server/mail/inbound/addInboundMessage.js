@@ -1,4 +1,4 @@
-import { MAX_RECIPIENT_COUNT } from '@kelpie/rules/messageSchemas';
+import { MAX_RECIPIENT_COUNT } from '@kelpie/rules/mail/messageSchemas';
 import { insertAttachment } from '../../attachments/attachmentQueries.js';
 import { keepFiles } from '../../files/pendingFiles.js';
 import { insertMessage } from '../../messages/messageQueries.js';

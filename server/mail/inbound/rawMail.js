@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import {
   MAX_INBOUND_MAIL_BYTES,
   MAX_INBOUND_MAIL_MEGABYTES,
-} from '@kelpie/rules/mailLimits';
-import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
+} from '@kelpie/rules/mail/mailLimits';
 import { parseInboundMail } from '../parsing/parseInboundMail.js';
+import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 
 /** Streams the Buffers of `source` to a file, so that a mail of any size is kept. */
 export async function storeRawMail(saveFile, source) {

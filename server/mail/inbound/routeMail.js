@@ -1,5 +1,5 @@
-import { MAX_SUBJECT_LENGTH } from '@kelpie/rules/ticketSchemas';
-import { getStatusAfterInboundMessage } from '@kelpie/rules/ticketStatus';
+import { MAX_SUBJECT_LENGTH } from '@kelpie/rules/tickets/ticketSchemas';
+import { getStatusAfterInboundMessage } from '@kelpie/rules/tickets/ticketStatus';
 import { CODE_SUBJECT_SUFFIX } from '../../auth/challenges.js';
 import { findOrCreateCustomer } from '../../customers/customerMatching.js';
 import { notifyCustomerReply } from '../../notifications/ticketNotifications.js';

@@ -1,5 +1,5 @@
-import { handInSchema } from '@kelpie/rules/cashSchemas';
 import { idParamsSchema } from '@kelpie/rules/fields';
+import { handInSchema } from '@kelpie/rules/reports/cashSchemas';
 import { z } from 'zod';
 import {
   buildPage,

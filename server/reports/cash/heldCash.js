@@ -1,5 +1,5 @@
+import { formatCents } from '@kelpie/rules/billing/money';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { formatCents } from '@kelpie/rules/money';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
 import { errors } from '../../errors.js';
 import {

@@ -1,6 +1,6 @@
-import { priceLine, priceMinutes } from '@kelpie/rules/lineItems';
-import { sumCents } from '@kelpie/rules/money';
-import { sumMinutes } from '@kelpie/rules/timesheet';
+import { priceLine, priceMinutes } from '@kelpie/rules/billing/lineItems';
+import { sumCents } from '@kelpie/rules/billing/money';
+import { sumMinutes } from '@kelpie/rules/time/timesheet';
 
 /** Prices a ticket's uninvoiced work as its invoice would, before GST. A quote replaces time and parts. */
 export function priceWork({ entryMinutes, parts, ...ticket }, business) {

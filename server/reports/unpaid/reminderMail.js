@@ -1,9 +1,9 @@
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { getBuyerEmail, isOverdue } from '@kelpie/rules/billing/invoice';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { isTodaysReminder } from '@kelpie/rules/reports/reminders';
 import { RuleError } from '@kelpie/rules/RuleError';
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { formatLongDate } from '@kelpie/rules/documentText';
-import { getBuyerEmail, isOverdue } from '@kelpie/rules/invoice';
-import { formatCents } from '@kelpie/rules/money';
-import { isTodaysReminder } from '@kelpie/rules/reminders';
 import { queueBillingMail } from '../../billing/billingMail.js';
 import { buildInvoiceMailContent } from '../../billing/invoices/invoiceMail.js';
 import { renderInvoicePdf } from '../../billing/invoices/invoicePdf.js';

@@ -1,5 +1,8 @@
 import { createTextSchema, dateSchema } from '@kelpie/rules/fields';
-import { INVOICE_AGES, getDueDateRange } from '@kelpie/rules/invoiceAge';
+import {
+  INVOICE_AGES,
+  getDueDateRange,
+} from '@kelpie/rules/reports/invoiceAge';
 import { z } from 'zod';
 import { getVisibleInvoice } from '../../billing/account/accountAccess.js';
 import { getBusinessDate } from '../../billing/businessDate.js';

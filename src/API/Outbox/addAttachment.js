@@ -1,4 +1,4 @@
-import { formatFileSize, isImage } from '@kelpie/rules/attachments';
+import { formatFileSize, isImage } from '@kelpie/rules/tickets/attachments';
 import { getCachedFileName, getUploadFileName } from '../../Core/fileNames';
 import { uploadEnded, uploadProgressed } from '../../Redux/uploadSlice';
 import { ApiError } from '../ApiError';

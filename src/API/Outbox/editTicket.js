@@ -1,6 +1,6 @@
-import { getTicketChanges } from '@kelpie/rules/ticketEdit';
-import { PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
-import { STATUS_LABELS } from '@kelpie/rules/ticketStatus';
+import { getTicketChanges } from '@kelpie/rules/tickets/ticketEdit';
+import { PRIORITY_LABELS } from '@kelpie/rules/tickets/ticketPriority';
+import { STATUS_LABELS } from '@kelpie/rules/tickets/ticketStatus';
 import { formatDayAndTime } from '../../Utils/formatDate';
 import { getItemCustomer } from './itemCustomer';
 import { sendItemBody } from './recordOperation';

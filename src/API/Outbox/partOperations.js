@@ -1,5 +1,5 @@
-import { formatCents } from '@kelpie/rules/money';
-import { assertPartNotInvoiced } from '@kelpie/rules/parts';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { assertPartNotInvoiced } from '@kelpie/rules/billing/parts';
 import { createRecordOperation, sendItemBody } from './recordOperation';
 
 function describePart(title, { description, qty, unitCents }) {

@@ -1,7 +1,7 @@
-import { settleAccount } from '@kelpie/rules/account';
-import { formatCents } from '@kelpie/rules/money';
-import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/payment';
-import { getStatusAfterSettlement } from '@kelpie/rules/ticketStatus';
+import { settleAccount } from '@kelpie/rules/billing/account';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/billing/payment';
+import { getStatusAfterSettlement } from '@kelpie/rules/tickets/ticketStatus';
 import { createRecordOperation } from './recordOperation';
 
 const addPayment = createRecordOperation({

@@ -1,6 +1,6 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { countMinutes } from '@kelpie/rules/period';
-import { assertCorrectable } from '@kelpie/rules/timeEntry';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { assertCorrectable } from '@kelpie/rules/time/timeEntry';
 import { formatPeriod } from '../../Utils/formatTimeEntry';
 import { createRecordOperation, sendItemBody } from './recordOperation';
 

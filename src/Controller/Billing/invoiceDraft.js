@@ -1,4 +1,4 @@
-import { getLineSourceId } from '@kelpie/rules/lineItems';
+import { getLineSourceId } from '@kelpie/rules/billing/lineItems';
 import { generateId } from '../../Core/generateId';
 import {
   getInvoiceDraftName,
@@ -6,8 +6,8 @@ import {
 } from '../../Redux/billingSelectors';
 import { selectWaitingItems } from '../../Redux/outboxSelectors';
 import { selectTicket } from '../../Redux/ticketSelectors';
-import { synchronize } from '../Sync/synchronize';
 import { saveLocalRecord } from '../localRecords';
+import { synchronize } from '../Sync/synchronize';
 
 /**
  * Stores `changes` and resolves to the draft. Its id becomes the invoice's and

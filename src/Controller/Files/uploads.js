@@ -2,7 +2,7 @@ import { RuleError } from '@kelpie/rules/RuleError';
 import {
   assertAttachmentSize,
   uploadQuerySchema,
-} from '@kelpie/rules/attachments';
+} from '@kelpie/rules/tickets/attachments';
 import { getUploadFileName } from '../../Core/fileNames';
 import { generateId } from '../../Core/generateId';
 import { StorageError } from '../../Core/recordStorage';

@@ -1,5 +1,5 @@
 import { idSchema } from '@kelpie/rules/fields';
-import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications';
+import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications/notifications';
 
 // The screens of the notification types that have no ticket.
 const ROUTE_NAMES_BY_TYPE = { mailbox: 'Mailbox', account_locked: 'AuditLog' };

@@ -1,4 +1,4 @@
-import { hasVisibleText } from '@kelpie/rules/richText';
+import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { isRefusal } from '../../API/ApiError';

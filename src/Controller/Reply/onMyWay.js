@@ -1,4 +1,4 @@
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 
 export function buildOnMyWayText(ticket, user, business) {
   const address = formatSiteAddress(ticket);

@@ -1,5 +1,5 @@
-import { PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
-import { STATUS_LABELS } from '@kelpie/rules/ticketStatus';
+import { PRIORITY_LABELS } from '@kelpie/rules/tickets/ticketPriority';
+import { STATUS_LABELS } from '@kelpie/rules/tickets/ticketStatus';
 import {
   selectCurrentUser,
   selectTimeZone,

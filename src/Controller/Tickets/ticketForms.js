@@ -1,4 +1,7 @@
-import { newTicketSchema, ticketEditSchema } from '@kelpie/rules/ticketSchemas';
+import {
+  newTicketSchema,
+  ticketEditSchema,
+} from '@kelpie/rules/tickets/ticketSchemas';
 import { z } from 'zod';
 import { getChangedFields } from '../../Utils/getChangedFields';
 import { queueOperation } from '../Outbox/queueOperation';

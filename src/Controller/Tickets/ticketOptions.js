@@ -1,4 +1,7 @@
-import { PRIORITIES, PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
+import {
+  PRIORITIES,
+  PRIORITY_LABELS,
+} from '@kelpie/rules/tickets/ticketPriority';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectColleagues, selectCurrentUser } from '../../Redux/selectors';
 

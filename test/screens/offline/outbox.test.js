@@ -6,7 +6,7 @@ import {
   it,
   jest,
 } from '@jest/globals';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { queueAttachment } from '../../../src/Controller/Files/uploads';
 import {
   discardItem,

@@ -6,7 +6,7 @@ import {
   it,
   jest,
 } from '@jest/globals';
-import { HOUR_MS } from '@kelpie/rules/duration';
+import { HOUR_MS } from '@kelpie/rules/dates/duration';
 import { openSession } from '../../../src/Controller/Session/sessionLifecycle';
 import { getTicketFields } from '../../../src/Controller/Time/timeEntries';
 import { startTimer, stopTimer } from '../../../src/Controller/Time/timer';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { EXPORT_LABELS } from '@kelpie/rules/accountingExports';
+import { EXPORT_LABELS } from '@kelpie/rules/reports/accountingExports';
 import { routes } from '../../../server/features.js';
 import { recordCash, setUpBusiness } from '../../support/billingFixtures.js';
 import { createTicket } from '../../support/fixtures.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { fillSavedReply } from '@kelpie/rules/savedReplies';
+import { fillSavedReply } from '@kelpie/rules/mail/savedReplies';
 import { createAccount, postLogin } from '../../support/accounts.js';
 import { getAttachmentPath } from '../../support/attachmentFixtures.js';
 import { readPdfText, setUpBusiness } from '../../support/billingFixtures.js';

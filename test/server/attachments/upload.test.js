@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/attachments';
-import { DAY_MS } from '@kelpie/rules/duration';
+import { DAY_MS } from '@kelpie/rules/dates/duration';
+import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/tickets/attachments';
 import {
   attachFile,
   getAttachmentPath,

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/attachments';
-import { DAY_MS } from '@kelpie/rules/duration';
+import { DAY_MS } from '@kelpie/rules/dates/duration';
+import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/tickets/attachments';
 import {
   runWithPendingFiles,
   sweepAbandonedFiles,

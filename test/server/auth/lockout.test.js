@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import {
   NEW_PASSWORD,
   createAccount,

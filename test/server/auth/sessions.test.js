@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@kelpie/rules/duration';
+import { DAY_MS, MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { createAuthenticator } from '../../../server/auth/authenticateRequest.js';
 import { addJob } from '../../../server/jobs/addJob.js';
 import {

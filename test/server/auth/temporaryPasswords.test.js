@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { HOUR_MS } from '@kelpie/rules/duration';
+import { HOUR_MS } from '@kelpie/rules/dates/duration';
 import { sql } from 'kysely';
 import {
   NEW_PASSWORD,

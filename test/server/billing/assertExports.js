@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { parseAmount } from '@kelpie/rules/money';
+import { parseAmount } from '@kelpie/rules/billing/money';
 import { downloadExport } from '../../support/reportFixtures.js';
 import { addGst, sumValues } from './moneyActions.js';
 

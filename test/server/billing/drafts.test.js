@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@kelpie/rules/duration';
+import { DAY_MS } from '@kelpie/rules/dates/duration';
 import { addJob } from '../../../server/jobs/addJob.js';
 import {
   buildLine,

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { settleAccount } from '@kelpie/rules/account';
-import { listInvoiceTotalRows } from '@kelpie/rules/documentText';
-import { parseAmount } from '@kelpie/rules/money';
+import { settleAccount } from '@kelpie/rules/billing/account';
+import { listInvoiceTotalRows } from '@kelpie/rules/billing/documentText';
+import { parseAmount } from '@kelpie/rules/billing/money';
 import {
   getInvoicePath,
   readPdfText,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kelpie/rules/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { sql } from 'kysely';
 import { TEST_CARDS } from '../../../dev/cardProcessor/ledger.js';
 import { createHttpCardProcessor } from '../../../server/card/httpCardProcessor.js';

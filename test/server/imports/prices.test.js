@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/priceList';
+import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/billing/priceList';
 import { postCsv } from '../../support/importFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MAX_INBOUND_MAIL_BYTES } from '@kelpie/rules/mailLimits';
+import { MAX_INBOUND_MAIL_BYTES } from '@kelpie/rules/mail/mailLimits';
 import { getAttachmentPath } from '../../support/attachmentFixtures.js';
 import { createTicket } from '../../support/fixtures.js';
 import {

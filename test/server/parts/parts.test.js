@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/priceList';
+import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/billing/priceList';
 import { sql } from 'kysely';
 import {
   buildLine,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { createAccount, signIn } from '../../support/accounts.js';
 import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';

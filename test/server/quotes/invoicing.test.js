@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS } from '@kelpie/rules/duration';
+import { HOUR_MS } from '@kelpie/rules/dates/duration';
 import { issueInvoice, voidInvoice } from '../../support/billingFixtures.js';
 import { addPart } from '../../support/partFixtures.js';
 import {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { addDays } from '@kelpie/rules/businessTime';
+import { addDays } from '@kelpie/rules/dates/businessTime';
 import {
   getInvoicePath,
   getPaymentPath,

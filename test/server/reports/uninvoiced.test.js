@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { MINUTE_MS } from '@kelpie/rules/duration';
-import { sumCents } from '@kelpie/rules/money';
+import { sumCents } from '@kelpie/rules/billing/money';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import {
   issueInvoice,
   recordCash,

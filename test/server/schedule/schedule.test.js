@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
-import { getDayPeriod } from '@kelpie/rules/period';
-import { isVisitInPeriod } from '@kelpie/rules/schedule';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
+import { isVisitInPeriod } from '@kelpie/rules/tickets/schedule';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 

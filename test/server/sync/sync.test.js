@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { computeSyncDigest } from '@kelpie/rules/syncDigest';
+import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 

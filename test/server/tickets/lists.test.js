@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { canSeeTicket, isInWorkingSet } from '@kelpie/rules/permissions';
-import { createListFilter } from '@kelpie/rules/ticketList';
-import { PRIORITIES, compareTickets } from '@kelpie/rules/ticketPriority';
-import { STATUSES } from '@kelpie/rules/ticketStatus';
+import { createListFilter } from '@kelpie/rules/tickets/ticketList';
+import {
+  PRIORITIES,
+  compareTickets,
+} from '@kelpie/rules/tickets/ticketPriority';
+import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { buildVisibilityFilter } from '../../../server/tickets/ticketAccess.js';
 import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { DAY_MS } from '@kelpie/rules/duration';
+import { DAY_MS } from '@kelpie/rules/dates/duration';
 import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 

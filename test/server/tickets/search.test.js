@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createListFilter } from '@kelpie/rules/ticketList';
+import { createListFilter } from '@kelpie/rules/tickets/ticketList';
 import { issueInvoice, setUpBusiness } from '../../support/billingFixtures.js';
 import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@kelpie/rules/duration';
+import { DAY_MS, HOUR_MS } from '@kelpie/rules/dates/duration';
 import {
   sendUploads,
   synchronize,

@@ -1,6 +1,6 @@
-import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
-import { PRIORITIES } from '@kelpie/rules/ticketPriority';
-import { getStatusOptions } from '@kelpie/rules/ticketStatus';
+import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/dates/duration';
+import { PRIORITIES } from '@kelpie/rules/tickets/ticketPriority';
+import { getStatusOptions } from '@kelpie/rules/tickets/ticketStatus';
 import sortBy from 'lodash/sortBy';
 import { queuePayment } from '../../../src/Controller/Billing/queuePayment';
 import { queueAttachment } from '../../../src/Controller/Files/uploads';

@@ -1,9 +1,0 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
-/** `instant` moved by `durationMs`, which may be negative, as an ISO string. */
-export function addDuration(instant, durationMs) {
-  return new Date(Date.parse(instant) + durationMs).toISOString();
-}
