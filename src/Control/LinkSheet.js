@@ -1,4 +1,4 @@
-import { linkSchema } from '@kelpie/rules/richText';
+import { linkSchema } from '@kelpie/rules/mail/richText';
 import { useRef } from 'react';
 import FormField from './FormField';
 import FormSheet from './FormSheet';

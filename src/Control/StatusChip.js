@@ -1,4 +1,4 @@
-import { STATUS_LABELS } from '@kelpie/rules/ticketStatus';
+import { STATUS_LABELS } from '@kelpie/rules/tickets/ticketStatus';
 import { STATUS_TONES } from '../Themes';
 import Chip from './Chip';
 

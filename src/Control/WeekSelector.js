@@ -1,5 +1,8 @@
-import { addDays, getWeekStart } from '@kelpie/rules/businessTime';
-import { formatWeek } from '@kelpie/rules/formatWeek';
+import {
+  addDays,
+  formatWeek,
+  getWeekStart,
+} from '@kelpie/rules/dates/businessTime';
 import WeekStepper from './WeekStepper';
 
 /** Names the week that holds `date`, and moves `date` a week at a time. */

@@ -1,4 +1,4 @@
-import { isBusinessSetUp } from '@kelpie/rules/businessSchemas';
+import { isBusinessSetUp } from '@kelpie/rules/business/businessSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';

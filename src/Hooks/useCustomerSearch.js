@@ -1,8 +1,8 @@
 import {
-  MAX_SEARCH_LENGTH,
   matchesCustomer,
+  MAX_SEARCH_LENGTH,
   parseSearchQuery,
-} from '@kelpie/rules/search';
+} from '@kelpie/rules/tickets/search';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listCustomers } from '../API/CustomerAPI';

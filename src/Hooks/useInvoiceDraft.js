@@ -2,8 +2,8 @@ import {
   calculateTotals,
   getLineSourceId,
   priceLine,
-} from '@kelpie/rules/lineItems';
-import { isInvoiceableQuote } from '@kelpie/rules/quote';
+} from '@kelpie/rules/billing/lineItems';
+import { isInvoiceableQuote } from '@kelpie/rules/billing/quote';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   getPdfFile,

@@ -1,4 +1,4 @@
-import { isActiveStatus } from '@kelpie/rules/ticketStatus';
+import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useSelector } from 'react-redux';
 import { markAsSpamEndpoint } from '../API/MailboxAPI';
 import { buildOnMyWayText } from '../Controller/Reply/onMyWay';

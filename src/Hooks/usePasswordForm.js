@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from '@kelpie/rules/authSchemas';
+import { passwordChangeSchema } from '@kelpie/rules/users/authSchemas';
 import { useDispatch } from 'react-redux';
 import { changePassword } from '../Controller/Session/changePassword';
 import { showSuccessToast } from '../Utils/toast';

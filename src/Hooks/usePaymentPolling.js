@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kelpie/rules/duration';
+import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';

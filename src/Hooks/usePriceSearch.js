@@ -1,4 +1,4 @@
-import { searchPriceItems } from '@kelpie/rules/priceList';
+import { searchPriceItems } from '@kelpie/rules/billing/priceList';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 

@@ -1,5 +1,5 @@
-import { countMinutes } from '@kelpie/rules/period';
-import { getPeriodError } from '@kelpie/rules/timeEntry';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { getPeriodError } from '@kelpie/rules/time/timeEntry';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { discardTimer, stopTimer } from '../Controller/Time/timer';

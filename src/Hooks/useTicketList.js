@@ -1,4 +1,7 @@
-import { createListFilter, mergeTicketLists } from '@kelpie/rules/ticketList';
+import {
+  createListFilter,
+  mergeTicketLists,
+} from '@kelpie/rules/tickets/ticketList';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listTickets } from '../API/TicketAPI';

@@ -1,10 +1,10 @@
-import { addDuration, MINUTE_MS } from '@kelpie/rules/duration';
-import { getDurationMs, toLocalPeriod } from '@kelpie/rules/period';
-import { MAX_ENTRY_MS } from '@kelpie/rules/timeEntry';
+import { addDuration, MINUTE_MS } from '@kelpie/rules/dates/duration';
+import { getDurationMs, toLocalPeriod } from '@kelpie/rules/dates/period';
+import { MAX_ENTRY_MS } from '@kelpie/rules/time/timeEntry';
 import {
   createTimeEntryFormSchema,
   toPeriod,
-} from '@kelpie/rules/timeEntryForm';
+} from '@kelpie/rules/time/timeEntryForm';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';

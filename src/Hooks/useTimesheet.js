@@ -1,5 +1,5 @@
-import { getWeekStart } from '@kelpie/rules/businessTime';
-import { canManageTime } from '@kelpie/rules/timeEntry';
+import { getWeekStart } from '@kelpie/rules/dates/businessTime';
+import { canManageTime } from '@kelpie/rules/time/timeEntry';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { getTimesheet } from '../API/TimesheetAPI';

@@ -1,6 +1,6 @@
-import { isInvoiceableTime } from '@kelpie/rules/invoice';
-import { buildTimeLine } from '@kelpie/rules/lineItems';
-import { buildPartLine, isInvoiceablePart } from '@kelpie/rules/parts';
+import { isInvoiceableTime } from '@kelpie/rules/billing/invoice';
+import { buildTimeLine } from '@kelpie/rules/billing/lineItems';
+import { buildPartLine, isInvoiceablePart } from '@kelpie/rules/billing/parts';
 import { useSelector } from 'react-redux';
 import { selectBusiness } from '../Redux/selectors';
 

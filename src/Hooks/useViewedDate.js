@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectTimeZone } from '../Redux/selectors';

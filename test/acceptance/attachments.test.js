@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { after, afterEach, test } from 'node:test';
-import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/attachments';
+import { MAX_ATTACHMENT_BYTES } from '@kelpie/rules/tickets/attachments';
 import sharp from 'sharp';
 import {
   attachFile,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { issueInvoice } from '../support/billingFixtures.js';
 import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { addDuration, DAY_MS } from '@kelpie/rules/dates/duration';
 import { createTicket } from '../support/fixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { choosePickerOption, pressButton } from './support/controls.js';

@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, afterEach, before, describe, it } from 'node:test';
-import { STATUSES } from '@kelpie/rules/ticketStatus';
+import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { openMailbox } from '../../dev/panel/mailbox.js';
 import { createPanelRoutes } from '../../dev/panel/panelRoutes.js';
 import { seedSampleData } from '../../dev/sampleData/seedSampleData.js';

@@ -1,4 +1,4 @@
-import { formatFileSize, isImage } from '@kelpie/rules/attachments';
+import { formatFileSize, isImage } from '@kelpie/rules/tickets/attachments';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../Control/AppText';

@@ -1,4 +1,4 @@
-import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/auditCategories';
+import { AUDIT_CATEGORY_LABELS } from '@kelpie/rules/users/auditCategories';
 import { useState } from 'react';
 import { listAuditEvents } from '../../API/AuditAPI';
 import SelectField from '../../Control/SelectField';

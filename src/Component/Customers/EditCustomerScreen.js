@@ -1,4 +1,4 @@
-import { newCustomerSchema } from '@kelpie/rules/customerSchemas';
+import { newCustomerSchema } from '@kelpie/rules/customers/customerSchemas';
 import { useDispatch } from 'react-redux';
 import { updateCustomer } from '../../API/CustomerAPI';
 import Button from '../../Control/Button';

@@ -1,7 +1,7 @@
 import {
   formatLongDate,
   listInvoiceTotalRows,
-} from '@kelpie/rules/documentText';
+} from '@kelpie/rules/billing/documentText';
 import { useState } from 'react';
 import AmountRow from '../../Control/AmountRow';
 import Banner from '../../Control/Banner';

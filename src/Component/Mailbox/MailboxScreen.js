@@ -1,4 +1,4 @@
-import { MAX_INBOUND_MAIL_MEGABYTES } from '@kelpie/rules/mailLimits';
+import { MAX_INBOUND_MAIL_MEGABYTES } from '@kelpie/rules/mail/mailLimits';
 import { mailboxEndpoint, testMailEndpoint } from '../../API/MailboxAPI';
 import AppText from '../../Control/AppText';
 import Button from '../../Control/Button';

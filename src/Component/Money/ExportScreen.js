@@ -3,7 +3,7 @@ import {
   EXPORT_LABELS,
   exportOptionsSchema,
   listRangePresets,
-} from '@kelpie/rules/accountingExports';
+} from '@kelpie/rules/reports/accountingExports';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';

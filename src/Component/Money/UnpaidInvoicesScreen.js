@@ -1,4 +1,4 @@
-import { INVOICE_AGES } from '@kelpie/rules/invoiceAge';
+import { INVOICE_AGES } from '@kelpie/rules/reports/invoiceAge';
 import { useState } from 'react';
 import { listUnpaidInvoices } from '../../API/ReportAPI';
 import SelectField from '../../Control/SelectField';

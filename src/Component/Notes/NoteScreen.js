@@ -1,4 +1,7 @@
-import { MAX_NOTE_LENGTH, noteSchema } from '@kelpie/rules/ticketSchemas';
+import {
+  MAX_NOTE_LENGTH,
+  noteSchema,
+} from '@kelpie/rules/tickets/ticketSchemas';
 import { StyleSheet } from 'react-native';
 import Banner from '../../Control/Banner';
 import Button from '../../Control/Button';

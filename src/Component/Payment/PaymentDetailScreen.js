@@ -1,9 +1,9 @@
-import { listPaymentDetails } from '@kelpie/rules/documentText';
+import { listPaymentDetails } from '@kelpie/rules/billing/documentText';
 import {
-  PAYMENT_METHOD_LABELS,
   getPayerEmail,
   isReceivedPayment,
-} from '@kelpie/rules/payment';
+  PAYMENT_METHOD_LABELS,
+} from '@kelpie/rules/billing/payment';
 import { emailReceipt } from '../../API/BillingAPI';
 import Button from '../../Control/Button';
 import Chip from '../../Control/Chip';

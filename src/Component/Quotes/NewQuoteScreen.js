@@ -1,6 +1,6 @@
-import { addDays } from '@kelpie/rules/businessTime';
-import { getBusinessSetupError } from '@kelpie/rules/invoice';
-import { DEFAULT_VALIDITY_DAYS } from '@kelpie/rules/quote';
+import { getBusinessSetupError } from '@kelpie/rules/billing/invoice';
+import { DEFAULT_VALIDITY_DAYS } from '@kelpie/rules/billing/quote';
+import { addDays } from '@kelpie/rules/dates/businessTime';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../Control/AppText';
 import DateField from '../../Control/DateField';

@@ -1,5 +1,5 @@
-import { listTotalRows } from '@kelpie/rules/documentText';
-import { isInvoiceableQuote } from '@kelpie/rules/quote';
+import { listTotalRows } from '@kelpie/rules/billing/documentText';
+import { isInvoiceableQuote } from '@kelpie/rules/billing/quote';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Card from '../../Control/Card';

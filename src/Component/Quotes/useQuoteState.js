@@ -1,4 +1,4 @@
-import { getQuoteState } from '@kelpie/rules/quote';
+import { getQuoteState } from '@kelpie/rules/billing/quote';
 import { useSelector } from 'react-redux';
 import { selectTimeZone } from '../../Redux/selectors';
 import { getToday } from '../../Utils/formatDate';

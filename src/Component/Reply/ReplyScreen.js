@@ -1,6 +1,6 @@
-import { replySchema } from '@kelpie/rules/messageSchemas';
-import { getReplyRecipients } from '@kelpie/rules/replyRecipients';
-import { hasVisibleText } from '@kelpie/rules/richText';
+import { replySchema } from '@kelpie/rules/mail/messageSchemas';
+import { getReplyRecipients } from '@kelpie/rules/mail/replyRecipients';
+import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { sendReplyEndpoint } from '../../API/MessageAPI';

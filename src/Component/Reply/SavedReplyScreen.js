@@ -1,4 +1,4 @@
-import { savedReplySchema } from '@kelpie/rules/savedReplies';
+import { savedReplySchema } from '@kelpie/rules/mail/savedReplies';
 import {
   createSavedReplyEndpoint,
   deleteSavedReplyEndpoint,

@@ -1,5 +1,4 @@
-import { listWeekDates } from '@kelpie/rules/businessTime';
-import { formatWeek } from '@kelpie/rules/formatWeek';
+import { formatWeek, listWeekDates } from '@kelpie/rules/dates/businessTime';
 import moment from 'moment';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';

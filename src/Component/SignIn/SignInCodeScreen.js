@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from '@kelpie/rules/authSchemas';
+import { CODE_LENGTH } from '@kelpie/rules/users/authSchemas';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';

@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { getCorrectionError } from '@kelpie/rules/timeEntry';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { getCorrectionError } from '@kelpie/rules/time/timeEntry';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../Control/Banner';
 import Button from '../../Control/Button';

@@ -1,6 +1,6 @@
-import { toInstant } from '@kelpie/rules/businessTime';
-import { HOUR_MS, MINUTE_MS, addDuration } from '@kelpie/rules/duration';
-import { roundDownInstant } from '@kelpie/rules/timeEntryForm';
+import { toInstant } from '@kelpie/rules/dates/businessTime';
+import { addDuration, HOUR_MS, MINUTE_MS } from '@kelpie/rules/dates/duration';
+import { roundDownInstant } from '@kelpie/rules/time/timeEntryForm';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../Control/Button';

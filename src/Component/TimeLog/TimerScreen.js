@@ -1,5 +1,5 @@
-import { countMinutes } from '@kelpie/rules/period';
-import { getPeriodError } from '@kelpie/rules/timeEntry';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { getPeriodError } from '@kelpie/rules/time/timeEntry';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../Control/Banner';

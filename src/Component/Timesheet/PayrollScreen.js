@@ -1,5 +1,5 @@
-import { getWeekStart } from '@kelpie/rules/businessTime';
-import { needsApproval } from '@kelpie/rules/timesheet';
+import { getWeekStart } from '@kelpie/rules/dates/businessTime';
+import { needsApproval } from '@kelpie/rules/time/timesheet';
 import { useDispatch } from 'react-redux';
 import { getPayrollFile, getTeamWeek } from '../../API/TimesheetAPI';
 import Button from '../../Control/Button';

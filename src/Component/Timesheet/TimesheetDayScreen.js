@@ -1,6 +1,10 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { getDayPeriod } from '@kelpie/rules/period';
-import { clipEntries, findOverlap, getTotals } from '@kelpie/rules/timesheet';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
+import {
+  clipEntries,
+  findOverlap,
+  getTotals,
+} from '@kelpie/rules/time/timesheet';
 import moment from 'moment';
 import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../Control/EmptyState';

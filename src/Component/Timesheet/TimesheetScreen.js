@@ -1,4 +1,4 @@
-import { listDayTotals } from '@kelpie/rules/timesheet';
+import { listDayTotals } from '@kelpie/rules/time/timesheet';
 import { useDispatch, useSelector } from 'react-redux';
 import Card from '../../Control/Card';
 import ColleagueSheet from '../../Control/ColleagueSheet';

@@ -1,4 +1,4 @@
-import { userDetailsSchema } from '@kelpie/rules/userSchemas';
+import { userDetailsSchema } from '@kelpie/rules/users/userSchemas';
 import { useState } from 'react';
 import { createUser } from '../../API/UserAPI';
 import Button from '../../Control/Button';

@@ -1,6 +1,6 @@
-import { getDayPeriod } from '@kelpie/rules/period';
+import { getDayPeriod } from '@kelpie/rules/dates/period';
 import { isInWorkingSet } from '@kelpie/rules/permissions';
-import { isVisitInPeriod } from '@kelpie/rules/schedule';
+import { isVisitInPeriod } from '@kelpie/rules/tickets/schedule';
 
 function toAppointment(ticket) {
   return {

@@ -1,5 +1,5 @@
-import { canMoveToStatus } from '@kelpie/rules/ticketStatus';
-import { assertValidEntry } from '@kelpie/rules/timeEntry';
+import { canMoveToStatus } from '@kelpie/rules/tickets/ticketStatus';
+import { assertValidEntry } from '@kelpie/rules/time/timeEntry';
 import { selectTicket } from '../../Redux/ticketSelectors';
 import { TIMER_RECORD, selectTimer } from '../../Redux/timeSelectors';
 import { changeStatus } from '../Tickets/ticketEdits';

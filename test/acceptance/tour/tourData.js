@@ -3,7 +3,7 @@ import {
   getWeekStart,
   toInstant,
   toLocalDate,
-} from '@kelpie/rules/businessTime';
+} from '@kelpie/rules/dates/businessTime';
 import { SAMPLE_BUSINESS } from '../../../dev/sampleData/business.js';
 import { BOOKED_JOBS } from '../../../dev/sampleData/jobs/bookedJobs.js';
 import { INVOICED_JOBS } from '../../../dev/sampleData/jobs/invoicedJobs.js';

@@ -1,7 +1,7 @@
 import {
-  MAX_ATTACHMENT_BYTES,
   formatFileSize,
-} from '@kelpie/rules/attachments';
+  MAX_ATTACHMENT_BYTES,
+} from '@kelpie/rules/tickets/attachments';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import BarButton from '../../../Control/BarButton';

@@ -1,4 +1,4 @@
-import { isImage } from '@kelpie/rules/attachments';
+import { isImage } from '@kelpie/rules/tickets/attachments';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../../Control/Icon';
 import { useStyles } from '../../../Hooks/useStyles';

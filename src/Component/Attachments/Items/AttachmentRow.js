@@ -1,4 +1,4 @@
-import { formatFileSize, isImage } from '@kelpie/rules/attachments';
+import { formatFileSize, isImage } from '@kelpie/rules/tickets/attachments';
 import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';

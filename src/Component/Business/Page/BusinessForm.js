@@ -2,7 +2,7 @@ import {
   businessFormSchema,
   isBusinessSetUp,
   toBusinessFormValues,
-} from '@kelpie/rules/businessSchemas';
+} from '@kelpie/rules/business/businessSchemas';
 import { useState } from 'react';
 import { editBusiness } from '../../../API/BusinessAPI';
 import Banner from '../../../Control/Banner';

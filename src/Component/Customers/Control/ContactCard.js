@@ -1,4 +1,4 @@
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../../Control/Card';

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';

@@ -1,4 +1,4 @@
-import { isOverdue } from '@kelpie/rules/invoice';
+import { isOverdue } from '@kelpie/rules/billing/invoice';
 import { useSelector } from 'react-redux';
 import Chip from '../../../Control/Chip';
 import { selectTimeZone } from '../../../Redux/selectors';

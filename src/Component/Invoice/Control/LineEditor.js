@@ -1,4 +1,4 @@
-import { MAX_LINE_COUNT, priceLine } from '@kelpie/rules/lineItems';
+import { MAX_LINE_COUNT, priceLine } from '@kelpie/rules/billing/lineItems';
 import { useState } from 'react';
 import Button from '../../../Control/Button';
 import RowSection from '../../../Control/RowSection';

@@ -1,4 +1,4 @@
-import { formatDecimal } from '@kelpie/rules/money';
+import { formatDecimal } from '@kelpie/rules/billing/money';
 import { StyleSheet, View } from 'react-native';
 import AmountField from '../../../Control/AmountField';
 import FormField from '../../../Control/FormField';

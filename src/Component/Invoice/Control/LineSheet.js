@@ -1,5 +1,5 @@
-import { lineFormSchema } from '@kelpie/rules/billingFormSchemas';
-import { formatDecimal } from '@kelpie/rules/money';
+import { lineFormSchema } from '@kelpie/rules/billing/billingFormSchemas';
+import { formatDecimal } from '@kelpie/rules/billing/money';
 import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';

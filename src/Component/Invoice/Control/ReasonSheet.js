@@ -1,4 +1,4 @@
-import { reasonSchema } from '@kelpie/rules/billingSchemas';
+import { reasonSchema } from '@kelpie/rules/billing/billingSchemas';
 import AppText from '../../../Control/AppText';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';

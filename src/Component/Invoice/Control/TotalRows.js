@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { StyleSheet, View } from 'react-native';
 import AmountRow from '../../../Control/AmountRow';
 import { spacing } from '../../../Themes';

@@ -1,5 +1,5 @@
-import { formatCents } from '@kelpie/rules/money';
-import { formatLongDate } from '@kelpie/rules/documentText';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
 import InvoiceChip from '../Control/InvoiceChip';
 import RecordSummary from '../Control/RecordSummary';
 

@@ -1,7 +1,10 @@
-import { adjustmentFormSchema } from '@kelpie/rules/billingFormSchemas';
-import { listAdjustmentRows } from '@kelpie/rules/documentText';
-import { calculateAdjustment, getAdjustmentError } from '@kelpie/rules/invoice';
-import { parseAmount } from '@kelpie/rules/money';
+import { adjustmentFormSchema } from '@kelpie/rules/billing/billingFormSchemas';
+import { listAdjustmentRows } from '@kelpie/rules/billing/documentText';
+import {
+  calculateAdjustment,
+  getAdjustmentError,
+} from '@kelpie/rules/billing/invoice';
+import { parseAmount } from '@kelpie/rules/billing/money';
 import { adjustInvoice } from '../../../API/BillingAPI';
 import AmountField from '../../../Control/AmountField';
 import FormField from '../../../Control/FormField';

@@ -1,6 +1,6 @@
-import { bankPaymentFormSchema } from '@kelpie/rules/billingFormSchemas';
-import { formatCents, formatDecimal } from '@kelpie/rules/money';
-import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/payment';
+import { bankPaymentFormSchema } from '@kelpie/rules/billing/billingFormSchemas';
+import { formatCents, formatDecimal } from '@kelpie/rules/billing/money';
+import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/billing/payment';
 import { useDispatch, useSelector } from 'react-redux';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';

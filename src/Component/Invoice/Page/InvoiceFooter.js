@@ -1,4 +1,4 @@
-import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/payment';
+import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/billing/payment';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';

@@ -1,4 +1,4 @@
-import { listInvoiceAdjustments } from '@kelpie/rules/invoice';
+import { listInvoiceAdjustments } from '@kelpie/rules/billing/invoice';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { getPdfFile } from '../../../API/BillingAPI';

@@ -2,7 +2,7 @@ import {
   canVoidInvoice,
   getBuyerEmail,
   isLiveInvoice,
-} from '@kelpie/rules/invoice';
+} from '@kelpie/rules/billing/invoice';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';

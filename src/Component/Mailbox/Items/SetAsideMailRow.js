@@ -1,4 +1,4 @@
-import { formatFileSize } from '@kelpie/rules/attachments';
+import { formatFileSize } from '@kelpie/rules/tickets/attachments';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';

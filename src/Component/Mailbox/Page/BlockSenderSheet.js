@@ -1,4 +1,4 @@
-import { addressSchema } from '@kelpie/rules/messageSchemas';
+import { addressSchema } from '@kelpie/rules/mail/messageSchemas';
 import { blockSenderEndpoint } from '../../../API/MailboxAPI';
 import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';

@@ -1,5 +1,5 @@
-import { handInFormSchema } from '@kelpie/rules/cashSchemas';
-import { formatCents, formatDecimal } from '@kelpie/rules/money';
+import { formatCents, formatDecimal } from '@kelpie/rules/billing/money';
+import { handInFormSchema } from '@kelpie/rules/reports/cashSchemas';
 import { useState } from 'react';
 import { recordHandIn } from '../../../API/ReportAPI';
 import AmountField from '../../../Control/AmountField';

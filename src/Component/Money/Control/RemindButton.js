@@ -1,4 +1,4 @@
-import { isTodaysReminder } from '@kelpie/rules/reminders';
+import { isTodaysReminder } from '@kelpie/rules/reports/reminders';
 import { useSelector } from 'react-redux';
 import { sendReminder } from '../../../API/ReportAPI';
 import Button from '../../../Control/Button';

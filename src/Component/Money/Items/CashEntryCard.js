@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { undoHandIn } from '../../../API/ReportAPI';

@@ -1,5 +1,5 @@
-import { formatWeek } from '@kelpie/rules/formatWeek';
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
+import { formatWeek } from '@kelpie/rules/dates/businessTime';
 import moment from 'moment';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../../Control/AppText';

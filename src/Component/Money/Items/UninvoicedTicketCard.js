@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { formatDuration } from '@kelpie/rules/formatDuration';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { formatDuration } from '@kelpie/rules/dates/duration';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

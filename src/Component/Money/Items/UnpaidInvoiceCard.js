@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@kelpie/rules/businessTime';
+import { countDaysBetween } from '@kelpie/rules/dates/businessTime';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -1,4 +1,4 @@
-import { formatLongDate } from '@kelpie/rules/documentText';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
 import DateField from '../../../Control/DateField';
 import FormField from '../../../Control/FormField';
 import SelectField from '../../../Control/SelectField';

@@ -1,4 +1,4 @@
-import { XERO_DOCUMENTS_PER_FILE } from '@kelpie/rules/accountingExports';
+import { XERO_DOCUMENTS_PER_FILE } from '@kelpie/rules/reports/accountingExports';
 import { getExportTotals } from '../../../API/ExportAPI';
 import Banner from '../../../Control/Banner';
 import QueryState from '../../../Control/QueryState';

@@ -1,5 +1,5 @@
-import { INVOICE_AGES } from '@kelpie/rules/invoiceAge';
-import { formatCents, sumCents } from '@kelpie/rules/money';
+import { formatCents, sumCents } from '@kelpie/rules/billing/money';
+import { INVOICE_AGES } from '@kelpie/rules/reports/invoiceAge';
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import { Fragment } from 'react';

@@ -1,4 +1,4 @@
-import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications';
+import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications/notifications';
 import { notificationToggles } from '../../../API/NotificationAPI';
 import QueryState from '../../../Control/QueryState';
 import RowSection from '../../../Control/RowSection';

@@ -1,4 +1,4 @@
-import { buildPartLine } from '@kelpie/rules/parts';
+import { buildPartLine } from '@kelpie/rules/billing/parts';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../Control/IconButton';
 import { queuePartRemoval } from '../../../Controller/Billing/parts';

@@ -1,5 +1,5 @@
-import { formatDecimal } from '@kelpie/rules/money';
-import { partFormSchema } from '@kelpie/rules/parts';
+import { formatDecimal } from '@kelpie/rules/billing/money';
+import { partFormSchema } from '@kelpie/rules/billing/parts';
 import FormSheet from '../../../Control/FormSheet';
 import LineFields from '../../Invoice/Control/LineFields';
 

@@ -1,5 +1,5 @@
-import { formatDecimal } from '@kelpie/rules/money';
-import { priceItemFormSchema } from '@kelpie/rules/priceList';
+import { formatDecimal } from '@kelpie/rules/billing/money';
+import { priceItemFormSchema } from '@kelpie/rules/billing/priceList';
 import {
   createPriceItem,
   deletePriceItem,

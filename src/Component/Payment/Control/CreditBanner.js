@@ -1,5 +1,5 @@
-import { isLiveInvoice } from '@kelpie/rules/invoice';
-import { formatCents } from '@kelpie/rules/money';
+import { isLiveInvoice } from '@kelpie/rules/billing/invoice';
+import { formatCents } from '@kelpie/rules/billing/money';
 import Banner from '../../../Control/Banner';
 
 const CreditBanner = ({ ticket }) => {

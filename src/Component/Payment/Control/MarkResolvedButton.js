@@ -1,8 +1,8 @@
 import { changeStatus } from '../../../Controller/Tickets/ticketEdits';
 import {
-  isActiveStatus,
   getStatusAfterSettlement,
-} from '@kelpie/rules/ticketStatus';
+  isActiveStatus,
+} from '@kelpie/rules/tickets/ticketStatus';
 import { useDispatch } from 'react-redux';
 import Button from '../../../Control/Button';
 import { showSuccessToast } from '../../../Utils/toast';

@@ -1,4 +1,4 @@
-import { formatCents, parseAmount } from '@kelpie/rules/money';
+import { formatCents, parseAmount } from '@kelpie/rules/billing/money';
 import AmountField from '../../../Control/AmountField';
 
 function getHint(amountCents, dueCents) {

@@ -1,4 +1,4 @@
-import { getPayerEmail } from '@kelpie/rules/payment';
+import { getPayerEmail } from '@kelpie/rules/billing/payment';
 import FormField from '../../../Control/FormField';
 import SwitchRow from '../../../Control/SwitchRow';
 

@@ -1,4 +1,4 @@
-import { isLiveInvoice } from '@kelpie/rules/invoice';
+import { isLiveInvoice } from '@kelpie/rules/billing/invoice';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../Control/Button';
 import InvoiceList from './InvoiceList';

@@ -1,4 +1,4 @@
-import { getRefundedCents } from '@kelpie/rules/payment';
+import { getRefundedCents } from '@kelpie/rules/billing/payment';
 
 export function getPaymentChipProps(ticket, payment) {
   if (payment.status === 'pending') {

@@ -1,4 +1,4 @@
-import { getLineSourceId } from '@kelpie/rules/lineItems';
+import { getLineSourceId } from '@kelpie/rules/billing/lineItems';
 import { useSelector } from 'react-redux';
 import CheckRow from '../../../Control/CheckRow';
 import { useSingleFlight } from '../../../Hooks/useSingleFlight';

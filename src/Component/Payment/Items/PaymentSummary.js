@@ -1,10 +1,10 @@
-import { FAILURE_REASON_LABELS } from '@kelpie/rules/cardPayment';
-import { formatLongDate } from '@kelpie/rules/documentText';
-import { formatCents } from '@kelpie/rules/money';
+import { FAILURE_REASON_LABELS } from '@kelpie/rules/billing/cardPayment';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
 import {
-  PAYMENT_METHOD_LABELS,
   getUnallocatedCents,
-} from '@kelpie/rules/payment';
+  PAYMENT_METHOD_LABELS,
+} from '@kelpie/rules/billing/payment';
 import Chip from '../../../Control/Chip';
 import RecordSummary from '../../Invoice/Control/RecordSummary';
 import { getPaymentChipProps } from '../Control/getPaymentChipProps';

@@ -1,4 +1,4 @@
-import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/payment';
+import { PAYMENT_METHOD_LABELS } from '@kelpie/rules/billing/payment';
 import Chip from '../../../Control/Chip';
 import RecordSummary from '../../Invoice/Control/RecordSummary';
 import TimelineCard from '../../TicketDetail/Control/TimelineCard';

@@ -1,4 +1,4 @@
-import { FAILURE_REASON_LABELS } from '@kelpie/rules/cardPayment';
+import { FAILURE_REASON_LABELS } from '@kelpie/rules/billing/cardPayment';
 import Button from '../../../Control/Button';
 import EmptyState from '../../../Control/EmptyState';
 import PaymentFrame from '../Control/PaymentFrame';

@@ -1,8 +1,8 @@
 import {
-  NO_PROCESSOR_MESSAGE,
   getCardPaymentError,
-} from '@kelpie/rules/cardPayment';
-import { formatCents } from '@kelpie/rules/money';
+  NO_PROCESSOR_MESSAGE,
+} from '@kelpie/rules/billing/cardPayment';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { useState } from 'react';
 import { createPayment, getCardProcessor } from '../../../API/CardAPI';
 import EmptyState from '../../../Control/EmptyState';

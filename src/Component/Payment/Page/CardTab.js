@@ -1,7 +1,7 @@
 import {
   listPendingPayments,
   matchesInvoiceBalance,
-} from '@kelpie/rules/cardPayment';
+} from '@kelpie/rules/billing/cardPayment';
 import { useState } from 'react';
 import CardFailed from './CardFailed';
 import CardPaid from './CardPaid';

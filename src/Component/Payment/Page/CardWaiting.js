@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { Share } from 'react-native';
 import { cancelPayment } from '../../../API/CardAPI';
 import ButtonRow from '../../../Control/ButtonRow';

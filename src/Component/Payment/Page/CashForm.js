@@ -1,5 +1,9 @@
-import { cashFormSchema } from '@kelpie/rules/billingFormSchemas';
-import { formatCents, formatDecimal, sumCents } from '@kelpie/rules/money';
+import { cashFormSchema } from '@kelpie/rules/billing/billingFormSchemas';
+import {
+  formatCents,
+  formatDecimal,
+  sumCents,
+} from '@kelpie/rules/billing/money';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';

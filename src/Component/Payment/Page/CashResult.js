@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import AppText from '../../../Control/AppText';
 import Banner from '../../../Control/Banner';
 import AmountCard from '../../Invoice/Control/AmountCard';

@@ -1,4 +1,4 @@
-import { getBusinessSetupError } from '@kelpie/rules/invoice';
+import { getBusinessSetupError } from '@kelpie/rules/billing/invoice';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';

@@ -1,5 +1,5 @@
-import { listTotalRows } from '@kelpie/rules/documentText';
-import { getLinesError } from '@kelpie/rules/lineItems';
+import { listTotalRows } from '@kelpie/rules/billing/documentText';
+import { getLinesError } from '@kelpie/rules/billing/lineItems';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import ButtonRow from '../../../Control/ButtonRow';

@@ -2,7 +2,7 @@ import {
   getNetCents,
   getRefundableCents,
   getReversalError,
-} from '@kelpie/rules/payment';
+} from '@kelpie/rules/billing/payment';
 import { isAdmin } from '@kelpie/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

@@ -1,6 +1,9 @@
-import { refundFormSchema } from '@kelpie/rules/billingFormSchemas';
-import { formatDecimal } from '@kelpie/rules/money';
-import { getRefundError, getRefundableCents } from '@kelpie/rules/payment';
+import { refundFormSchema } from '@kelpie/rules/billing/billingFormSchemas';
+import { formatDecimal } from '@kelpie/rules/billing/money';
+import {
+  getRefundableCents,
+  getRefundError,
+} from '@kelpie/rules/billing/payment';
 import { useSelector } from 'react-redux';
 import { refundPayment } from '../../../API/BillingAPI';
 import AmountField from '../../../Control/AmountField';

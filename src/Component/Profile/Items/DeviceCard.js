@@ -1,4 +1,4 @@
-import { getDeviceLabel } from '@kelpie/rules/userLabels';
+import { getDeviceLabel } from '@kelpie/rules/users/userLabels';
 import { useSelector } from 'react-redux';
 import { endSession } from '../../../API/UserAPI';
 import Button from '../../../Control/Button';

@@ -1,4 +1,4 @@
-import { userEditSchema } from '@kelpie/rules/userSchemas';
+import { userEditSchema } from '@kelpie/rules/users/userSchemas';
 import { editUser } from '../../../API/UserAPI';
 import Button from '../../../Control/Button';
 import FormField from '../../../Control/FormField';

@@ -1,4 +1,4 @@
-import { formatCents } from '@kelpie/rules/money';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { useDispatch, useSelector } from 'react-redux';
 import { invoiceQuote } from '../../../API/QuoteAPI';
 import SendButton from '../../../Control/SendButton';

@@ -1,5 +1,5 @@
-import { formatLongDate } from '@kelpie/rules/documentText';
-import { formatCents } from '@kelpie/rules/money';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { formatCents } from '@kelpie/rules/billing/money';
 import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../Control/AppText';
 import RecordSummary from '../../Invoice/Control/RecordSummary';

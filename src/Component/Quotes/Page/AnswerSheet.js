@@ -1,4 +1,4 @@
-import { quoteAnswerSchema } from '@kelpie/rules/quote';
+import { quoteAnswerSchema } from '@kelpie/rules/billing/quote';
 import { answerQuote } from '../../../API/QuoteAPI';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';

@@ -1,9 +1,9 @@
-import { listTotalRows } from '@kelpie/rules/documentText';
+import { listTotalRows } from '@kelpie/rules/billing/documentText';
 import {
   calculateTotals,
   getLinesError,
   priceLine,
-} from '@kelpie/rules/lineItems';
+} from '@kelpie/rules/billing/lineItems';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { sendQuote } from '../../../API/QuoteAPI';

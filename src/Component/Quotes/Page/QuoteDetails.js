@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { formatLongDate } from '@kelpie/rules/documentText';
+import { formatLongDate } from '@kelpie/rules/billing/documentText';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { useSelector } from 'react-redux';
 import AmountRow from '../../../Control/AmountRow';
 import AppText from '../../../Control/AppText';

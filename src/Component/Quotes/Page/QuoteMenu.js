@@ -1,5 +1,5 @@
-import { getBuyerEmail } from '@kelpie/rules/invoice';
-import { canChangeQuote } from '@kelpie/rules/quote';
+import { getBuyerEmail } from '@kelpie/rules/billing/invoice';
+import { canChangeQuote } from '@kelpie/rules/billing/quote';
 import { getPdfFile } from '../../../API/BillingAPI';
 import { emailQuote, withdrawQuote } from '../../../API/QuoteAPI';
 import OptionSheet from '../../../Control/OptionSheet';

@@ -1,4 +1,4 @@
-import { isConversationMessage } from '@kelpie/rules/replyRecipients';
+import { isConversationMessage } from '@kelpie/rules/mail/replyRecipients';
 import AppText from '../../../Control/AppText';
 import RichTextView from '../../../Control/RichTextView';
 import TimelineCard from '../../TicketDetail/Control/TimelineCard';

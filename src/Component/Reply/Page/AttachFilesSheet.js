@@ -1,8 +1,8 @@
-import { formatFileSize } from '@kelpie/rules/attachments';
 import {
-  TOO_BIG_TO_EMAIL_MESSAGE,
   isTooBigToEmail,
-} from '@kelpie/rules/mailLimits';
+  TOO_BIG_TO_EMAIL_MESSAGE,
+} from '@kelpie/rules/mail/mailLimits';
+import { formatFileSize } from '@kelpie/rules/tickets/attachments';
 import { View } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';

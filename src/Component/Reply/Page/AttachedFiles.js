@@ -1,4 +1,4 @@
-import { isImage } from '@kelpie/rules/attachments';
+import { isImage } from '@kelpie/rules/tickets/attachments';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';

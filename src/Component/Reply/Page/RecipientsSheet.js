@@ -1,4 +1,4 @@
-import { addressSchema } from '@kelpie/rules/messageSchemas';
+import { addressSchema } from '@kelpie/rules/mail/messageSchemas';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../Control/Button';
 import EmailField from '../../../Control/EmailField';

@@ -1,8 +1,8 @@
 import {
-  TOO_BIG_TO_EMAIL_MESSAGE,
   isTooBigToEmail,
-} from '@kelpie/rules/mailLimits';
-import { isActiveStatus } from '@kelpie/rules/ticketStatus';
+  TOO_BIG_TO_EMAIL_MESSAGE,
+} from '@kelpie/rules/mail/mailLimits';
+import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { StyleSheet, View } from 'react-native';
 import ErrorText from '../../../Control/ErrorText';
 import IconButton from '../../../Control/IconButton';

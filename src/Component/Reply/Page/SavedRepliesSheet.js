@@ -1,4 +1,7 @@
-import { canFillSavedReply, fillSavedReply } from '@kelpie/rules/savedReplies';
+import {
+  canFillSavedReply,
+  fillSavedReply,
+} from '@kelpie/rules/mail/savedReplies';
 import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';
 import { selectSavedReplies } from '../../../Redux/savedReplySelectors';

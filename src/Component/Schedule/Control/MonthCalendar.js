@@ -1,4 +1,4 @@
-import { addDays } from '@kelpie/rules/businessTime';
+import { addDays } from '@kelpie/rules/dates/businessTime';
 import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { formatSiteAddress } from '@kelpie/rules/siteAddress';
+import { formatSiteAddress } from '@kelpie/rules/customers/siteAddress';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { memo } from 'react';

@@ -1,4 +1,4 @@
-import { addDays } from '@kelpie/rules/businessTime';
+import { addDays } from '@kelpie/rules/dates/businessTime';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../Control/IconButton';
 import Tabs from '../../../Control/Tabs';

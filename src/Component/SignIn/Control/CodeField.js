@@ -1,4 +1,7 @@
-import { CODE_LENGTH, extractCodeDigits } from '@kelpie/rules/authSchemas';
+import {
+  CODE_LENGTH,
+  extractCodeDigits,
+} from '@kelpie/rules/users/authSchemas';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../../Control/AppText';

@@ -1,4 +1,4 @@
-import { credentialsSchema } from '@kelpie/rules/authSchemas';
+import { credentialsSchema } from '@kelpie/rules/users/authSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';

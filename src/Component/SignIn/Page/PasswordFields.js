@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@kelpie/rules/authSchemas';
+import { MIN_PASSWORD_LENGTH } from '@kelpie/rules/users/authSchemas';
 import FormField from '../../../Control/FormField';
 
 /** The fields of a usePasswordForm `form`. Without `currentLabel`, only the new password is asked for. */

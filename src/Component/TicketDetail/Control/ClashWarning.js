@@ -1,4 +1,4 @@
-import { findClashes } from '@kelpie/rules/booking';
+import { findClashes } from '@kelpie/rules/tickets/booking';
 import { useSelector } from 'react-redux';
 import { getSchedule } from '../../../API/ScheduleAPI';
 import Banner from '../../../Control/Banner';

@@ -1,9 +1,9 @@
 import {
-  VISIT_ORDER_MESSAGE,
   getInitialBooking,
   moveBookingStart,
   toVisit,
-} from '@kelpie/rules/booking';
+  VISIT_ORDER_MESSAGE,
+} from '@kelpie/rules/tickets/booking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

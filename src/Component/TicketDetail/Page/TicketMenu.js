@@ -1,4 +1,4 @@
-import { isActiveStatus } from '@kelpie/rules/ticketStatus';
+import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';

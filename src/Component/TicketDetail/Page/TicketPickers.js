@@ -1,5 +1,8 @@
 import { canAssignTicket, canSeeTicket } from '@kelpie/rules/permissions';
-import { STATUS_LABELS, getStatusOptions } from '@kelpie/rules/ticketStatus';
+import {
+  getStatusOptions,
+  STATUS_LABELS,
+} from '@kelpie/rules/tickets/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@kelpie/rules/search';
+import { MAX_SEARCH_LENGTH } from '@kelpie/rules/tickets/search';
 import SearchField from '../../../Control/SearchField';
 
 const TicketSearchField = props => (

@@ -1,4 +1,4 @@
-import { PRIORITY_LABELS } from '@kelpie/rules/ticketPriority';
+import { PRIORITY_LABELS } from '@kelpie/rules/tickets/ticketPriority';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

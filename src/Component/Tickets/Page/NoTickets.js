@@ -1,4 +1,4 @@
-import { STATUS_LABELS } from '@kelpie/rules/ticketStatus';
+import { STATUS_LABELS } from '@kelpie/rules/tickets/ticketStatus';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../../Control/EmptyState';
 import { selectIsOnline } from '../../../Redux/selectors';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';

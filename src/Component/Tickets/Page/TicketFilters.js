@@ -1,4 +1,4 @@
-import { STATUSES, STATUS_LABELS } from '@kelpie/rules/ticketStatus';
+import { STATUS_LABELS, STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -1,4 +1,4 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
+import { formatDuration } from '@kelpie/rules/dates/duration';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';

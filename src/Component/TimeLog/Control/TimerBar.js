@@ -1,5 +1,5 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { sumMinutes } from '@kelpie/rules/timesheet';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { sumMinutes } from '@kelpie/rules/time/timesheet';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kelpie/rules/duration';
+import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import AppText from '../../../Control/AppText';
 import { useNow } from '../../../Hooks/useNow';
 import { formatElapsed } from '../../../Utils/formatTimeEntry';

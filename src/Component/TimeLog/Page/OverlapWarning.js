@@ -1,5 +1,5 @@
-import { toLocalDate } from '@kelpie/rules/businessTime';
-import { findOverlap } from '@kelpie/rules/timesheet';
+import { toLocalDate } from '@kelpie/rules/dates/businessTime';
+import { findOverlap } from '@kelpie/rules/time/timesheet';
 import { useSelector } from 'react-redux';
 import Banner from '../../../Control/Banner';
 import { useTimesheet } from '../../../Hooks/useTimesheet';

@@ -1,6 +1,6 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { countMinutes } from '@kelpie/rules/period';
-import { MAX_DESCRIPTION_LENGTH } from '@kelpie/rules/timeSchemas';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { countMinutes } from '@kelpie/rules/dates/period';
+import { MAX_DESCRIPTION_LENGTH } from '@kelpie/rules/time/timeSchemas';
 import { StyleSheet, View } from 'react-native';
 import AmountRow from '../../../Control/AmountRow';
 import Card from '../../../Control/Card';

@@ -1,6 +1,6 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { formatWeek } from '@kelpie/rules/formatWeek';
-import { sumMinutes } from '@kelpie/rules/timesheet';
+import { formatWeek } from '@kelpie/rules/dates/businessTime';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { sumMinutes } from '@kelpie/rules/time/timesheet';
 import { approveTimesheets } from '../../../API/TimesheetAPI';
 import Button from '../../../Control/Button';
 import { useConfirm } from '../../../Hooks/useConfirm';

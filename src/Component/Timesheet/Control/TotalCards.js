@@ -1,5 +1,5 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { sumMinutes } from '@kelpie/rules/timesheet';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { sumMinutes } from '@kelpie/rules/time/timesheet';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';

@@ -1,4 +1,4 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
+import { formatDuration } from '@kelpie/rules/dates/duration';
 import moment from 'moment';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../../Control/AppText';

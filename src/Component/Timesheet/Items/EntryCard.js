@@ -1,4 +1,4 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
+import { formatDuration } from '@kelpie/rules/dates/duration';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../Control/AppText';

@@ -1,4 +1,4 @@
-import { needsApproval } from '@kelpie/rules/timesheet';
+import { needsApproval } from '@kelpie/rules/time/timesheet';
 import { reopenTimesheet } from '../../../API/TimesheetAPI';
 import Button from '../../../Control/Button';
 import { useConfirm } from '../../../Hooks/useConfirm';

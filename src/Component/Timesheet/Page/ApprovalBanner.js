@@ -1,4 +1,4 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
+import { formatDuration } from '@kelpie/rules/dates/duration';
 import { useSelector } from 'react-redux';
 import Banner from '../../../Control/Banner';
 import { selectTimeZone, selectUserName } from '../../../Redux/selectors';

@@ -1,5 +1,5 @@
-import { formatDuration } from '@kelpie/rules/formatDuration';
-import { sumMinutes } from '@kelpie/rules/timesheet';
+import { formatDuration } from '@kelpie/rules/dates/duration';
+import { sumMinutes } from '@kelpie/rules/time/timesheet';
 import Chip from '../../../Control/Chip';
 import ListRow from '../../../Control/ListRow';
 import RowSection from '../../../Control/RowSection';

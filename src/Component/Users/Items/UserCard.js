@@ -1,5 +1,5 @@
 import { isAdmin } from '@kelpie/rules/permissions';
-import { ROLE_LABELS } from '@kelpie/rules/userLabels';
+import { ROLE_LABELS } from '@kelpie/rules/users/userLabels';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Control/AppText';
 import Card from '../../../Control/Card';

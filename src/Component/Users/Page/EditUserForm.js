@@ -1,4 +1,4 @@
-import { userDetailsSchema } from '@kelpie/rules/userSchemas';
+import { userDetailsSchema } from '@kelpie/rules/users/userSchemas';
 import { editUser } from '../../../API/UserAPI';
 import Button from '../../../Control/Button';
 import Screen from '../../../Control/Screen';

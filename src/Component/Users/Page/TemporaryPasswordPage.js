@@ -1,4 +1,4 @@
-import { TEMPORARY_PASSWORD_HOURS } from '@kelpie/rules/authSchemas';
+import { TEMPORARY_PASSWORD_HOURS } from '@kelpie/rules/users/authSchemas';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../Control/AppText';

@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '@kelpie/rules/userLabels';
+import { ROLE_LABELS } from '@kelpie/rules/users/userLabels';
 import Card from '../../../Control/Card';
 import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
