@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { addDuration, DAY_MS } from '@kelpie/rules/dates/duration';
 import { sql } from 'kysely';
 import { DEFERRED_MARKER } from '../database/PipeliningClient.js';
 import { isConnectionError } from '../database/databaseErrors.js';

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kelpie/rules/duration';
+import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import { parseCronItems, run } from 'graphile-worker';
 import { connectDatabase } from '../database/connectDatabase.js';
 import { createPool } from '../database/createPool.js';

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@kelpie/rules/fields';
-import { noteSchema } from '@kelpie/rules/ticketSchemas';
+import { noteSchema } from '@kelpie/rules/tickets/ticketSchemas';
 import { getTicketForQueuedWork } from '../tickets/ticketAccess.js';
 import { insertNote } from './noteQueries.js';
 

@@ -2,8 +2,8 @@ import {
   diffTicketRevisions,
   groupSyncDocuments,
   syncRequestSchema,
-} from '@kelpie/rules/sync';
-import { computeSyncDigest } from '@kelpie/rules/syncDigest';
+} from '@kelpie/rules/sync/sync';
+import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
 import { listTicketDocuments } from '../tickets/ticketDocument.js';
 import { loadChangedLists } from './syncLists.js';
 import {

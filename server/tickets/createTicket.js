@@ -1,4 +1,4 @@
-import { buildNewTicket } from '@kelpie/rules/ticketEdit';
+import { buildNewTicket } from '@kelpie/rules/tickets/ticketEdit';
 import {
   notifyAssignment,
   notifyUnassignedTicket,

@@ -1,4 +1,4 @@
-import { assertCanCloseAsDuplicate } from '@kelpie/rules/ticketDuplicate';
+import { assertCanCloseAsDuplicate } from '@kelpie/rules/tickets/ticketDuplicate';
 import { getVisibleAccount } from '../billing/account/accountAccess.js';
 import { getVisibleTicket } from './ticketAccess.js';
 import { findTicket, moveDuplicates } from './ticketQueries.js';

@@ -2,8 +2,8 @@ import { canSeeTicket } from '@kelpie/rules/permissions';
 import {
   createEditConflictError,
   getTicketChanges,
-} from '@kelpie/rules/ticketEdit';
-import { isActiveStatus } from '@kelpie/rules/ticketStatus';
+} from '@kelpie/rules/tickets/ticketEdit';
+import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { assertAssignable } from './assignee.js';
 import { assertTicketVisible, wasRecentlyVisible } from './ticketAccess.js';
 import { recordOtherPhone, resolveCustomer } from './ticketCustomer.js';

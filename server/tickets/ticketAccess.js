@@ -1,8 +1,8 @@
-import { DAY_MS, addDuration } from '@kelpie/rules/duration';
+import { addDuration, DAY_MS } from '@kelpie/rules/dates/duration';
 import {
-  QUEUED_WORK_GRACE_DAYS,
   canSeeTicket,
   isAdmin,
+  QUEUED_WORK_GRACE_DAYS,
 } from '@kelpie/rules/permissions';
 import { sql } from 'kysely';
 import { errors } from '../errors.js';

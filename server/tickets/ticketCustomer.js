@@ -1,4 +1,4 @@
-import { getPhoneDigits } from '@kelpie/rules/phone';
+import { getPhoneDigits } from '@kelpie/rules/customers/phone';
 import { findOrCreateCustomer } from '../customers/customerMatching.js';
 import { getVisibleCustomer } from '../customers/customerQueries.js';
 import { insertEvents } from './ticketEvents.js';

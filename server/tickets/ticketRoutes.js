@@ -6,7 +6,7 @@ import {
   ticketEditSchema,
   ticketIdsSchema,
   ticketListQuerySchema,
-} from '@kelpie/rules/ticketSchemas';
+} from '@kelpie/rules/tickets/ticketSchemas';
 import { errors } from '../errors.js';
 import { createTicketFromInput } from './createTicket.js';
 import { closeAsDuplicate } from './duplicateTickets.js';

@@ -1,5 +1,5 @@
 import { isAdmin } from '@kelpie/rules/permissions';
-import { parseSearchQuery } from '@kelpie/rules/search';
+import { parseSearchQuery } from '@kelpie/rules/tickets/search';
 import { sql } from 'kysely';
 import { listContactFilters } from '../customers/customerQueries.js';
 import { containsAnyOf } from '../database/expressions.js';

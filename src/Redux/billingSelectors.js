@@ -1,4 +1,4 @@
-import { settleAccount } from '@kelpie/rules/account';
+import { settleAccount } from '@kelpie/rules/billing/account';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectLocalRecord } from './selectors';
 import { selectTicket } from './ticketSelectors';

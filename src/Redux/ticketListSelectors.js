@@ -1,4 +1,4 @@
-import { createListFilter } from '@kelpie/rules/ticketList';
+import { createListFilter } from '@kelpie/rules/tickets/ticketList';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectOutboxItems } from './outboxSelectors';
 import { selectCurrentUser, selectIsOnline } from './selectors';

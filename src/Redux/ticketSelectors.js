@@ -1,6 +1,6 @@
-import { RuleError } from '@kelpie/rules/RuleError';
 import { canSeeTicket } from '@kelpie/rules/permissions';
-import { compareTickets } from '@kelpie/rules/ticketPriority';
+import { RuleError } from '@kelpie/rules/RuleError';
+import { compareTickets } from '@kelpie/rules/tickets/ticketPriority';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { operations } from '../API/Outbox/operations';
 import { selectOutboxItems } from './outboxSelectors';

@@ -1,5 +1,5 @@
 import { isInWorkingSet } from '@kelpie/rules/permissions';
-import { computeSyncDigest } from '@kelpie/rules/syncDigest';
+import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
 import { fetchTicket, postSync } from '../../API/SyncAPI';
 import { listSlice } from '../../Redux/recordSlices';
 import { selectCurrentUser, selectHasSynced } from '../../Redux/selectors';

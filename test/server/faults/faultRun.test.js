@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { MINUTE_MS } from '@kelpie/rules/duration';
+import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import lodash from 'lodash';
 import { createFileStore } from '../../../server/files/fileStore.js';
 import { createApiClient } from '../../support/apiClient.js';
