@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRichTextEditor } from '../Hooks/useRichTextEditor';
 import { spacing } from '../Themes';
 import Divider from './Divider';
 import FieldFrame from './FieldFrame';
 import RichTextEditor from './RichTextEditor';
 import RichTextToolbar from './RichTextToolbar';
 
-/** A form field for formatted text. `value` is HTML, and is read only when the field mounts. */
+/**
+ * A form field for formatted text, driven by `editor` from useRichTextSubmit.
+ * `value` is HTML, and is read only when the field mounts.
+ */
 const RichTextField = ({
+  editor,
   label,
   value,
   placeholder,
@@ -16,14 +19,7 @@ const RichTextField = ({
   hint,
   onChange,
 }) => {
-  const editor = useRichTextEditor();
   const [isFocused, setIsFocused] = useState(false);
-
-  const handleBlur = () => {
-    setIsFocused(false);
-    // An editor that is closing never answers, and its value is no longer needed.
-    editor.getHtml().then(onChange, () => {});
-  };
 
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
@@ -35,7 +31,7 @@ const RichTextField = ({
           placeholder={placeholder}
           onChange={onChange}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
         />
         <Divider />
         <RichTextToolbar editor={editor} style={styles.toolbar} />

@@ -12,6 +12,7 @@ import SyncBanner from '../../Control/SyncBanner';
 import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useConfirm } from '../../Hooks/useConfirm';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
+import { useRichTextSubmit } from '../../Hooks/useRichTextSubmit';
 import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 
@@ -29,11 +30,8 @@ const SavedReplyScreen = ({ route }) => {
   });
   const updateReply = useServerWrite(updateSavedReplyEndpoint);
   const deleteReply = useServerWrite(deleteSavedReplyEndpoint);
-  const { control, handleSubmit, formState } = useSchemaForm(savedReplySchema, {
-    title,
-    bodyHtml,
-  });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const form = useSchemaForm(savedReplySchema, { title, bodyHtml });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   const closeAfter = async write => {
     if (await write) {
@@ -42,13 +40,14 @@ const SavedReplyScreen = ({ route }) => {
     }
   };
 
-  const handleSave = handleSubmit(values =>
+  const saveReply = form.handleSubmit(values =>
     closeAfter(
       savedReplyId
         ? updateReply({ ...values, savedReplyId })
         : createReply(values),
     ),
   );
+  const { editor, handleSave } = useRichTextSubmit(form, 'bodyHtml', saveReply);
 
   const handleDelete = async () => {
     const isConfirmed = await confirm({
@@ -77,15 +76,16 @@ const SavedReplyScreen = ({ route }) => {
       footer={<Button title="Save" onPress={handleSave} />}
     >
       <FormField
-        control={control}
+        control={form.control}
         name="title"
         label="Title"
         hint="Only your team sees this."
       />
       <FormField
-        control={control}
+        control={form.control}
         name="bodyHtml"
         as={RichTextField}
+        editor={editor}
         label="Text"
         hint="Type {name} for the customer’s name, and {appointment} for the booked day and time."
       />

@@ -6,6 +6,7 @@ import RichTextField from '../../../Control/RichTextField';
 import Screen from '../../../Control/Screen';
 import SyncBanner from '../../../Control/SyncBanner';
 import { useFormSubmit } from '../../../Hooks/useFormSubmit';
+import { useRichTextSubmit } from '../../../Hooks/useRichTextSubmit';
 import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { showSuccessToast } from '../../../Utils/toast';
@@ -23,6 +24,11 @@ const SignatureForm = ({ user }) => {
     }
     return response;
   });
+  const { editor, handleSave } = useRichTextSubmit(
+    form,
+    'signatureHtml',
+    saveSignature,
+  );
 
   return (
     <Screen
@@ -30,12 +36,13 @@ const SignatureForm = ({ user }) => {
       subtitle={user.name}
       leading="close"
       banner={<SyncBanner />}
-      footer={<Button title="Save" onPress={saveSignature} />}
+      footer={<Button title="Save" onPress={handleSave} />}
     >
       <FormField
         control={form.control}
         name="signatureHtml"
         as={RichTextField}
+        editor={editor}
         label="Signature"
         hint="Added once, below every reply to a customer."
       />
