@@ -5,7 +5,6 @@ import {
   mkdir,
   moveFile,
   readDir,
-  stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import uuid from 'react-native-uuid';
@@ -49,9 +48,6 @@ export const importFile = (sourcePath, relativeName) =>
   });
 
 export const hasFile = relativeName => exists(getStoredPath(relativeName));
-
-export const getSize = async relativeName =>
-  (await stat(getStoredPath(relativeName))).size;
 
 export const getUri = async relativeName =>
   convertPathToUri(getStoredPath(relativeName));

@@ -1,6 +1,5 @@
 import { openFile, shareFile } from './fileExports';
 import {
-  getSize,
   getUri,
   hasFile,
   importFile,
@@ -12,7 +11,6 @@ import { downloadFile, uploadFile } from './fileTransfers';
 export const files = {
   importFile,
   hasFile,
-  getSize,
   getUri,
   listFiles,
   removeFile: removeEntry,

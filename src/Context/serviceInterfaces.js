@@ -71,7 +71,6 @@ const SERVICE_INTERFACES = {
   files: [
     'importFile',
     'hasFile',
-    'getSize',
     'getUri',
     'listFiles',
     'removeFile',

@@ -3,7 +3,7 @@ import { spacing } from '../Themes';
 import AppText from './AppText';
 
 /** A `label` and its formatted `value` on one line where they fit, such as a subtotal or, emphasised, a total. */
-const AmountRow = ({ label, value, color, isEmphasised }) => {
+const AmountRow = ({ label, value, isEmphasised }) => {
   const variant = isEmphasised ? 'title' : 'body';
 
   return (
@@ -11,7 +11,7 @@ const AmountRow = ({ label, value, color, isEmphasised }) => {
       <AppText variant={variant}>{label}</AppText>
       <AppText
         variant={variant}
-        color={color}
+
         align="right"
         isTabular
         style={styles.value}

@@ -13,20 +13,12 @@ const ButtonField = ({
   icon = 'menu-down',
   error,
   hint,
-  isDisabled,
   onPress,
   style,
 }) => (
-  <FieldFrame
-    label={label}
-    error={error}
-    hint={hint}
-    isDisabled={isDisabled}
-    style={style}
-  >
+  <FieldFrame label={label} error={error} hint={hint} style={style}>
     <Touchable
       aria-label={`${label}, ${text || placeholder}`}
-      disabled={isDisabled}
       onPress={onPress}
       style={styles.button}
     >

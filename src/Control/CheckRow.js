@@ -1,15 +1,7 @@
 import ListRow from './ListRow';
 
 /** A checkbox with its label. The whole row is the tap target. */
-const CheckRow = ({
-  label,
-  hint,
-  trailing,
-  value,
-  onChange,
-  isDisabled,
-  style,
-}) => (
+const CheckRow = ({ label, hint, trailing, value, onChange, isDisabled }) => (
   <ListRow
     role="checkbox"
     aria-checked={Boolean(value)}
@@ -21,7 +13,6 @@ const CheckRow = ({
     hasChevron={false}
     isDisabled={isDisabled}
     onPress={() => onChange(!value)}
-    style={style}
   />
 );
 

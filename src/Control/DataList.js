@@ -18,7 +18,6 @@ const DataList = ({
   onLoadMore,
   isLoadingMore,
   hasFloatingButton,
-  contentStyle,
   ...listProps
 }) => (
   <FlashList
@@ -40,7 +39,6 @@ const DataList = ({
     contentContainerStyle={[
       styles.content,
       hasFloatingButton && styles.aboveFloatingButton,
-      contentStyle,
     ]}
     {...listProps}
   />

@@ -2,10 +2,10 @@ import { Divider as RneuiDivider } from '@rneui/themed';
 import { useTheme } from '../Hooks/useTheme';
 
 /** A line between rows. */
-const Divider = ({ style }) => {
+const Divider = () => {
   const { palette } = useTheme();
 
-  return <RneuiDivider color={palette.line} width={1} style={style} />;
+  return <RneuiDivider color={palette.line} width={1} />;
 };
 
 export default Divider;

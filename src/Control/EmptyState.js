@@ -12,12 +12,11 @@ const EmptyState = ({
   title,
   message,
   action,
-  style,
 }) => {
   const { background, text } = useTheme().palette.tones[tone];
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: background }]}>
         <Icon name={icon} size={36} color={text} />
       </View>

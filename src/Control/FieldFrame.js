@@ -5,15 +5,7 @@ import AppText from './AppText';
 import ErrorText from './ErrorText';
 
 /** What every boxed field shares: the label above, the outline, and the error or hint below. */
-const FieldFrame = ({
-  label,
-  error,
-  hint,
-  isFocused,
-  isDisabled,
-  style,
-  children,
-}) => {
+const FieldFrame = ({ label, error, hint, isFocused, style, children }) => {
   const styles = useStyles(createStyles);
 
   return (
@@ -24,7 +16,6 @@ const FieldFrame = ({
           styles.box,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
-          isDisabled && styles.disabled,
         ]}
       >
         {children}
@@ -57,7 +48,6 @@ const createStyles = palette =>
       outlineWidth: 1,
     },
     invalid: { borderColor: palette.danger, outlineColor: palette.danger },
-    disabled: { borderColor: palette.line, backgroundColor: palette.fill },
   });
 
 export default FieldFrame;

@@ -9,12 +9,12 @@ const SIZE = 60;
 export const FLOATING_BUTTON_CLEARANCE = SIZE + 2 * spacing.lg;
 
 /** The round button over a list's bottom right corner. `label` is its accessible name. */
-const FloatingButton = ({ icon = 'plus', label, onPress }) => {
+const FloatingButton = ({ label, onPress }) => {
   const styles = useStyles(createStyles);
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={28} color="onAccent" />
+      <Icon name="plus" size={28} color="onAccent" />
     </Touchable>
   );
 };

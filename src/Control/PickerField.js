@@ -23,7 +23,6 @@ const PickerField = ({
   onChange,
   placeholder = 'Choose',
   error,
-  isDisabled,
   style,
 }) => {
   const styles = useStyles(createStyles);
@@ -56,7 +55,7 @@ const PickerField = ({
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.value}>
           {text}
         </AppText>
-        {!isDisabled && <Icon name="menu-down" size={20} />}
+        <Icon name="menu-down" size={20} />
       </View>
       <ErrorText message={error} />
     </>
@@ -69,7 +68,6 @@ const PickerField = ({
         <Picker
           accessibilityLabel={label}
           prompt={label}
-          enabled={!isDisabled}
           selectedValue={toItemValue(value)}
           onValueChange={handleChange}
           style={styles.overlay}
@@ -84,7 +82,6 @@ const PickerField = ({
     <>
       <Card
         aria-label={`${label}, ${text}`}
-        disabled={isDisabled}
         onPress={() => setIsWheelOpen(true)}
         style={[styles.box, style]}
       >

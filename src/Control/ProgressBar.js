@@ -2,7 +2,7 @@ import { Bar } from 'react-native-progress';
 import { useTheme } from '../Hooks/useTheme';
 
 /** A full-width bar. `progress` is from 0 to 1; `label` is its accessible name. */
-const ProgressBar = ({ progress, label, style }) => {
+const ProgressBar = ({ progress, label }) => {
   const { palette } = useTheme();
 
   return (
@@ -19,7 +19,6 @@ const ProgressBar = ({ progress, label, style }) => {
       borderWidth={0}
       color={palette.link}
       unfilledColor={palette.line}
-      style={style}
     />
   );
 };

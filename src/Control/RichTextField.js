@@ -10,15 +10,7 @@ import RichTextToolbar from './RichTextToolbar';
  * A form field for formatted text, driven by `editor` from useRichTextSubmit.
  * `value` is HTML, and is read only when the field mounts.
  */
-const RichTextField = ({
-  editor,
-  label,
-  value,
-  placeholder,
-  error,
-  hint,
-  onChange,
-}) => {
+const RichTextField = ({ editor, label, value, error, hint, onChange }) => {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -28,7 +20,6 @@ const RichTextField = ({
           editor={editor}
           label={label}
           initialHtml={value}
-          placeholder={placeholder}
           onChange={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

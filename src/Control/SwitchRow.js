@@ -4,15 +4,7 @@ import { useTheme } from '../Hooks/useTheme';
 import ListRow from './ListRow';
 
 /** An on/off setting. The whole row is the tap target. */
-const SwitchRow = ({
-  label,
-  hint,
-  icon,
-  value,
-  onChange,
-  isDisabled,
-  style,
-}) => {
+const SwitchRow = ({ label, hint, icon, value, onChange, style }) => {
   const { palette } = useTheme();
   const isOn = Boolean(value);
 
@@ -26,7 +18,6 @@ const SwitchRow = ({
       title={label}
       subtitle={hint}
       hasChevron={false}
-      isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={style}
       trailing={

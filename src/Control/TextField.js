@@ -28,8 +28,6 @@ const TextField = ({
   trailing,
   multiline,
   isSecure = false,
-  isDisabled,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -39,11 +37,6 @@ const TextField = ({
   const { palette, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-
-  const handleFocus = event => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
 
   const handleBlur = event => {
     setIsFocused(false);
@@ -56,7 +49,6 @@ const TextField = ({
       error={error}
       hint={hint}
       isFocused={isFocused}
-      isDisabled={isDisabled}
       style={style}
     >
       {icon && (
@@ -72,9 +64,8 @@ const TextField = ({
         accessibilityHint={error || hint}
         value={value ?? ''}
         onChangeText={onChange}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        editable={!isDisabled}
         multiline={multiline}
         // Moving to the next field keeps the keyboard open.
         submitBehavior={

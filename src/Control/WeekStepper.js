@@ -3,13 +3,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** A period's `label` between buttons named "Previous `unit`" and "Next `unit`". */
-const WeekStepper = ({
-  label,
-  unit = 'week',
-  onPrevious,
-  onNext,
-  isNextDisabled,
-}) => (
+const WeekStepper = ({ label, unit = 'week', onPrevious, onNext }) => (
   <View style={styles.row}>
     <IconButton
       isRepeatable
@@ -29,7 +23,7 @@ const WeekStepper = ({
       isRepeatable
       icon="chevron-right"
       label={`Next ${unit}`}
-      isDisabled={isNextDisabled}
+
       onPress={onNext}
     />
   </View>

@@ -39,11 +39,9 @@ export const writeBlob = async (relativeName, blob) => {
   revokeUri(relativeName);
 };
 
-const getSize = async relativeName => (await readBlob(relativeName)).size;
-
 const describeFile = async relativeName => ({
   relativeName,
-  sizeBytes: await getSize(relativeName),
+  sizeBytes: (await readBlob(relativeName)).size,
   modifiedAtMs: Number(
     (await findEntry(relativeName)).headers.get(MODIFIED_AT_HEADER),
   ),
@@ -59,8 +57,6 @@ export const fileStore = {
     writeBlob(relativeName, await (await fetch(sourcePath)).blob()),
 
   hasFile: async relativeName => Boolean(await findEntry(relativeName)),
-
-  getSize,
 
   getUri: async relativeName => {
     if (!objectUrlsByName.has(relativeName)) {
