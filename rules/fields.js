@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatCount } from './formatCount.js';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -26,10 +27,7 @@ export function createTextSchema(maxLength, requiredMessage) {
     .string(requiredMessage)
     .trim()
     .min(requiredMessage ? 1 : 0, requiredMessage)
-    .max(
-      maxLength,
-      `Use ${maxLength.toLocaleString('en-AU')} characters or fewer`,
-    )
+    .max(maxLength, `Use ${formatCount(maxLength, 'character')} or fewer`)
     .refine(
       text => !UNSTORABLE_CHARACTER.test(text),
       'This text holds a character that can’t be saved',

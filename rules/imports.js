@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { formatCount } from './formatCount.js';
 import { RuleError } from './RuleError.js';
 
 export const MAX_IMPORT_BYTES = 10_000_000;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
-export const IMPORT_LIMITS_TEXT = `${MAX_IMPORT_ROW_COUNT.toLocaleString('en-AU')} rows and ${MAX_IMPORT_BYTES / 1_000_000} MB`;
+export const IMPORT_LIMITS_TEXT = `${formatCount(MAX_IMPORT_ROW_COUNT, 'row')} and ${MAX_IMPORT_BYTES / 1_000_000} MB`;
 
 export function createImportTooLargeError() {
   return new RuleError(

@@ -1,10 +1,6 @@
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { RuleError } from '@kelpie/rules/RuleError';
-
-function formatMinutes(durationMs) {
-  const minutes = Math.ceil(durationMs / MINUTE_MS);
-  return minutes === 1 ? '1 minute' : `${minutes} minutes`;
-}
 
 export const authErrors = {
   credentialsIncorrect: () =>
@@ -26,7 +22,7 @@ export const authErrors = {
   locked: remainingMs =>
     new RuleError(
       'account_locked',
-      `Too many failed attempts. This account is locked for ${formatMinutes(remainingMs)}`,
+      `Too many failed attempts. This account is locked for ${formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')}`,
       423,
     ),
   // Not a 401, which the app takes as the end of the session.

@@ -1,4 +1,5 @@
 import { businessEditSchema } from '@kelpie/rules/business/businessSchemas';
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { getBusiness, updateBusiness } from './businessQueries.js';
 
@@ -19,9 +20,9 @@ const listFormat = new Intl.ListFormat('en-AU');
 
 async function editBusiness(context, edit) {
   const business = await getBusiness(context.db);
-  const changedLabels = Object.keys(edit)
-    .filter(field => edit[field] !== business[field])
-    .map(field => SETTING_LABELS[field]);
+  const changedLabels = Object.keys(getChangedFields(business, edit)).map(
+    field => SETTING_LABELS[field],
+  );
   if (changedLabels.length === 0) {
     return business;
   }

@@ -2,6 +2,7 @@ import {
   MAX_PRICE_ITEM_COUNT,
   priceItemSchema,
 } from '@kelpie/rules/billing/priceList';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { RuleError } from '@kelpie/rules/RuleError';
 import { z } from 'zod';
 import { buildList } from '../database/pagination.js';
@@ -35,7 +36,7 @@ export const priceItemRoutes = [
       if ((await countPriceItems(db)) >= MAX_PRICE_ITEM_COUNT) {
         throw new RuleError(
           'too_many_price_items',
-          `The price list can hold ${MAX_PRICE_ITEM_COUNT.toLocaleString('en-AU')} items. Delete one first`,
+          `The price list can hold ${formatCount(MAX_PRICE_ITEM_COUNT, 'item')}. Delete one first`,
         );
       }
       return insertPriceItem(db, body);

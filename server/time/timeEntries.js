@@ -1,3 +1,4 @@
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { canSeeTicket } from '@kelpie/rules/permissions';
 import {
   assertCorrectable,
@@ -68,7 +69,7 @@ async function assertUnlocked({ db, user }, entry) {
 export async function correctTimeEntry(context, entry, changes) {
   await assertUnlocked(context, entry);
   assertValidEntry({ ...entry, ...changes });
-  if (Object.keys(changes).every(field => changes[field] === entry[field])) {
+  if (Object.keys(getChangedFields(entry, changes)).length === 0) {
     return entry;
   }
 

@@ -1,3 +1,4 @@
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { isAdmin } from '@kelpie/rules/permissions';
 import { RuleError } from '@kelpie/rules/RuleError';
@@ -43,9 +44,7 @@ function getChanges(user, edit) {
   const values = edit.signatureHtml
     ? { ...edit, signatureHtml: cleanSignature(edit.signatureHtml) }
     : edit;
-  return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => user[field] !== value),
-  );
+  return getChangedFields(user, values);
 }
 
 function isActiveAdmin(user) {

@@ -1,3 +1,4 @@
+import { formatCount } from '@kelpie/rules/formatCount';
 import { recordAuditEvent } from '../audit/auditQueries.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { assertAssignable } from '../tickets/assignee.js';
@@ -5,7 +6,7 @@ import { buildChangeEvents, insertEvents } from '../tickets/ticketEvents.js';
 import { moveUnclosedTickets } from './userQueries.js';
 
 async function reportReassignment(context, fromUser, assigneeId, ticketCount) {
-  const countText = ticketCount === 1 ? '1 ticket' : `${ticketCount} tickets`;
+  const countText = formatCount(ticketCount, 'ticket');
 
   await recordAuditEvent(
     context,

@@ -4,7 +4,12 @@ import EmptyState from './EmptyState';
 import Spinner from './Spinner';
 
 /** Renders an RTK Query result: `children(data)` whenever there is data, else its error or progress. */
-const QueryState = ({ query, errorTitle = 'Couldn’t load this', children }) => {
+const QueryState = ({
+  query,
+  loadingLabel,
+  errorTitle = 'Couldn’t load this',
+  children,
+}) => {
   const { data, error, isLoading, refetch } = query;
 
   if (data !== undefined) {
@@ -21,7 +26,7 @@ const QueryState = ({ query, errorTitle = 'Couldn’t load this', children }) =>
       />
     );
   }
-  return <Spinner size="large" style={styles.spinner} />;
+  return <Spinner label={loadingLabel} size="large" style={styles.spinner} />;
 };
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import {
 } from '../Redux/outboxSelectors';
 import { selectIsOnline, selectSyncErrorMessage } from '../Redux/selectors';
 import { MIN_TARGET_SIZE } from '../Themes';
-import { formatCount } from '../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import Banner from './Banner';
 import Touchable from './Touchable';
 

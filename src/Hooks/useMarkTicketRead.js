@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { markReadSilently } from '../Controller/Push/unreadNotifications';
 import { selectUnread } from '../Redux/pushSlice';
+import { subscribeToForeground } from '../Utils/subscribeToForeground';
 
 /** Marks a ticket's notifications as read while the user is looking at it. */
 export const useMarkTicketRead = ticketId => {
@@ -29,7 +30,6 @@ export const useMarkTicketRead = ticketId => {
     };
 
     markIfActive();
-    const subscription = AppState.addEventListener('change', markIfActive);
-    return () => subscription.remove();
+    return subscribeToForeground(markIfActive);
   }, [dispatch, isFocused, unreadIds]);
 };

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { signOut } from '../Controller/Session/signIn';
 import { selectOutboxItems } from '../Redux/outboxSelectors';
 import { selectTimer } from '../Redux/timeSelectors';
-import { formatCount } from '../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { useConfirm } from './useConfirm';
 
 const DEFAULT_QUESTION = {

@@ -50,3 +50,13 @@ export function createApiClient(baseUrl, accessToken) {
     delete: createShortcut('DELETE'),
   };
 }
+
+/** The items of every page of the list at `path`. */
+export async function listAllItems(user, path, query) {
+  const { items, nextCursor: cursor } = await user.get(
+    `${path}?${new URLSearchParams(query)}`,
+  );
+  return cursor
+    ? [...items, ...(await listAllItems(user, path, { ...query, cursor }))]
+    : items;
+}

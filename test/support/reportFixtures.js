@@ -27,14 +27,6 @@ export async function downloadExport(admin, type, query) {
   );
 }
 
-/** The items of every page of the list at `path`. */
-export async function listAllItems(user, path, cursor = '') {
-  const { items, nextCursor } = await user.get(`${path}?cursor=${cursor}`);
-  return nextCursor
-    ? [...items, ...(await listAllItems(user, path, nextCursor))]
-    : items;
-}
-
 /** Inserts `copyCount` copies of an unpaid invoice, without rendering or emailing them. */
 export function copyInvoice({ db }, invoice, copyCount) {
   const columns = sql`ticket_id, status, lines, subtotal_cents, gst_cents, total_cents,

@@ -1,5 +1,6 @@
 import { formatCents } from '@kelpie/rules/billing/money';
 import { MAX_PRICE_ITEM_COUNT } from '@kelpie/rules/billing/priceList';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { priceImportQuerySchema } from '@kelpie/rules/imports';
 import { RuleError } from '@kelpie/rules/RuleError';
 import { listPriceItems } from '../../parts/priceItemQueries.js';
@@ -33,7 +34,7 @@ function assertItemCount(itemCount) {
   if (itemCount > MAX_PRICE_ITEM_COUNT) {
     throw new RuleError(
       'too_many_price_items',
-      `The price list can hold ${MAX_PRICE_ITEM_COUNT.toLocaleString('en-AU')} items, and this file would take it to ${itemCount.toLocaleString('en-AU')}. Leave out the items that you don’t use`,
+      `The price list can hold ${formatCount(MAX_PRICE_ITEM_COUNT, 'item')}, and this file would take it to ${itemCount.toLocaleString('en-AU')}. Leave out the items that you don’t use`,
     );
   }
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '@kelpie/rules/formatCount';
 import {
   MAX_IMPORT_ROW_COUNT,
   createImportTooLargeError,
@@ -37,7 +38,7 @@ function assertLineLengths(text) {
   for (const [line] of text.matchAll(/[^\n]+/g)) {
     if (line.length > MAX_LINE_LENGTH) {
       throw createInvalidFileError(
-        `The row that starts ${quoteCell(line)} has over ${MAX_LINE_LENGTH.toLocaleString('en-AU')} characters. Shorten or remove it`,
+        `The row that starts ${quoteCell(line)} has over ${formatCount(MAX_LINE_LENGTH, 'character')}. Shorten or remove it`,
       );
     }
   }

@@ -6,7 +6,7 @@ import { useCloseScreen } from '../../Hooks/useCloseScreen';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { useServices } from '../../Hooks/useServices';
 import { useTicket } from '../../Hooks/useTicket';
-import { formatCount } from '../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { formatTicketNumber } from '../../Utils/formatTicketNumber';
 import PhotoBackdrop from './Control/PhotoBackdrop';
 import CameraUnavailable from './Page/CameraUnavailable';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { queueAttachment } from '../../Controller/Files/uploads';
 import { useServices } from '../../Hooks/useServices';
-import { formatCount } from '../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { showErrorToast, showSuccessToast } from '../../Utils/toast';
 
 /** The ways to attach to the ticket `ticketId`. Each reports its outcome in a toast. */

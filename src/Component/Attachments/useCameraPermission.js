@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../Hooks/useServices';
+import { subscribeToForeground } from '../../Utils/subscribeToForeground';
 
 /** Asks for the camera, and returns the permission's status, or null until it is answered. */
 export const useCameraPermission = () => {
@@ -16,12 +16,11 @@ export const useCameraPermission = () => {
     if (status !== 'refused') {
       return undefined;
     }
-    const subscription = AppState.addEventListener('change', async state => {
-      if (state === 'active' && (await camera.hasPermission())) {
+    return subscribeToForeground(async () => {
+      if (await camera.hasPermission()) {
         setStatus('granted');
       }
     });
-    return () => subscription.remove();
   }, [camera, status]);
 
   return status;

@@ -9,7 +9,7 @@ import { synchronize } from '../../Controller/Sync/synchronize';
 import { useFormSubmit } from '../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
-import { getChangedFields } from '../../Utils/getChangedFields';
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import SiteFields from './Control/SiteFields';
 import { CONTACT_INPUTS } from './customerInputs';
 

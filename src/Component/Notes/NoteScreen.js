@@ -13,7 +13,7 @@ import { useAction } from '../../Hooks/useAction';
 import { useFormSubmit } from '../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useTicket } from '../../Hooks/useTicket';
-import { formatCount } from '../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { formatTicketLabel } from '../../Utils/formatTicketNumber';
 
 const LENGTH_HINT_THRESHOLD = 500;

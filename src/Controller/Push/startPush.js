@@ -1,8 +1,8 @@
 import { addListener } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import { generateId } from '../../Core/generateId';
 import { selectServerUrl } from '../../Redux/selectors';
 import { reachabilityChanged } from '../../Redux/syncSlice';
+import { subscribeToForeground } from '../../Utils/subscribeToForeground';
 import { saveDeviceSettings } from '../deviceSettings';
 import { startLiveUpdates } from './liveUpdates';
 import { refreshUnread } from './unreadNotifications';
@@ -42,14 +42,10 @@ export const startPush =
         effect: () => reconnect(),
       }),
     );
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        reconnect();
-      }
-    });
+    const removeForegroundListener = subscribeToForeground(reconnect);
 
     return () => {
-      appStateSubscription.remove();
+      removeForegroundListener();
       removeListener();
       unregister();
       stopLiveUpdates();

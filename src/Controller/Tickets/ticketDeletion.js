@@ -1,4 +1,4 @@
-import { formatCount } from '../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { storeTickets } from '../Sync/ticketCache';
 
 /** The confirm dialog for deleting `ticketCount` tickets, from the server's preview. */

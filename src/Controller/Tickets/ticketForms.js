@@ -3,7 +3,7 @@ import {
   ticketEditSchema,
 } from '@kelpie/rules/tickets/ticketSchemas';
 import { z } from 'zod';
-import { getChangedFields } from '../../Utils/getChangedFields';
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { queueOperation } from '../Outbox/queueOperation';
 import { queueTicketEdit } from './ticketEdits';
 

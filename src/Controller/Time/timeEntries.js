@@ -1,5 +1,5 @@
 import { generateId } from '../../Core/generateId';
-import { getChangedFields } from '../../Utils/getChangedFields';
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { queueOperation } from '../Outbox/queueOperation';
 
 /** The fields that name `ticket`, or no ticket, on a timer or a timesheet entry. */

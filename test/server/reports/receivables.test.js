@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { addDays } from '@kelpie/rules/dates/businessTime';
+import { listAllItems } from '../../support/apiClient.js';
 import {
   getInvoicePath,
   getPaymentPath,
@@ -8,7 +9,6 @@ import {
   recordCash,
   voidInvoice,
 } from '../../support/billingFixtures.js';
-import { listAllItems } from '../../support/reportFixtures.js';
 import {
   assertRefused,
   startBillingServer,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { sumCents } from '@kelpie/rules/billing/money';
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
+import { listAllItems } from '../../support/apiClient.js';
 import {
   issueInvoice,
   recordCash,
@@ -10,7 +11,6 @@ import {
 import { moveTicket } from '../../support/fixtures.js';
 import { addPart } from '../../support/partFixtures.js';
 import { createAcceptedQuote } from '../../support/quoteFixtures.js';
-import { listAllItems } from '../../support/reportFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import { startBillingServer } from '../billing/startBillingServer.js';
 

@@ -8,6 +8,7 @@ import {
 } from '@kelpie/rules/tickets/ticketPriority';
 import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { buildVisibilityFilter } from '../../../server/tickets/ticketAccess.js';
+import { listAllItems } from '../../support/apiClient.js';
 import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -45,18 +46,6 @@ async function insertTicketCombinations() {
 
 const tickets = (await insertTicketCombinations()).sort(compareTickets);
 const getIds = records => records.map(({ id }) => id);
-
-async function listAllPages(user, query) {
-  const { items, nextCursor } = await user.get(
-    `/tickets?${new URLSearchParams(query)}`,
-  );
-  return nextCursor
-    ? [
-        ...items,
-        ...(await listAllPages(user, { ...query, cursor: nextCursor })),
-      ]
-    : items;
-}
 
 test('the SQL visibility predicate agrees with canSeeTicket', async () => {
   for (const user of users) {
@@ -97,7 +86,7 @@ for (const [user, tab] of LISTS) {
         .filter(createListFilter(user, query));
 
       assert.deepEqual(
-        getIds(await listAllPages(user, query)),
+        getIds(await listAllItems(user, '/tickets', query)),
         getIds(expected),
       );
     }
@@ -110,7 +99,7 @@ test('the pages of a search across tabs agree with the rules', async () => {
       const expected = tickets.filter(ticket => canSeeTicket(user, ticket));
 
       assert.deepEqual(
-        getIds(await listAllPages(user, { q })),
+        getIds(await listAllItems(user, '/tickets', { q })),
         getIds(expected),
       );
     }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import BarButton from '../../../Control/BarButton';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ShutterButton from '../Control/ShutterButton';
 
 const FLASH_MODES = {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Banner from '../../../Control/Banner';
 import DataList from '../../../Control/DataList';
 import SectionTitle from '../../../Control/SectionTitle';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ContactCard from '../Control/ContactCard';
 import HistoryCard from '../Items/HistoryCard';
 

@@ -4,7 +4,7 @@ import DataList from '../../../Control/DataList';
 import EmptyState from '../../../Control/EmptyState';
 import Screen from '../../../Control/Screen';
 import Tabs from '../../../Control/Tabs';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ImportRowCard from '../Items/ImportRowCard';
 
 const PREVIEW_LABELS = { added: 'Add', updated: 'Update', skipped: 'Skip' };

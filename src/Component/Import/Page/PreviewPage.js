@@ -2,7 +2,7 @@ import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import Card from '../../../Control/Card';
 import SwitchRow from '../../../Control/SwitchRow';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ReportFrame from '../Control/ReportFrame';
 
 const PreviewPage = ({

@@ -1,6 +1,6 @@
 import Banner from '../../../Control/Banner';
 import Button from '../../../Control/Button';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ReportFrame from '../Control/ReportFrame';
 
 const ResultPage = ({ kind, fileName, report, onRestart, onDone }) => (

@@ -1,8 +1,4 @@
-import {
-  canVoidInvoice,
-  getBuyerEmail,
-  isLiveInvoice,
-} from '@kelpie/rules/billing/invoice';
+import { canVoidInvoice, isLiveInvoice } from '@kelpie/rules/billing/invoice';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -12,7 +8,7 @@ import { openServerFile } from '../../../Controller/Files/serverFiles';
 import { useAction } from '../../../Hooks/useAction';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectIsAdmin } from '../../../Redux/selectors';
-import { showSuccessToast } from '../../../Utils/toast';
+import { buildEmailCopyOption } from '../buildEmailCopyOption';
 import ReasonSheet from '../Control/ReasonSheet';
 import AdjustmentSheet from './AdjustmentSheet';
 
@@ -25,15 +21,8 @@ const InvoiceMenu = ({ ticket, invoice, ...sheetProps }) => {
   const writeVoid = useServerWrite(voidInvoice);
   const [openSheet, setOpenSheet] = useState(null);
   const params = { ticketId: ticket.id, invoiceId: invoice.id };
-  const address = getBuyerEmail(ticket, invoice);
 
   const closeSheet = () => setOpenSheet(null);
-
-  const emailCopy = async () => {
-    if (await writeEmail(params)) {
-      showSuccessToast(`Emailing ${invoice.number}`, address);
-    }
-  };
 
   const options = [
     {
@@ -41,13 +30,8 @@ const InvoiceMenu = ({ ticket, invoice, ...sheetProps }) => {
       icon: 'file-eye-outline',
       onPress: () => runAction(openServerFile(getPdfFile('invoices', invoice))),
     },
-    isLiveInvoice(invoice) && {
-      label: 'Email a copy',
-      subtitle: address || 'This customer has no email address',
-      icon: 'email-outline',
-      isDisabled: !address,
-      onPress: emailCopy,
-    },
+    isLiveInvoice(invoice) &&
+      buildEmailCopyOption(ticket, invoice, () => writeEmail(params)),
     {
       label: 'Open ticket',
       icon: 'clipboard-text-outline',

@@ -8,7 +8,7 @@ import Card from '../../../Control/Card';
 import StatusChip from '../../../Control/StatusChip';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { spacing } from '../../../Themes';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { formatDay } from '../../../Utils/formatDate';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
 import Amount from '../../Invoice/Control/Amount';

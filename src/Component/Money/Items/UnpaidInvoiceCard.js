@@ -8,7 +8,7 @@ import Divider from '../../../Control/Divider';
 import ListRow from '../../../Control/ListRow';
 import { selectTimeZone } from '../../../Redux/selectors';
 import { MIN_TARGET_SIZE, spacing } from '../../../Themes';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { getToday } from '../../../Utils/formatDate';
 import Amount from '../../Invoice/Control/Amount';
 import RemindButton from '../Control/RemindButton';

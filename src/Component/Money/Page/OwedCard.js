@@ -7,7 +7,7 @@ import Card from '../../../Control/Card';
 import Divider from '../../../Control/Divider';
 import ListRow from '../../../Control/ListRow';
 import StackedBar from '../../../Control/StackedBar';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import Amount from '../../Invoice/Control/Amount';
 
 const AGE_COLORS = {

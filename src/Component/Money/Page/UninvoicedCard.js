@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../../Control/Card';
 import ListRow from '../../../Control/ListRow';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import Amount from '../../Invoice/Control/Amount';
 
 const UninvoicedCard = ({ ticketCount, subtotalCents }) => {

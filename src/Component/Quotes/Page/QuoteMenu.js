@@ -1,4 +1,3 @@
-import { getBuyerEmail } from '@kelpie/rules/billing/invoice';
 import { canChangeQuote } from '@kelpie/rules/billing/quote';
 import { getPdfFile } from '../../../API/BillingAPI';
 import { emailQuote, withdrawQuote } from '../../../API/QuoteAPI';
@@ -10,7 +9,7 @@ import {
 import { useAction } from '../../../Hooks/useAction';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
-import { showSuccessToast } from '../../../Utils/toast';
+import { buildEmailCopyOption } from '../../Invoice/buildEmailCopyOption';
 
 const QuoteMenu = ({ ticket, quote, onAnswer, ...sheetProps }) => {
   const confirm = useConfirm();
@@ -18,14 +17,7 @@ const QuoteMenu = ({ ticket, quote, onAnswer, ...sheetProps }) => {
   const writeEmail = useServerWrite(emailQuote);
   const writeWithdrawal = useServerWrite(withdrawQuote);
   const params = { ticketId: ticket.id, quoteId: quote.id };
-  const address = getBuyerEmail(ticket, quote);
   const pdfFile = getPdfFile('quotes', quote);
-
-  const emailCopy = async () => {
-    if (await writeEmail(params)) {
-      showSuccessToast(`Emailing ${quote.number}`, address);
-    }
-  };
 
   const confirmWithdrawal = async () => {
     const isConfirmed = await confirm({
@@ -53,13 +45,7 @@ const QuoteMenu = ({ ticket, quote, onAnswer, ...sheetProps }) => {
     },
   ];
   const changeOptions = [
-    {
-      label: 'Email a copy',
-      subtitle: address || 'This customer has no email address',
-      icon: 'email-outline',
-      isDisabled: !address,
-      onPress: emailCopy,
-    },
+    buildEmailCopyOption(ticket, quote, () => writeEmail(params)),
     {
       label: quote.answeredAt ? 'Change the answer' : 'Record the answer',
       icon: 'account-voice',

@@ -4,7 +4,7 @@ import AppText from '../../../Control/AppText';
 import Touchable from '../../../Control/Touchable';
 import { useStyles } from '../../../Hooks/useStyles';
 import { radii, spacing } from '../../../Themes';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 
 // Seven columns must fit the narrowest phone.
 const MAX_FONT_SCALE = 1.4;

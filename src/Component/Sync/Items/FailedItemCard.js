@@ -13,7 +13,7 @@ import {
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useTheme } from '../../../Hooks/useTheme';
 import { spacing } from '../../../Themes';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import ItemSummary from '../Control/ItemSummary';
 
 const buildDiscardQuestion = dependentCount => ({

@@ -3,7 +3,7 @@ import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import IconButton from '../../../Control/IconButton';
 import { spacing } from '../../../Themes';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 
 const UndoBar = ({ ticketCount, onUndo, onDismiss }) => (
   <View style={styles.bar}>

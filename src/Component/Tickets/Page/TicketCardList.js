@@ -1,15 +1,12 @@
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../../Control/Banner';
 import DataList from '../../../Control/DataList';
-import EmptyState from '../../../Control/EmptyState';
-import Spinner from '../../../Control/Spinner';
+import QueryState from '../../../Control/QueryState';
 import { synchronize } from '../../../Controller/Sync/synchronize';
 import { useNow } from '../../../Hooks/useNow';
 import { selectIsOnline } from '../../../Redux/selectors';
-import { spacing } from '../../../Themes';
 import TicketCard from '../Items/TicketCard';
 
 /** The cards of a useTicketList `list`, or its loading, failed or `empty` state. Other props go to each card. */
@@ -32,33 +29,18 @@ const TicketCardList = ({
 
   const refreshTickets = () => dispatch(synchronize());
 
-  const renderPlaceholder = () => {
-    if (list.isLoading) {
-      return (
-        <Spinner label="Loading tickets" size="large" style={styles.spinner} />
-      );
-    }
-    return list.errorMessage ? (
-      <EmptyState
-        icon="cloud-alert-outline"
-        tone="danger"
-        title="Couldn’t load tickets"
-        message={list.errorMessage}
-        action={{
-          title: 'Try again',
-          icon: 'refresh',
-          onPress: refreshTickets,
-        }}
-      />
-    ) : (
-      empty
-    );
+  const { tickets, isLoading, errorMessage } = list;
+  const query = {
+    data: isLoading || errorMessage ? undefined : tickets,
+    error: errorMessage && { message: errorMessage },
+    isLoading,
+    refetch: refreshTickets,
   };
 
   return (
     <DataList
       ref={listRef}
-      data={list.tickets}
+      data={tickets}
       renderItem={({ item }) => (
         <TicketCard
           ticket={item}
@@ -77,7 +59,15 @@ const TicketCardList = ({
           />
         ) : null
       }
-      empty={renderPlaceholder()}
+      empty={
+        <QueryState
+          query={query}
+          loadingLabel="Loading tickets"
+          errorTitle="Couldn’t load tickets"
+        >
+          {() => empty}
+        </QueryState>
+      }
       keyboardDismissMode="on-drag"
       hasFloatingButton={hasFloatingButton}
       isLoadingMore={list.isLoadingMore}
@@ -86,9 +76,5 @@ const TicketCardList = ({
     />
   );
 };
-
-const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: spacing.xxl },
-});
 
 export default TicketCardList;

@@ -5,7 +5,7 @@ import { approveTimesheets } from '../../../API/TimesheetAPI';
 import Button from '../../../Control/Button';
 import { useConfirm } from '../../../Hooks/useConfirm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { showSuccessToast } from '../../../Utils/toast';
 
 /** Approves `timesheets`, each `{ userId, totalMinutes }`. Other props go to Button. */

@@ -3,7 +3,7 @@ import { reassignTickets } from '../../../API/UserAPI';
 import OptionSheet from '../../../Control/OptionSheet';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import { selectColleagues } from '../../../Redux/selectors';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import { showSuccessToast } from '../../../Utils/toast';
 
 const UNASSIGNED_OPTION = {

@@ -6,7 +6,7 @@ import SyncBanner from '../../../Control/SyncBanner';
 import { useFormSubmit } from '../../../Hooks/useFormSubmit';
 import { useSchemaForm } from '../../../Hooks/useSchemaForm';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
-import { getChangedFields } from '../../../Utils/getChangedFields';
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import { showUserFormError } from '../userErrors';
 import UserFields from './UserFields';
 

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import Screen from '../../../Control/Screen';
 import SyncBanner from '../../../Control/SyncBanner';
 import { selectCurrentUser } from '../../../Redux/selectors';
-import { formatCount } from '../../../Utils/formatCount';
+import { formatCount } from '@kelpie/rules/formatCount';
 import LinkSection from '../../Profile/Page/LinkSection';
 import { ACCOUNT_LINKS } from '../../Profile/profileLinks';
 import ActivationButton from '../Control/ActivationButton';
