@@ -83,7 +83,7 @@ export const connectPushSocket = ({
   return {
     close,
 
-    /** Replaces even an open socket: after a suspension or a change of network it may be dead. */
+    /** Replaces even an open socket: after a suspension or a change of network it may be half-open. */
     reconnect() {
       const isFetchingToken = attempt?.socket === null;
       if (!isFetchingToken) {

@@ -17,7 +17,7 @@ export const createPushService = ({ notifier, storage, createSocket }) => {
   const displayLock = new Mutex();
 
   /** Resolves to whether it was shown, now or before an acknowledgement that was lost. */
-  async function showOnce(notification) {
+  async function showNotificationOnce(notification) {
     const stored = await storage.getMany([SHOWN_IDS_KEY]);
     const shownIds = JSON.parse(stored[SHOWN_IDS_KEY]) ?? [];
     if (shownIds.includes(notification.id)) {
@@ -38,7 +38,9 @@ export const createPushService = ({ notifier, storage, createSocket }) => {
 
     // One that can't be shown stays unacknowledged, so the server emails it.
     async function receiveNotification(notification) {
-      if (await displayLock.runExclusive(() => showOnce(notification))) {
+      if (
+        await displayLock.runExclusive(() => showNotificationOnce(notification))
+      ) {
         socket.send({ type: 'ack', id: notification.id });
       }
     }

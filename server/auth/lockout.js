@@ -74,7 +74,7 @@ async function settleAttempt(context, attempt, onCorrect) {
  * `onCorrect(context)` in the same transaction if the guess passes.
  * `attempt` is `{ email, account, factorName, isCorrect, error }`.
  *
- * Attempts on one address take turns, and all are refused alike during a
+ * Attempts on one address are serialised, and all are refused alike during a
  * lockout, so parallel guesses learn no more than serial ones.
  */
 export async function runLimitedAttempt(context, attempt, onCorrect) {

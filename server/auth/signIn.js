@@ -29,7 +29,7 @@ export function startSignIn(context, credentials) {
   );
 }
 
-async function admitUser(context, account, deviceName) {
+async function signInUser(context, account, deviceName) {
   const user = await getUserDocument(context, account.id);
   await clearFailures(context.db, user.email);
   await recordAuditEvent(
@@ -62,6 +62,6 @@ export async function completeSignIn(
     if (!(await consumeChallenge(transactionContext.db, challenge.id))) {
       throw authErrors.codeExpired();
     }
-    return admitUser(transactionContext, account, deviceName);
+    return signInUser(transactionContext, account, deviceName);
   });
 }

@@ -10,7 +10,7 @@ import {
   updateCustomer,
 } from './customerQueries.js';
 
-// An admin's merge vouches for contact details that a contractor entered.
+// An admin's merge verifies contact details that a contractor entered.
 export const IS_MATCHABLE = sql`(not has_unverified_contact or merged_into_id is not null)`;
 
 // Households and offices share a phone, so a match by phone needs the name too.

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 /**
  * Whether an approval locks the row of `time_entries`. The bounds on `week_start`
- * narrow the index scan, with a day to spare for any time zone.
+ * narrow the index scan, with a margin of one day for any time zone.
  */
 export const IS_APPROVED = sql`exists (
   select from timesheet_approvals

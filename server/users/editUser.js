@@ -66,7 +66,7 @@ export async function editUser(context, userId, edit) {
   const { db } = context;
   assertFieldsEditable(context.user, edit);
 
-  // Edits take turns, or two admins could disable each other at once.
+  // Edits are serialised, or two admins could disable each other at once.
   await acquireTransactionLock(db, 'user-edits');
   const user = await getManagedUser(context, userId);
   const changes = getChanges(user, edit);

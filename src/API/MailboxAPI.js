@@ -1,31 +1,22 @@
 import { definePagedRead, defineRead, defineWrite } from './serverApi';
 
-export const mailboxEndpoint = defineRead('/mailbox');
-export const testMailEndpoint = defineWrite('POST', '/mailbox/test');
+export const getMailbox = defineRead('/mailbox');
+export const sendTestMail = defineWrite('POST', '/mailbox/test');
 
-export const setAsideMailsEndpoint = definePagedRead('/mailbox/set-aside');
-export const retryMailEndpoint = defineWrite(
+export const listSetAsideMails = definePagedRead('/mailbox/set-aside');
+export const retryMail = defineWrite(
   'POST',
   '/mailbox/set-aside/:mailId/retry',
 );
-export const dismissMailEndpoint = defineWrite(
-  'DELETE',
-  '/mailbox/set-aside/:mailId',
-);
+export const dismissMail = defineWrite('DELETE', '/mailbox/set-aside/:mailId');
 
-export const blockedSendersEndpoint = defineRead('/mailbox/blocked-senders');
-export const blockSenderEndpoint = defineWrite(
-  'POST',
-  '/mailbox/blocked-senders',
-);
-export const unblockSenderEndpoint = defineWrite(
+export const listBlockedSenders = defineRead('/mailbox/blocked-senders');
+export const blockSender = defineWrite('POST', '/mailbox/blocked-senders');
+export const unblockSender = defineWrite(
   'DELETE',
   '/mailbox/blocked-senders/:blockedSenderId',
 );
-export const markAsSpamEndpoint = defineWrite(
-  'POST',
-  '/tickets/:ticketId/spam',
-);
+export const markAsSpam = defineWrite('POST', '/tickets/:ticketId/spam');
 
 /** A set-aside mail as it arrived, for shareServerFile. */
 export function getRawMailFile(mailId) {

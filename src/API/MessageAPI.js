@@ -1,11 +1,8 @@
 import { defineWrite } from './serverApi';
 
-export const sendReplyEndpoint = defineWrite(
-  'POST',
-  '/tickets/:ticketId/messages',
-);
+export const sendReply = defineWrite('POST', '/tickets/:ticketId/messages');
 
-export const retryMessageEndpoint = defineWrite(
+export const retryMessage = defineWrite(
   'POST',
   '/tickets/:ticketId/messages/:messageId/retry',
 );

@@ -5,15 +5,15 @@ import {
   serverApi,
 } from './serverApi';
 
-export const notificationList = definePagedRead('/notifications');
-export const notificationToggles = defineRead('/notifications/toggles');
+export const listNotifications = definePagedRead('/notifications');
+export const getToggles = defineRead('/notifications/toggles');
 export const updateToggles = defineWrite('PATCH', '/notifications/toggles');
 export const sendTestNotification = defineWrite('POST', '/notifications/test');
 
 /** An action that shows a write's response before the refetch arrives. */
 export function storeToggles(toggles) {
   return serverApi.util.updateQueryData(
-    notificationToggles.name,
+    getToggles.name,
     undefined,
     () => toggles,
   );

@@ -1,11 +1,11 @@
 import { defineWrite } from './serverApi';
 
-export const createSavedReplyEndpoint = defineWrite('POST', '/saved-replies');
-export const updateSavedReplyEndpoint = defineWrite(
+export const createSavedReply = defineWrite('POST', '/saved-replies');
+export const updateSavedReply = defineWrite(
   'PUT',
   '/saved-replies/:savedReplyId',
 );
-export const deleteSavedReplyEndpoint = defineWrite(
+export const deleteSavedReply = defineWrite(
   'DELETE',
   '/saved-replies/:savedReplyId',
 );

@@ -16,7 +16,7 @@ async function postRefresh(client, refreshToken) {
       data: { refreshToken },
     });
   } catch (error) {
-    // A 503 pauses the outbox, where a 400 or 500 would be blamed on the caller's own request.
+    // A 503 pauses the outbox, where a 400 or 500 would be attributed to the caller's own request.
     const { status, code, message } = error;
     throw status === 0 || status === 401
       ? error

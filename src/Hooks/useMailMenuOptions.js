@@ -1,6 +1,6 @@
 import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useSelector } from 'react-redux';
-import { markAsSpamEndpoint } from '../API/MailboxAPI';
+import { markAsSpam } from '../API/MailboxAPI';
 import { buildOnMyWayText } from '../Controller/Reply/onMyWay';
 import { findOpeningMessage } from '../Controller/Tickets/buildTimeline';
 import {
@@ -21,7 +21,7 @@ export const useMailMenuOptions = ticket => {
   const user = useSelector(selectCurrentUser);
   const isAdmin = useSelector(selectIsAdmin);
   const business = useSelector(selectBusiness);
-  const markAsSpam = useServerWrite(markAsSpamEndpoint);
+  const writeSpam = useServerWrite(markAsSpam);
   const senderEmail = findOpeningMessage(ticket)?.fromEmail;
   const { phone } = ticket.customer;
 
@@ -32,7 +32,7 @@ export const useMailMenuOptions = ticket => {
       confirmLabel: 'Delete and block',
       isDestructive: true,
     });
-    if (isConfirmed && (await markAsSpam({ ticketId: ticket.id }))) {
+    if (isConfirmed && (await writeSpam({ ticketId: ticket.id }))) {
       showSuccessToast(
         'Marked as spam',
         'You can unblock the sender in Mailbox.',

@@ -4,13 +4,13 @@ import { BackHandler, Platform } from 'react-native';
 
 /** Select mode for `tickets`. A ticket that leaves the list is no longer selected. */
 export const useTicketSelection = tickets => {
-  const [tickedIds, setTickedIds] = useState(null);
-  const isSelecting = tickedIds !== null;
+  const [checkedIds, setCheckedIds] = useState(null);
+  const isSelecting = checkedIds !== null;
 
-  const stopSelecting = useCallback(() => setTickedIds(null), []);
+  const stopSelecting = useCallback(() => setCheckedIds(null), []);
 
   const toggleTicket = useCallback(({ id: ticketId }) => {
-    setTickedIds(ids => {
+    setCheckedIds(ids => {
       const nextIds = new Set(ids);
       if (nextIds.has(ticketId)) {
         nextIds.delete(ticketId);
@@ -40,7 +40,7 @@ export const useTicketSelection = tickets => {
   return {
     isSelecting,
     selectedIds: isSelecting
-      ? tickets.map(({ id }) => id).filter(id => tickedIds.has(id))
+      ? tickets.map(({ id }) => id).filter(id => checkedIds.has(id))
       : [],
     toggleTicket,
     stopSelecting,

@@ -27,7 +27,7 @@ async function repeatUntilAborted(logger, signal, task) {
   }
 }
 
-function keepWatching(services, signal) {
+function watchWithRetries(services, signal) {
   return repeatUntilAborted(services.logger, signal, async resetBackoff => {
     try {
       await watchMailbox(services, signal, resetBackoff);
@@ -48,7 +48,7 @@ export function startMailboxReader(services) {
     repeatUntilAborted(logger, controller.signal, resetBackoff =>
       withReaderLock(settings.databaseUrl, controller.signal, signal => {
         resetBackoff();
-        return keepWatching(services, signal);
+        return watchWithRetries(services, signal);
       }),
     );
 

@@ -41,7 +41,7 @@ async function createClient(server, oauth) {
 export async function watchMailbox(services, signal, onCaughtUp) {
   const { settings, logger } = services;
   const server = parseMailServerUrl(settings.imapUrl);
-  const folder = server.path || 'INBOX';
+  const mailboxPath = server.path || 'INBOX';
   const client = await createClient(server, settings.mailOAuth);
 
   const disconnection = new AbortController();
@@ -55,11 +55,11 @@ export async function watchMailbox(services, signal, onCaughtUp) {
   try {
     signal.throwIfAborted();
     await client.connect();
-    await client.mailboxOpen(folder, { readOnly: true });
+    await client.mailboxOpen(mailboxPath, { readOnly: true });
     await restorePosition(
       services,
       client,
-      `${server.user}@${server.host}/${folder}`,
+      `${server.user}@${server.host}/${mailboxPath}`,
     );
 
     requestRead();

@@ -4,10 +4,10 @@ import { keepFiles, runWithPendingFiles } from '../../files/pendingFiles.js';
 import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 import { findInboundMail, upsertInboundMail } from './inboundMailQueries.js';
 import { storeRawMail, unpackRawMail } from './rawMail.js';
-import { routeMail, setAside } from './routeMail.js';
+import { routeMail, buildSetAsideResult } from './routeMail.js';
 
 /** Runs `route` and stores its result in one transaction, unless `record` is a duplicate. */
-function recordOnce(services, { isRetry, ...record }, route) {
+function recordMailOnce(services, { isRetry, ...record }, route) {
   return services.db.transaction().execute(async db => {
     const now = services.clock.now();
     const { contentHash, storageKey } = record;
@@ -24,7 +24,7 @@ function recordOnce(services, { isRetry, ...record }, route) {
       await keepFiles(db, [storageKey]);
     }
 
-    // Mail is nobody's action, even when an admin has it read again.
+    // Inbound mail has no actor, even when an admin has it read again.
     const result = await route({ ...services, db, now, user: undefined });
     return upsertInboundMail(db, { ...record, ...result }, now);
   });
@@ -37,20 +37,22 @@ async function processRawMail(services, saveFile, rawMail) {
     record.contentHash = mail.contentHash;
     record.senderEmail = mail.sender?.email;
     record.subject = mail.subject;
-    return await recordOnce(services, record, context =>
+    return await recordMailOnce(services, record, context =>
       routeMail(context, mail),
     );
   } catch (error) {
     if (error instanceof UnreadableMailError) {
-      return recordOnce(services, record, () => setAside(error.message));
+      return recordMailOnce(services, record, () =>
+        buildSetAsideResult(error.message),
+      );
     }
     // The mail's source must deliver it again.
     if (isTransientError(error)) {
       throw error;
     }
     services.logger.error({ err: error }, 'Cannot process mail');
-    return recordOnce(services, record, () =>
-      setAside('Something went wrong while reading it.'),
+    return recordMailOnce(services, record, () =>
+      buildSetAsideResult('Something went wrong while reading it.'),
     );
   }
 }

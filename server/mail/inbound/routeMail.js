@@ -14,7 +14,7 @@ import { applyBounce } from './applyBounce.js';
 import { isSenderBlocked } from './blockedSenderQueries.js';
 import { findThreadTicket } from './findThreadTicket.js';
 
-export const setAside = reason => ({ outcome: 'set-aside', reason });
+export const buildSetAsideResult = reason => ({ outcome: 'set-aside', reason });
 
 function answersStaffMail({ mailFrom }, mail) {
   const messageIds = [
@@ -74,18 +74,20 @@ export async function routeMail(context, mail) {
   const { db, settings } = context;
 
   if (answersStaffMail(settings, mail)) {
-    return setAside('It answers an email that Kelpie sent to staff.');
+    return buildSetAsideResult(
+      'It answers an email that Kelpie sent to staff.',
+    );
   }
   if (mail.kind === 'bounce') {
     return applyBounce(context, mail.bounce);
   }
   if (isOwnMail(settings, mail)) {
-    return setAside(
+    return buildSetAsideResult(
       'It is from the business’s own address, and names no customer to reply to.',
     );
   }
   if (mail.sender && (await isSenderBlocked(db, mail.sender.email))) {
-    return setAside('Its sender is blocked.');
+    return buildSetAsideResult('Its sender is blocked.');
   }
 
   const ticket = await findThreadTicket(db, mail);

@@ -35,7 +35,7 @@ function selectInvoiceableItems({ db, now }) {
     .select(['number', 'status']);
 
   const lateItems = items
-    // Spares a lookup for each item on an unclosed ticket, which most are.
+    // Avoids a lookup for each item on an unclosed ticket, which most are.
     .where(
       sql`not exists (select from tickets where id = items.ticket_id and ${IS_UNCLOSED})`,
     )

@@ -58,7 +58,7 @@ export const addAttachment = {
       dispatch,
       relativeName,
     );
-    // The copy only spares a download, so a full disk must not fail the upload.
+    // The copy only avoids a download, so a full disk must not fail the upload.
     await files
       .importFile(
         await files.getUri(relativeName),

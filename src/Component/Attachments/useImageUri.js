@@ -4,7 +4,7 @@ import { loadImageUri } from '../../Controller/Files/attachmentFiles';
 import { selectIsOnline } from '../../Redux/selectors';
 
 /**
- * Returns `{ uri, error, reload }` for an image attachment, with neither `uri`
+ * Returns `{ uri, error, reloadImage }` for an image attachment, with neither `uri`
  * nor `error` while it loads. It loads again when a lost connection returns.
  */
 export const useImageUri = (
@@ -18,14 +18,14 @@ export const useImageUri = (
   // A recycled row still holds the result for its previous attachment.
   const { uri, error } = result.id === id ? result : {};
 
-  const reload = () => {
+  const reloadImage = () => {
     setResult({});
     setReloadCount(count => count + 1);
   };
 
   const reloadIfUnreachable = useEffectEvent(() => {
     if (error?.code === 'unreachable') {
-      reload();
+      reloadImage();
     }
   });
 
@@ -47,5 +47,5 @@ export const useImageUri = (
     }
   }, [isOnline]);
 
-  return { uri, error, reload };
+  return { uri, error, reloadImage };
 };

@@ -1,8 +1,5 @@
 import { useState } from 'react';
-import {
-  blockedSendersEndpoint,
-  unblockSenderEndpoint,
-} from '../../API/MailboxAPI';
+import { listBlockedSenders, unblockSender } from '../../API/MailboxAPI';
 import Button from '../../Control/Button';
 import Card from '../../Control/Card';
 import DataList from '../../Control/DataList';
@@ -17,8 +14,8 @@ import { useServerWrite } from '../../Hooks/useServerWrite';
 import BlockSenderSheet from './Page/BlockSenderSheet';
 
 const BlockedSendersScreen = () => {
-  const query = useServerData(blockedSendersEndpoint);
-  const unblockSender = useServerWrite(unblockSenderEndpoint);
+  const query = useServerData(listBlockedSenders);
+  const writeUnblock = useServerWrite(unblockSender);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const renderSender = ({ item: { id, email } }) => (
@@ -30,7 +27,7 @@ const BlockedSendersScreen = () => {
             title="Unblock"
             aria-label={`Unblock ${email}`}
             variant="text"
-            onPress={() => unblockSender({ blockedSenderId: id })}
+            onPress={() => writeUnblock({ blockedSenderId: id })}
           />
         }
       />

@@ -1,5 +1,5 @@
 import { MAX_INBOUND_MAIL_MEGABYTES } from '@kelpie/rules/mail/mailLimits';
-import { mailboxEndpoint, testMailEndpoint } from '../../API/MailboxAPI';
+import { getMailbox, sendTestMail } from '../../API/MailboxAPI';
 import AppText from '../../Control/AppText';
 import Button from '../../Control/Button';
 import Card from '../../Control/Card';
@@ -14,11 +14,11 @@ import { showSuccessToast } from '../../Utils/toast';
 import MailboxStatus from './Page/MailboxStatus';
 
 const MailboxScreen = ({ navigation }) => {
-  const query = useServerData(mailboxEndpoint);
-  const sendTestMail = useServerWrite(testMailEndpoint);
+  const query = useServerData(getMailbox);
+  const writeTest = useServerWrite(sendTestMail);
 
   const handleTest = async () => {
-    const result = await sendTestMail();
+    const result = await writeTest();
     if (result) {
       showSuccessToast('Test email sent', `Check the inbox of ${result.to}`);
     }

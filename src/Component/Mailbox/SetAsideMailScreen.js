@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { setAsideMailsEndpoint } from '../../API/MailboxAPI';
+import { listSetAsideMails } from '../../API/MailboxAPI';
 import ServerListScreen from '../../Control/ServerListScreen';
 import { useServerList } from '../../Hooks/useServerList';
 import SetAsideMailRow from './Items/SetAsideMailRow';
 import SetAsideMailSheet from './Page/SetAsideMailSheet';
 
 const SetAsideMailScreen = () => {
-  const query = useServerList(setAsideMailsEndpoint);
+  const query = useServerList(listSetAsideMails);
   const [selectedMail, setSelectedMail] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -50,7 +50,7 @@ const ExportScreen = () => {
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
   const writeEmail = useServerWrite(emailExport);
 
-  const submitWith = sendExport =>
+  const createSubmitHandler = sendExport =>
     form.handleSubmit(async options => {
       await dispatch(saveLocalRecord(ACCOUNT_CODE_RECORD, options.accountCode));
       await sendExport({ ...options, type });
@@ -75,12 +75,12 @@ const ExportScreen = () => {
           secondary={{
             title: 'Email to me',
             icon: 'email-outline',
-            onPress: submitWith(emailFile),
+            onPress: createSubmitHandler(emailFile),
           }}
           primary={{
             title: 'Share CSV',
             icon: 'share-variant-outline',
-            onPress: submitWith(shareFile),
+            onPress: createSubmitHandler(shareFile),
           }}
         />
       }

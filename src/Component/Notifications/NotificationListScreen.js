@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { notificationList } from '../../API/NotificationAPI';
+import { listNotifications } from '../../API/NotificationAPI';
 import Button from '../../Control/Button';
 import ServerListScreen from '../../Control/ServerListScreen';
 import { getNotificationRoute } from '../../Controller/Push/notificationRoutes';
@@ -12,7 +12,7 @@ import NotificationCard from './Items/NotificationCard';
 
 const NotificationListScreen = ({ navigation }) => {
   const dispatch = useDispatch();
-  const list = useServerList(notificationList);
+  const list = useServerList(listNotifications);
   const hasUnread = list.data?.some(({ readAt }) => readAt === null);
 
   const openNotification = notification => {

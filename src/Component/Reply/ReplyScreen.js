@@ -3,7 +3,7 @@ import { getReplyRecipients } from '@kelpie/rules/mail/replyRecipients';
 import { hasVisibleText } from '@kelpie/rules/mail/richText';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { sendReplyEndpoint } from '../../API/MessageAPI';
+import { sendReply } from '../../API/MessageAPI';
 import Card from '../../Control/Card';
 import RichTextEditor from '../../Control/RichTextEditor';
 import Screen from '../../Control/Screen';
@@ -28,7 +28,7 @@ const ReplyScreen = ({ route }) => {
   const ticket = useTicket(ticketId);
   const closeScreen = useCloseScreen();
   const editor = useRichTextEditor();
-  const postReply = useServerWrite(sendReplyEndpoint, { createsRecord: true });
+  const postReply = useServerWrite(sendReply, { createsRecord: true });
   const { draft, storedDraft, editorKey, changeDraft, submitDraft } =
     useReplyDraft(ticketId);
   const [openSheetName, setOpenSheetName] = useState(null);

@@ -1,8 +1,8 @@
 import { savedReplySchema } from '@kelpie/rules/mail/savedReplies';
 import {
-  createSavedReplyEndpoint,
-  deleteSavedReplyEndpoint,
-  updateSavedReplyEndpoint,
+  createSavedReply,
+  deleteSavedReply,
+  updateSavedReply,
 } from '../../API/SavedReplyAPI';
 import Button from '../../Control/Button';
 import FormField from '../../Control/FormField';
@@ -25,15 +25,15 @@ const SavedReplyScreen = ({ route }) => {
   } = route.params.savedReply ?? {};
   const closeScreen = useCloseScreen();
   const confirm = useConfirm();
-  const createReply = useServerWrite(createSavedReplyEndpoint, {
+  const createReply = useServerWrite(createSavedReply, {
     createsRecord: true,
   });
-  const updateReply = useServerWrite(updateSavedReplyEndpoint);
-  const deleteReply = useServerWrite(deleteSavedReplyEndpoint);
+  const updateReply = useServerWrite(updateSavedReply);
+  const deleteReply = useServerWrite(deleteSavedReply);
   const form = useSchemaForm(savedReplySchema, { title, bodyHtml });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const closeAfter = async write => {
+  const closeAfterWrite = async write => {
     if (await write) {
       allowLeaving();
       closeScreen();
@@ -41,7 +41,7 @@ const SavedReplyScreen = ({ route }) => {
   };
 
   const saveReply = form.handleSubmit(values =>
-    closeAfter(
+    closeAfterWrite(
       savedReplyId
         ? updateReply({ ...values, savedReplyId })
         : createReply(values),
@@ -57,7 +57,7 @@ const SavedReplyScreen = ({ route }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await closeAfter(deleteReply({ savedReplyId }));
+      await closeAfterWrite(deleteReply({ savedReplyId }));
     }
   };
 

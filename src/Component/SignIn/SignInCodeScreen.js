@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import Button from '../../Control/Button';
 import ErrorText from '../../Control/ErrorText';
 import {
-  forgetCredentials,
+  clearCredentials,
   requestNewSignInCode,
   verifySignInCode,
 } from '../../Controller/Session/signIn';
@@ -21,7 +21,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
 
-  useEffect(() => () => dispatch(forgetCredentials()), [dispatch]);
+  useEffect(() => () => dispatch(clearCredentials()), [dispatch]);
 
   const changeCode = newCode => {
     setCode(newCode);

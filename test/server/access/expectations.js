@@ -1,6 +1,6 @@
 /** The status that each caller gets from a route, by who may use that route. */
 export const EVERYONE = {
-  nobody: 200,
+  anonymous: 200,
   disabled: 200,
   otherTechnician: 200,
   contractor: 200,
@@ -8,7 +8,7 @@ export const EVERYONE = {
   admin: 200,
 };
 
-export const SIGNED_IN = { ...EVERYONE, nobody: 401, disabled: 401 };
+export const SIGNED_IN = { ...EVERYONE, anonymous: 401, disabled: 401 };
 
 export const TICKET_VIEWERS = {
   ...SIGNED_IN,

@@ -4,7 +4,7 @@ import { startServerWithProcessor } from '../../support/cardFixtures.js';
 export async function startAccessServer() {
   const server = await startServerWithProcessor();
   const callers = {
-    nobody: server.anonymous,
+    anonymous: server.anonymous,
     disabled: await server.createUser({ role: 'admin', active: false }),
     otherTechnician: await server.createUser(),
     contractor: await server.createUser({ isContractor: true }),

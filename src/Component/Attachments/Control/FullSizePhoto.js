@@ -5,7 +5,7 @@ import Spinner from '../../../Control/Spinner';
 import { useImageUri } from '../useImageUri';
 
 const FullSizePhoto = ({ attachment }) => {
-  const { uri, error, reload } = useImageUri(attachment);
+  const { uri, error, reloadImage } = useImageUri(attachment);
   const [undecodableUri, setUndecodableUri] = useState(null);
 
   if (error) {
@@ -14,7 +14,7 @@ const FullSizePhoto = ({ attachment }) => {
         icon="cloud-off-outline"
         title="Couldn’t load this photo"
         message={error.message}
-        action={{ title: 'Try again', onPress: reload }}
+        action={{ title: 'Try again', onPress: reloadImage }}
       />
     );
   }

@@ -1,12 +1,12 @@
 import { addressSchema } from '@kelpie/rules/mail/messageSchemas';
-import { blockSenderEndpoint } from '../../../API/MailboxAPI';
+import { blockSender } from '../../../API/MailboxAPI';
 import EmailField from '../../../Control/EmailField';
 import FormField from '../../../Control/FormField';
 import FormSheet from '../../../Control/FormSheet';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 
 const BlockSenderSheet = sheetProps => {
-  const blockSender = useServerWrite(blockSenderEndpoint);
+  const writeBlock = useServerWrite(blockSender);
 
   return (
     <FormSheet
@@ -15,7 +15,7 @@ const BlockSenderSheet = sheetProps => {
       schema={addressSchema}
       defaultValues={{ email: '' }}
       submitButton={{ title: 'Block' }}
-      onSubmit={blockSender}
+      onSubmit={writeBlock}
       {...sheetProps}
     >
       {({ control }) => (

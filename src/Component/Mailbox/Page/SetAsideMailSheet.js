@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  dismissMailEndpoint,
+  dismissMail,
   getRawMailFile,
-  retryMailEndpoint,
+  retryMail,
 } from '../../../API/MailboxAPI';
 import OptionSheet from '../../../Control/OptionSheet';
 import { shareServerFile } from '../../../Controller/Files/serverFiles';
@@ -15,11 +15,11 @@ const SetAsideMailSheet = ({ mail, ...sheetProps }) => {
   const navigation = useNavigation();
   const runAction = useAction();
   const confirm = useConfirm();
-  const retryMail = useServerWrite(retryMailEndpoint);
-  const dismissMail = useServerWrite(dismissMailEndpoint);
+  const writeRetry = useServerWrite(retryMail);
+  const writeDismissal = useServerWrite(dismissMail);
 
   const handleRetry = async () => {
-    const result = await retryMail({ mailId: mail.id });
+    const result = await writeRetry({ mailId: mail.id });
     if (result?.ticketId) {
       navigation.navigate('TicketDetail', { ticketId: result.ticketId });
     } else if (result?.reason) {
@@ -37,7 +37,7 @@ const SetAsideMailSheet = ({ mail, ...sheetProps }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dismissMail({ mailId: mail.id });
+      await writeDismissal({ mailId: mail.id });
     }
   };
 

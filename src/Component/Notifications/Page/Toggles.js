@@ -1,5 +1,5 @@
 import { TYPES_BY_TOGGLE } from '@kelpie/rules/notifications/notifications';
-import { notificationToggles } from '../../../API/NotificationAPI';
+import { getToggles } from '../../../API/NotificationAPI';
 import QueryState from '../../../Control/QueryState';
 import RowSection from '../../../Control/RowSection';
 import { useServerData } from '../../../Hooks/useServerData';
@@ -30,7 +30,7 @@ const TOGGLES = [
 ];
 
 const Toggles = () => {
-  const query = useServerData(notificationToggles);
+  const query = useServerData(getToggles);
 
   return (
     <QueryState query={query} errorTitle="Couldn’t load your settings">

@@ -6,7 +6,7 @@ import { selectTimeZone } from '../../../Redux/selectors';
 import { formatLineDetail } from '../../../Utils/formatLineDetail';
 import Amount from '../../Invoice/Control/Amount';
 
-/** The line of a time entry or part, ticked unless its id is in `excludedIds`. `onChange` gets the new list. */
+/** The line of a time entry or part, checked unless its id is in `excludedIds`. `onChange` gets the new list. */
 const LineCheckRow = ({ line, excludedIds, onChange }) => {
   const sourceId = getLineSourceId(line);
   const timeZone = useSelector(selectTimeZone);

@@ -6,7 +6,7 @@ import { useUninvoicedLines } from '../../../Hooks/useUninvoicedLines';
 import { selectQuoteExtraIds } from '../../../Redux/quoteSelectors';
 import LineCheckRow from '../../Payment/Items/LineCheckRow';
 
-/** The time and parts that an accepted quote's price covers, unless the user unticks them. */
+/** The time and parts that an accepted quote's price covers, unless the user unchecks them. */
 const CoveredWork = ({ ticket, quote }) => {
   const dispatch = useDispatch();
   const extraIds = useSelector(state => selectQuoteExtraIds(state, quote.id));

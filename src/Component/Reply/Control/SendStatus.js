@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { retryMessageEndpoint } from '../../../API/MessageAPI';
+import { retryMessage } from '../../../API/MessageAPI';
 import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import Chip from '../../../Control/Chip';
@@ -19,14 +19,14 @@ const describeRecipients = ({ to, cc }) =>
 
 /** How far an outbound `message` has got, with Retry when it failed. */
 const SendStatus = ({ ticket, message }) => {
-  const retryMessage = useServerWrite(retryMessageEndpoint);
+  const writeRetry = useServerWrite(retryMessage);
   const hasFailed = message.sendState === 'failed';
   const canRetry = hasFailed && !message.withdrawn;
   const { email } = ticket.customer;
   const hasOtherAddress = Boolean(email) && !message.to.includes(email);
 
-  const retry = to =>
-    retryMessage({ ticketId: ticket.id, messageId: message.id, to });
+  const retryDelivery = to =>
+    writeRetry({ ticketId: ticket.id, messageId: message.id, to });
 
   return (
     <View style={styles.status}>
@@ -46,14 +46,14 @@ const SendStatus = ({ ticket, message }) => {
           title="Retry"
           icon="refresh"
           variant="secondary"
-          onPress={() => retry()}
+          onPress={() => retryDelivery()}
         />
       )}
       {canRetry && hasOtherAddress && (
         <Button
           title={`Send to ${email}`}
           variant="secondary"
-          onPress={() => retry([email])}
+          onPress={() => retryDelivery([email])}
         />
       )}
     </View>

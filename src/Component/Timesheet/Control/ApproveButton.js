@@ -11,7 +11,7 @@ import { showSuccessToast } from '../../../Utils/toast';
 /** Approves `timesheets`, each `{ userId, totalMinutes }`. Other props go to Button. */
 const ApproveButton = ({ weekStart, timesheets, ...buttonProps }) => {
   const confirm = useConfirm();
-  const approve = useServerWrite(approveTimesheets);
+  const writeApproval = useServerWrite(approveTimesheets);
 
   const handlePress = async () => {
     const minutes = sumMinutes(timesheets, 'totalMinutes');
@@ -27,7 +27,7 @@ const ApproveButton = ({ weekStart, timesheets, ...buttonProps }) => {
         totalMinutes,
       })),
     };
-    if (isConfirmed && (await approve(request))) {
+    if (isConfirmed && (await writeApproval(request))) {
       showSuccessToast('Week approved');
     }
   };

@@ -10,7 +10,7 @@ import ApproveButton from '../Control/ApproveButton';
 const ApprovalActions = ({ timesheet }) => {
   const { userId, weekStart, approval } = timesheet;
   const confirm = useConfirm();
-  const reopen = useServerWrite(reopenTimesheet);
+  const writeReopening = useServerWrite(reopenTimesheet);
 
   const handleReopen = async () => {
     const isConfirmed = await confirm({
@@ -19,7 +19,7 @@ const ApprovalActions = ({ timesheet }) => {
         'Its time can be changed again. If you have run payroll, check it against any changes.',
       confirmLabel: 'Reopen',
     });
-    if (isConfirmed && (await reopen({ userId, weekOf: weekStart }))) {
+    if (isConfirmed && (await writeReopening({ userId, weekOf: weekStart }))) {
       showSuccessToast('Week reopened');
     }
   };

@@ -12,7 +12,7 @@ import { ADMINS, EVERYONE, SIGNED_IN } from '../expectations.js';
 
 const OWNER_AND_ADMINS = { ...ADMINS, assignee: 200 };
 
-function startSpareSession({ db, clock }, user, deviceName) {
+function startExtraSession({ db, clock }, user, deviceName) {
   return startSession({ db, now: clock.now() }, user.id, deviceName);
 }
 
@@ -66,9 +66,9 @@ export const rows = [
     route: 'POST /auth/logout',
     expected: SIGNED_IN,
     isPreparedForCaller: true,
-    // Ends a spare session, because later rows need the caller's own.
+    // Ends an extra session, because later rows need the caller's own.
     async prepare({ server, caller }) {
-      const session = caller.id && (await startSpareSession(server, caller));
+      const session = caller.id && (await startExtraSession(server, caller));
       return (
         session && {
           headers: { authorization: `Bearer ${session.accessToken}` },
@@ -129,7 +129,7 @@ export const rows = [
     route: 'DELETE /users/:id/sessions/:sessionId',
     expected: OWNER_AND_ADMINS,
     async prepare({ server, assignee }) {
-      await startSpareSession(server, assignee, 'Spare');
+      await startExtraSession(server, assignee, 'Spare');
       const { items } = await assignee.get(`/users/${assignee.id}/sessions`);
       const session = items.find(({ deviceName }) => deviceName === 'Spare');
       return { params: { id: assignee.id, sessionId: session.id } };
