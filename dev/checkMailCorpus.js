@@ -4,9 +4,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { createTicket } from '../test/support/fixtures.js';
 import { deliverRawMail, postReply } from '../test/support/mailFixtures.js';
 import { startTestServer } from '../test/support/testServer.js';
+import { createTicket } from '../test/support/ticketFixtures.js';
 
 const GENERATED_FILE_NAME = /^attachment-\d+\.\w+$/;
 const IN_REPLY_TO_HEADER = /^in-reply-to:.*\r?\n([ \t].*\r?\n)*/im;

@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
+import { useBusinessSetup } from './Component/Business/useBusinessSetup';
 import LaunchScreen from './Component/Launch/LaunchScreen';
 import NotificationOpener from './Component/Notifications/NotificationOpener';
 import { useOpenRequest } from './Component/Notifications/useOpenRequest';
 import HomeTimerBar from './Component/TimeLog/Control/HomeTimerBar';
 import BottomBar from './Control/BottomBar';
-import { useBusinessSetup } from './Hooks/useBusinessSetup';
 import { useNavigationTheme } from './Hooks/useNavigationTheme';
 import {
   selectIsAdmin,

@@ -1,8 +1,8 @@
 import { formatCents } from '@kelpie/rules/billing/money';
 import { settleTicket } from '../billing/account/settleTicket.js';
-import { getBusinessDate } from '../billing/businessDate.js';
 import { updatePayment } from '../billing/payments/paymentQueries.js';
 import { queueAutomaticReceipt } from '../billing/payments/receiptMail.js';
+import { getBusinessDate } from '../business/businessDate.js';
 import { findCardPayment } from './cardQueries.js';
 import { notifyCardProblem } from './notifyCardProblem.js';
 import { CURRENCY } from './paymentTerms.js';

@@ -1,7 +1,7 @@
 import { getQuoteState, quoteAnswerSchema } from '@kelpie/rules/billing/quote';
 import { z } from 'zod';
-import { getBusinessDate } from '../billing/businessDate.js';
 import { sendPdf } from '../billing/pdf/sendPdf.js';
+import { getBusinessDate } from '../business/businessDate.js';
 import { errors } from '../errors.js';
 import { definePageRoute, sendPage } from '../pages/pageRoute.js';
 import { findTicket } from '../tickets/ticketQueries.js';

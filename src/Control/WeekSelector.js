@@ -3,11 +3,11 @@ import {
   formatWeek,
   getWeekStart,
 } from '@kelpie/rules/dates/businessTime';
-import WeekStepper from './WeekStepper';
+import PeriodStepper from './PeriodStepper';
 
 /** Names the week that holds `date`, and moves `date` a week at a time. */
 const WeekSelector = ({ date, onChange }) => (
-  <WeekStepper
+  <PeriodStepper
     label={formatWeek(getWeekStart(date))}
     onPrevious={() => onChange(addDays(date, -7))}
     onNext={() => onChange(addDays(date, 7))}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { postLogin } from '../support/accounts.js';
-import { createTicket } from '../support/fixtures.js';
+import { postLogin } from '../support/authFixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { pressButton } from './support/controls.js';
 import { signInThroughApp } from './support/signInThroughApp.js';

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { TEST_CARDS } from '../../dev/cardProcessor/ledger.js';
 import { getAccount, issueInvoice } from '../support/billingFixtures.js';
 import { findPayNowUrl } from '../support/cardFixtures.js';
-import { createTicket } from '../support/fixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import {
   fillField,

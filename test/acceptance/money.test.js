@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
 import { issueInvoice, recordCash } from '../support/billingFixtures.js';
-import { createTicket } from '../support/fixtures.js';
 import { parseCsv } from '../support/reportFixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { getButton, pressButton } from './support/controls.js';
 

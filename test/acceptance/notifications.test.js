@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 import { sql } from 'kysely';
-import { createTicket } from '../support/fixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { getButton, pressButton } from './support/controls.js';
 import { signInThroughApp } from './support/signInThroughApp.js';

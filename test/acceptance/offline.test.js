@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { createTicket, moveTicket } from '../support/fixtures.js';
+import { createTicket, moveTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { choosePickerOption, getButton } from './support/controls.js';
 import { addNote, getTicketCard } from './support/ticketScreens.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { issueInvoice } from '../support/billingFixtures.js';
-import { createTicket } from '../support/fixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { attachCameraPhoto } from './support/attachmentSteps.js';
 import {

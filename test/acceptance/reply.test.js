@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { attachFile } from '../support/attachmentFixtures.js';
-import { createTicket } from '../support/fixtures.js';
 import { postReply } from '../support/mailFixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { getButton, pressButton } from './support/controls.js';
 

@@ -7,7 +7,7 @@ import {
   NEW_PASSWORD,
   replaceWithWrongCode,
   sendWrongPasswords,
-} from '../support/accounts.js';
+} from '../support/authFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import {
   requestCodeThroughApp,

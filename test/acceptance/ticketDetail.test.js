@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { addDuration, DAY_MS } from '@kelpie/rules/dates/duration';
-import { createTicket } from '../support/fixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { choosePickerOption, pressButton } from './support/controls.js';
 import {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { createTicket, moveTicket } from '../support/fixtures.js';
+import { createTicket, moveTicket } from '../support/ticketFixtures.js';
 import { logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { pressButton } from './support/controls.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
-import { createTicket } from '../support/fixtures.js';
+import { createTicket } from '../support/ticketFixtures.js';
 import { logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
 import { getButton, openTab, pressButton } from './support/controls.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { replaceWithWrongCode } from '../support/accounts.js';
 import { getUploadPath } from '../support/attachmentFixtures.js';
+import { replaceWithWrongCode } from '../support/authFixtures.js';
 import { WEEK_START, buildTimeEntry } from '../support/timeFixtures.js';
 
 /**

@@ -3,8 +3,12 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { SAMPLE_BUSINESS } from '../../dev/sampleData/business.js';
 import { createFakeServer } from '../fakeServer/createFakeServer.js';
-import { PASSWORD, createAccount, requestCode } from '../support/accounts.js';
 import { createApiClient } from '../support/apiClient.js';
+import {
+  PASSWORD,
+  createAccount,
+  requestCode,
+} from '../support/authFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 // Both resolve to `{ url, createAccount, requestCode, close }`.

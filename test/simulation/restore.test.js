@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
 import { queueAttachment } from '../../src/Controller/Files/uploads';
 import { selectOutboxItems } from '../../src/Redux/outboxSelectors';
-import { createTicket } from '../support/fixtures';
 import { buildPickedFile } from '../support/memoryServices';
 import { queueNote } from '../support/queueNote';
-import { SimulatedPhone } from './support/SimulatedPhone';
+import { createTicket } from '../support/ticketFixtures';
 import { expectEqualToServer } from './support/expectEqualToServer';
+import { SimulatedPhone } from './support/SimulatedPhone';
 
 const { createAccount, startRestoredServer, startTestServer } =
   global.serverSupport;

@@ -6,11 +6,11 @@ import {
 } from '@kelpie/rules/billing/payment';
 import { RuleError } from '@kelpie/rules/RuleError';
 import { recordAuditEvent } from '../../audit/auditQueries.js';
+import { getBusinessDate } from '../../business/businessDate.js';
 import { addJob } from '../../jobs/addJob.js';
 import { withdrawDocumentMail } from '../../messages/messageQueries.js';
 import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';
-import { getBusinessDate } from '../businessDate.js';
 import { insertRefund, updatePayment } from './paymentQueries.js';
 
 function describePayment(ticket, { method, amountCents }) {

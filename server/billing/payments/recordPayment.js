@@ -1,9 +1,9 @@
 import { addDays } from '@kelpie/rules/dates/businessTime';
 import { RuleError } from '@kelpie/rules/RuleError';
+import { getBusinessDate } from '../../business/businessDate.js';
 import { errors } from '../../errors.js';
 import { changeHeldCash } from '../../reports/cash/heldCash.js';
 import { settleTicket } from '../account/settleTicket.js';
-import { getBusinessDate } from '../businessDate.js';
 import { isInvoiceOnTicket } from '../invoices/invoiceQueries.js';
 import { insertPayment } from './paymentQueries.js';
 import { queueAutomaticReceipt } from './receiptMail.js';

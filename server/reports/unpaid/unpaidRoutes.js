@@ -5,8 +5,8 @@ import {
 } from '@kelpie/rules/reports/invoiceAge';
 import { z } from 'zod';
 import { getVisibleInvoice } from '../../billing/account/accountAccess.js';
-import { getBusinessDate } from '../../billing/businessDate.js';
 import { invoiceParamsSchema } from '../../billing/invoices/invoiceRoutes.js';
+import { getBusinessDate } from '../../business/businessDate.js';
 import {
   buildPage,
   decodeCursor,

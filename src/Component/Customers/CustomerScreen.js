@@ -5,9 +5,9 @@ import OptionSheet from '../../Control/OptionSheet';
 import QueryState from '../../Control/QueryState';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
-import { useCustomer } from '../../Hooks/useCustomer';
 import { selectIsAdmin } from '../../Redux/selectors';
 import CustomerHistory from './Page/CustomerHistory';
+import { useCustomer } from './useCustomer';
 
 const MENU_OPTIONS = [
   { value: 'EditCustomer', label: 'Edit customer', icon: 'pencil-outline' },

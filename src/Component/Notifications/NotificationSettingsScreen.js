@@ -3,12 +3,12 @@ import Button from '../../Control/Button';
 import Screen from '../../Control/Screen';
 import SectionTitle from '../../Control/SectionTitle';
 import SyncBanner from '../../Control/SyncBanner';
-import { useNotificationPermission } from '../../Hooks/useNotificationPermission';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 import { showInfoToast } from '../../Utils/toast';
 import PermissionBanner from './Control/PermissionBanner';
 import Reachability from './Page/Reachability';
 import Toggles from './Page/Toggles';
+import { useNotificationPermission } from './useNotificationPermission';
 
 const NotificationSettingsScreen = () => {
   const hasPermission = useNotificationPermission();

@@ -16,7 +16,7 @@ import AmountCard from '../Invoice/Control/AmountCard';
 import MailStatusCard from '../Invoice/Control/MailStatusCard';
 import MissingTicketScreen from '../TicketDetail/MissingTicketScreen';
 import AccountFrame from './Control/AccountFrame';
-import { getPaymentChipProps } from './Control/getPaymentChipProps';
+import { getPaymentChipProps } from './getPaymentChipProps';
 import PaymentCorrections from './Page/PaymentCorrections';
 
 const PaymentDetailScreen = ({ navigation, route }) => {

@@ -7,7 +7,6 @@ import SyncBanner from '../../Control/SyncBanner';
 import Tabs from '../../Control/Tabs';
 import { saveDeviceSettings } from '../../Controller/deviceSettings';
 import { useAction } from '../../Hooks/useAction';
-import { useSignOut } from '../../Hooks/useSignOut';
 import {
   selectCurrentUser,
   selectIsAdmin,
@@ -17,6 +16,7 @@ import PermissionBanner from '../Notifications/Control/PermissionBanner';
 import UserCard from '../Users/Items/UserCard';
 import LinkSection from './Page/LinkSection';
 import { PROFILE_SECTIONS } from './profileLinks';
+import { useSignOut } from './useSignOut';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },

@@ -8,7 +8,6 @@ import Card from '../../Control/Card';
 import RichTextEditor from '../../Control/RichTextEditor';
 import Screen from '../../Control/Screen';
 import { useCloseScreen } from '../../Hooks/useCloseScreen';
-import { useReplyDraft } from '../../Hooks/useReplyDraft';
 import { useRichTextEditor } from '../../Hooks/useRichTextEditor';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 import { useTicket } from '../../Hooks/useTicket';
@@ -22,6 +21,7 @@ import ReplyBanner from './Page/ReplyBanner';
 import ReplyFooter from './Page/ReplyFooter';
 import SavedRepliesSheet from './Page/SavedRepliesSheet';
 import SignatureBlock from './Page/SignatureBlock';
+import { useReplyDraft } from './useReplyDraft';
 
 const ReplyScreen = ({ route }) => {
   const { ticketId } = route.params;

@@ -10,12 +10,12 @@ import Screen from '../../Control/Screen';
 import Sheet from '../../Control/Sheet';
 import SyncBanner from '../../Control/SyncBanner';
 import { synchronize } from '../../Controller/Sync/synchronize';
-import { useSchedule } from '../../Hooks/useSchedule';
 import { useViewedDate } from '../../Hooks/useViewedDate';
 import { useViewedUser } from '../../Hooks/useViewedUser';
 import MonthCalendar from './Control/MonthCalendar';
 import Agenda from './Page/Agenda';
 import ScheduleToolbar from './Page/ScheduleToolbar';
+import { useSchedule } from './useSchedule';
 
 const EMPTY_STATE = (
   <EmptyState

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
-import { useMarkTicketRead } from '../../Hooks/useMarkTicketRead';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatTicketNumber } from '../../Utils/formatTicketNumber';
 import TimerBar from '../TimeLog/Control/TimerBar';
@@ -12,6 +11,7 @@ import TicketFooter from './Page/TicketFooter';
 import TicketMenu from './Page/TicketMenu';
 import TicketSummary from './Page/TicketSummary';
 import Timeline from './Page/Timeline';
+import { useMarkTicketRead } from './useMarkTicketRead';
 
 const TicketDetailScreen = ({ route }) => {
   const { ticketId } = route.params;

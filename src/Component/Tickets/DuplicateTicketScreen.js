@@ -9,13 +9,13 @@ import { useConfirm } from '../../Hooks/useConfirm';
 import { useServerWrite } from '../../Hooks/useServerWrite';
 import { useSingleFlight } from '../../Hooks/useSingleFlight';
 import { useTicket } from '../../Hooks/useTicket';
-import { useTicketList } from '../../Hooks/useTicketList';
 import {
   formatTicketLabel,
   formatTicketNumber,
 } from '../../Utils/formatTicketNumber';
 import TicketSearchField from './Control/TicketSearchField';
 import TicketCardList from './Page/TicketCardList';
+import { useTicketList } from './useTicketList';
 
 /** Finds the original of a ticket, and closes the ticket as its duplicate. */
 const DuplicateTicketScreen = ({ route }) => {

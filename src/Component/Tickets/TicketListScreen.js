@@ -4,15 +4,15 @@ import Button from '../../Control/Button';
 import FloatingButton from '../../Control/FloatingButton';
 import Screen from '../../Control/Screen';
 import SyncBanner from '../../Control/SyncBanner';
-import { useNotificationBell } from '../../Hooks/useNotificationBell';
-import { useTicketDeletion } from '../../Hooks/useTicketDeletion';
-import { useTicketList } from '../../Hooks/useTicketList';
-import { useTicketSelection } from '../../Hooks/useTicketSelection';
 import { selectIsAdmin } from '../../Redux/selectors';
+import { useNotificationBell } from '../Notifications/useNotificationBell';
 import UndoBar from './Control/UndoBar';
 import NoTickets from './Page/NoTickets';
 import TicketCardList from './Page/TicketCardList';
 import TicketFilters from './Page/TicketFilters';
+import { useTicketDeletion } from './useTicketDeletion';
+import { useTicketList } from './useTicketList';
+import { useTicketSelection } from './useTicketSelection';
 
 const INITIAL_FILTERS = { tab: 'mine', status: null, searchText: '' };
 

@@ -10,7 +10,6 @@ import {
   queueTimeRemoval,
 } from '../../Controller/Time/timeEntries';
 import { useConfirm } from '../../Hooks/useConfirm';
-import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { useTimesheet } from '../../Hooks/useTimesheet';
 import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
@@ -19,6 +18,7 @@ import EntryChips from './Control/EntryChips';
 import EntrySummary from './Control/EntrySummary';
 import CorrectionList from './Page/CorrectionList';
 import TimeEntryFields from './Page/TimeEntryFields';
+import { useTimeEntryForm } from './useTimeEntryForm';
 
 /** Corrects or removes `entry`, or says why it is locked. */
 const TimeEntryScreen = ({ route }) => {

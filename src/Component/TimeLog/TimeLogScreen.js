@@ -10,12 +10,12 @@ import {
   queueTimeEntry,
 } from '../../Controller/Time/timeEntries';
 import { useTicket } from '../../Hooks/useTicket';
-import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
 import { getToday } from '../../Utils/formatDate';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
 import TimerBar from './Control/TimerBar';
 import TimeEntryFields from './Page/TimeEntryFields';
+import { useTimeEntryForm } from './useTimeEntryForm';
 
 // The hour that has just passed or, on another `date`, the start of a working day.
 function getDefaultPeriod(date, timeZone) {

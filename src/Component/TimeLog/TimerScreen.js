@@ -7,10 +7,10 @@ import Button from '../../Control/Button';
 import Screen from '../../Control/Screen';
 import { discardTimer, stopTimer } from '../../Controller/Time/timer';
 import { useConfirm } from '../../Hooks/useConfirm';
-import { useTimeEntryForm } from '../../Hooks/useTimeEntryForm';
 import { selectCurrentUser } from '../../Redux/selectors';
 import { formatEntryTicket } from '../../Utils/formatTimeEntry';
 import TimeEntryFields from './Page/TimeEntryFields';
+import { useTimeEntryForm } from './useTimeEntryForm';
 
 /** Stops the running `timer` with adjusted values, or discards it. */
 const TimerScreen = ({ route }) => {

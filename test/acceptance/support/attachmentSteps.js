@@ -1,4 +1,4 @@
-import { createTicket } from '../../support/fixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { pressButton } from './controls.js';
 
 /** Opens a new technician's only ticket on their phone. */

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { readPdfText } from '../../support/billingFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import { fillField, getButton, pressButton } from './controls.js';
 

@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { createTicket } from '../../support/fixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const ROWS_DIRECTORY = new URL('./rows/', import.meta.url);
 

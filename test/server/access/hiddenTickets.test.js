@@ -3,9 +3,9 @@ import { after, test } from 'node:test';
 import { EXPORT_LABELS } from '@kelpie/rules/reports/accountingExports';
 import { routes } from '../../../server/features.js';
 import { recordCash, setUpBusiness } from '../../support/billingFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { WEEK_START, logTime } from '../../support/timeFixtures.js';
 import { fillTicket } from './fillTicket.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { routes } from '../../../server/features.js';
-import { createTicket } from '../../support/fixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import {
   accessTable,

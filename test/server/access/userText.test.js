@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { fillSavedReply } from '@kelpie/rules/mail/savedReplies';
-import { createAccount, postLogin } from '../../support/accounts.js';
 import { getAttachmentPath } from '../../support/attachmentFixtures.js';
+import { createAccount, postLogin } from '../../support/authFixtures.js';
 import { readPdfText, setUpBusiness } from '../../support/billingFixtures.js';
 import {
   findPayNowUrl,
   openCardPayment,
   startServerWithProcessor,
 } from '../../support/cardFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { MAILBOX_ADDRESS } from '../../support/mailFixtures.js';
 import { getQuoteToken } from '../../support/quoteFixtures.js';
 import { parseCsv } from '../../support/reportFixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { WEEK_START } from '../../support/timeFixtures.js';
 import { fillTicket } from './fillTicket.js';
 

@@ -7,9 +7,9 @@ import {
   createImage,
   getAttachmentPath,
 } from '../../support/attachmentFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { fc } from '../../support/property.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const SVG = Buffer.from(
   '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><script>alert(1)</script></svg>',

@@ -8,9 +8,9 @@ import {
   getAttachmentPath,
   getUploadPath,
 } from '../../support/attachmentFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
-import { listStoredFiles } from './uploadHelpers.js';
+import { createTicket } from '../../support/ticketFixtures.js';
+import { listStoredFiles } from './uploadFixtures.js';
 
 const CONTENT = Buffer.from('Tested OK');
 

@@ -9,15 +9,15 @@ import {
   sweepAbandonedFiles,
 } from '../../../server/files/pendingFiles.js';
 import { attachFile, getUploadPath } from '../../support/attachmentFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import {
   listStoredFiles,
   readResponse,
   startUpload,
   waitForRemoval,
   waitForWrites,
-} from './uploadHelpers.js';
+} from './uploadFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -5,9 +5,9 @@ import {
   createAccount,
   sendWrongPasswords,
   signIn,
-} from '../../support/accounts.js';
-import { createTicket } from '../../support/fixtures.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin', name: 'Test Admin' });

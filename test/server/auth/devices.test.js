@@ -7,7 +7,7 @@ import {
   createAccount,
   getAccessStatus,
   signIn,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

@@ -10,7 +10,7 @@ import {
   postVerification,
   requestCode,
   signIn,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { createAuthenticator } from '../../../server/auth/authenticateRequest.js';
 import { addJob } from '../../../server/jobs/addJob.js';
+import { createApiClient } from '../../support/apiClient.js';
 import {
   createAccount,
   getAccessStatus,
@@ -10,8 +11,7 @@ import {
   requestCode,
   sendWrongPasswords,
   signIn,
-} from '../../support/accounts.js';
-import { createApiClient } from '../../support/apiClient.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

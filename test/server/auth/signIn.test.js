@@ -9,7 +9,7 @@ import {
   replaceWithWrongCode,
   requestCode,
   signIn,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

@@ -11,7 +11,7 @@ import {
   requestCode,
   sendWrongPasswords,
   signIn,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

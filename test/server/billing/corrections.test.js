@@ -12,7 +12,7 @@ import {
   reloadInvoice,
   voidInvoice,
 } from '../../support/billingFixtures.js';
-import { moveTicket } from '../../support/fixtures.js';
+import { moveTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import { assertRefused, startBillingServer } from './startBillingServer.js';
 

@@ -9,7 +9,7 @@ import {
   reloadInvoice,
   voidInvoice,
 } from '../../support/billingFixtures.js';
-import { moveTicket } from '../../support/fixtures.js';
+import { moveTicket } from '../../support/ticketFixtures.js';
 import { assertRefused, startBillingServer } from './startBillingServer.js';
 
 const { server, admin, technician, createAssignedTicket, deliverMails } =

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach } from 'node:test';
 import { setUpBusiness } from '../../support/billingFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 /** A server for one test file, whose business settings and clock are reset before each test. */
 export async function startBillingServer(startServer = startTestServer) {

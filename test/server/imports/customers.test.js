@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { MAX_IMPORT_BYTES } from '@kelpie/rules/imports';
 import { sql } from 'kysely';
-import { createTicket } from '../../support/fixtures.js';
 import { postCsv } from '../../support/importFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const PATH = '/customers/import';
 const HEADER = 'Name,Email,Phone,Address,Suburb';

@@ -4,7 +4,6 @@ import { generateCertificate } from '../../../dev/certificate.js';
 import { startSmtpServer } from '../../../dev/mail/smtpServer.js';
 import { createSmtpMailer } from '../../../server/mail/smtpMailer.js';
 import { MAX_SEND_ATTEMPTS } from '../../../server/messages/sendMessage.js';
-import { createTicket } from '../../support/fixtures.js';
 import {
   deliverMail,
   generateAddress,
@@ -12,6 +11,7 @@ import {
   postReply,
 } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { buildTypedPart } from '../mailParsing/buildMail.js';
 
 const certificate = await generateCertificate();

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createTicket } from '../../support/fixtures.js';
 import { deliverMail, generateAddress } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

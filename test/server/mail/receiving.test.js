@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MAX_INBOUND_MAIL_BYTES } from '@kelpie/rules/mail/mailLimits';
 import { getAttachmentPath } from '../../support/attachmentFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import {
   MAILBOX_ADDRESS,
   buildCustomerMail,
@@ -14,6 +13,7 @@ import {
 } from '../../support/mailFixtures.js';
 import { fc } from '../../support/property.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import {
   PHOTO,
   buildMultipartMail,

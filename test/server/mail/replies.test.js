@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { attachFile } from '../../support/attachmentFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import {
   MAILBOX_ADDRESS,
   deliverMail,
   postReply,
 } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import {
   deliverMail,
   generateAddress,
@@ -8,6 +7,7 @@ import {
   postReply,
 } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

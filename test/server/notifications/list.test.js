@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import { DAY_MS } from '@kelpie/rules/dates/duration';
 import { addJob } from '../../../server/jobs/addJob.js';
 import { createNotifications } from '../../../server/notifications/createNotifications.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { deliverMail } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

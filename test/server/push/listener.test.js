@@ -3,9 +3,9 @@ import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import pino from 'pino';
-import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const logEvents = new EventEmitter();
 const server = await startTestServer({

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { stopProcess } from '../../support/childProcess.js';
-import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
-import { createAccount, signIn } from '../../support/accounts.js';
-import { createTicket } from '../../support/fixtures.js';
+import { createAccount, signIn } from '../../support/authFixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import WebSocket from 'ws';
-import { createAccount, signIn } from '../../support/accounts.js';
+import { createAccount, signIn } from '../../support/authFixtures.js';
 import {
   connectPush,
   getPushUrl,

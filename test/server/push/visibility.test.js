@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { createNotifications } from '../../../server/notifications/createNotifications.js';
-import { createTicket } from '../../support/fixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });

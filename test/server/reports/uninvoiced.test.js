@@ -8,9 +8,9 @@ import {
   recordCash,
   voidInvoice,
 } from '../../support/billingFixtures.js';
-import { moveTicket } from '../../support/fixtures.js';
 import { addPart } from '../../support/partFixtures.js';
 import { createAcceptedQuote } from '../../support/quoteFixtures.js';
+import { moveTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 import { startBillingServer } from '../billing/startBillingServer.js';
 

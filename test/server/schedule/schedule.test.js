@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import { getDayPeriod } from '@kelpie/rules/dates/period';
 import { isVisitInPeriod } from '@kelpie/rules/tickets/schedule';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const DATE = '2027-01-07';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { computeSyncDigest } from '@kelpie/rules/sync/syncDigest';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

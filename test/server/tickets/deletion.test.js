@@ -6,8 +6,8 @@ import {
   recordCash,
   setUpBusiness,
 } from '../../support/billingFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 
 const server = await startTestServer();

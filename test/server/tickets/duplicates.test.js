@@ -5,9 +5,9 @@ import {
   recordCash,
   setUpBusiness,
 } from '../../support/billingFixtures.js';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { deliverMail } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

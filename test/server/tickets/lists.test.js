@@ -9,8 +9,8 @@ import {
 import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { buildVisibilityFilter } from '../../../server/tickets/ticketAccess.js';
 import { listAllItems } from '../../support/apiClient.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createListFilter } from '@kelpie/rules/tickets/ticketList';
 import { issueInvoice, setUpBusiness } from '../../support/billingFixtures.js';
-import { createTicket, moveTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket, moveTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

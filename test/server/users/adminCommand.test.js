@@ -7,7 +7,7 @@ import {
   createAccount,
   sendWrongPasswords,
   signIn,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { createTestDatabase } from '../../support/testDatabase.js';
 import { startTestServer } from '../../support/testServer.js';
 

@@ -8,7 +8,7 @@ import {
   postRefresh,
   postVerification,
   requestCode,
-} from '../../support/accounts.js';
+} from '../../support/authFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();

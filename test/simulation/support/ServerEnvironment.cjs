@@ -8,7 +8,7 @@ module.exports = class ServerEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.global.serverSupport = {
-      ...(await import('../../support/accounts.js')),
+      ...(await import('../../support/authFixtures.js')),
       ...(await import('../../support/testServer.js')),
       ...(await import('./restoredServer.js')),
     };

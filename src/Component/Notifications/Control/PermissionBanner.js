@@ -1,6 +1,6 @@
 import Banner from '../../../Control/Banner';
-import { useNotificationPermission } from '../../../Hooks/useNotificationPermission';
 import { useServices } from '../../../Hooks/useServices';
+import { useNotificationPermission } from '../useNotificationPermission';
 
 /** Shown only while the system blocks the app's notifications. */
 const PermissionBanner = () => {

@@ -2,9 +2,9 @@ import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import Card from '../../../Control/Card';
 import ListRow from '../../../Control/ListRow';
-import { useNotificationPermission } from '../../../Hooks/useNotificationPermission';
 import { selectIsPushConnected } from '../../../Redux/pushSlice';
 import { selectIsOnline } from '../../../Redux/selectors';
+import { useNotificationPermission } from '../useNotificationPermission';
 
 const REACHABLE_ROW = {
   icon: 'check-circle-outline',

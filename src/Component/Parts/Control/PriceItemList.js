@@ -1,7 +1,7 @@
 import Card from '../../../Control/Card';
 import DataList from '../../../Control/DataList';
-import { usePriceSearch } from '../../../Hooks/usePriceSearch';
 import PriceItemRow from '../Items/PriceItemRow';
+import { usePriceSearch } from '../usePriceSearch';
 
 /** The price list's items that match `query`. Other props go to DataList. */
 const PriceItemList = ({ query, onSelect, ...listProps }) => {

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import RowSection from '../../../Control/RowSection';
-import { usePriceSearch } from '../../../Hooks/usePriceSearch';
 import PriceItemRow from '../Items/PriceItemRow';
+import { usePriceSearch } from '../usePriceSearch';
 
 const MAX_SUGGESTION_COUNT = 3;
 

@@ -7,7 +7,7 @@ import {
 } from '@kelpie/rules/billing/payment';
 import Chip from '../../../Control/Chip';
 import RecordSummary from '../../Invoice/Control/RecordSummary';
-import { getPaymentChipProps } from '../Control/getPaymentChipProps';
+import { getPaymentChipProps } from '../getPaymentChipProps';
 
 function getDetail(ticket, payment) {
   const creditCents = getUnallocatedCents(ticket, payment);

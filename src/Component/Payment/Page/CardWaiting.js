@@ -3,12 +3,12 @@ import { Share } from 'react-native';
 import { cancelPayment } from '../../../API/CardAPI';
 import ButtonRow from '../../../Control/ButtonRow';
 import { useConfirm } from '../../../Hooks/useConfirm';
-import { usePaymentPolling } from '../../../Hooks/usePaymentPolling';
 import { useServerWrite } from '../../../Hooks/useServerWrite';
 import AmountCard from '../../Invoice/Control/AmountCard';
 import CardStatusBanner from '../Control/CardStatusBanner';
 import PaymentFrame from '../Control/PaymentFrame';
 import PaymentQrCode from '../Control/PaymentQrCode';
+import { usePaymentPolling } from '../usePaymentPolling';
 
 const CardWaiting = ({ ticket, payment, frame }) => {
   const confirm = useConfirm();

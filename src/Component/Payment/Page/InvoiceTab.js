@@ -4,7 +4,6 @@ import AppText from '../../../Control/AppText';
 import Button from '../../../Control/Button';
 import EmptyState from '../../../Control/EmptyState';
 import RowSection from '../../../Control/RowSection';
-import { useInvoiceDraft } from '../../../Hooks/useInvoiceDraft';
 import { selectBusiness } from '../../../Redux/selectors';
 import LineEditor from '../../Invoice/Control/LineEditor';
 import MailStatusCard from '../../Invoice/Control/MailStatusCard';
@@ -15,6 +14,7 @@ import PaymentFrame from '../Control/PaymentFrame';
 import SetupBanner from '../Control/SetupBanner';
 import TimerBanner from '../Control/TimerBanner';
 import LineCheckRow from '../Items/LineCheckRow';
+import { useInvoiceDraft } from '../useInvoiceDraft';
 import InvoiceTabFooter from './InvoiceTabFooter';
 
 const InvoiceTab = ({ ticket, frame }) => {

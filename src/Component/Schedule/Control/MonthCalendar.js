@@ -3,8 +3,8 @@ import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { useSchedule } from '../../../Hooks/useSchedule';
 import { spacing } from '../../../Themes';
+import { useSchedule } from '../useSchedule';
 import DayButton from './DayButton';
 import MonthHeader from './MonthHeader';
 

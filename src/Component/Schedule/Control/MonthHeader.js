@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../Control/AppText';
-import WeekStepper from '../../../Control/WeekStepper';
+import PeriodStepper from '../../../Control/PeriodStepper';
 
 const WEEKDAY_INITIALS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
 /** A Calendar's `customHeader`. `month` is an XDate. */
 const MonthHeader = ({ month, addMonth }) => (
   <>
-    <WeekStepper
+    <PeriodStepper
       unit="month"
       label={month.toString('MMMM yyyy')}
       onPrevious={() => addMonth(-1)}

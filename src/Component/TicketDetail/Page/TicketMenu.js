@@ -2,10 +2,10 @@ import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';
-import { useMailMenuOptions } from '../../../Hooks/useMailMenuOptions';
 import { selectCurrentUser } from '../../../Redux/selectors';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
 import { MENU_ITEMS } from '../menuItems';
+import { useMailMenuOptions } from '../useMailMenuOptions';
 
 const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
   const navigation = useNavigation();

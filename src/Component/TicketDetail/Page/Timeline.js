@@ -5,10 +5,10 @@ import DataList from '../../../Control/DataList';
 import IconButton from '../../../Control/IconButton';
 import { synchronize } from '../../../Controller/Sync/synchronize';
 import { buildTimeline } from '../../../Controller/Tickets/buildTimeline';
-import { useScrollToNewEntry } from '../../../Hooks/useScrollToNewEntry';
 import { radii, shadows, spacing } from '../../../Themes';
 import TimelineRow from '../Items/TimelineRow';
 import { TIMELINE_ROWS } from '../timelineRows';
+import { useScrollToNewEntry } from '../useScrollToNewEntry';
 
 // With more entries than this below the screen, a button jumps to the last.
 const MAX_ENTRIES_BELOW = 4;

@@ -7,7 +7,7 @@ import {
   PASSWORD,
   createAccount,
   requestCode,
-} from '../../../support/accounts.js';
+} from '../../../support/authFixtures.js';
 import { ADMINS, EVERYONE, SIGNED_IN } from '../expectations.js';
 
 const OWNER_AND_ADMINS = { ...ADMINS, assignee: 200 };

@@ -1,4 +1,4 @@
-import { createTicket } from '../../../support/fixtures.js';
+import { createTicket } from '../../../support/ticketFixtures.js';
 import { ADMINS, SIGNED_IN } from '../expectations.js';
 
 const STAFF = { ...SIGNED_IN, contractor: 404 };

@@ -1,4 +1,4 @@
-import { createTicket } from '../../../support/fixtures.js';
+import { createTicket } from '../../../support/ticketFixtures.js';
 import {
   ADMINS,
   EVERYONE,

@@ -5,14 +5,14 @@ import {
   deleteTickets,
   previewDeletion,
   restoreTickets,
-} from '../API/TicketAPI';
-import { synchronize } from '../Controller/Sync/synchronize';
+} from '../../API/TicketAPI';
+import { synchronize } from '../../Controller/Sync/synchronize';
 import {
   buildDeletionQuestion,
   dropTickets,
-} from '../Controller/Tickets/ticketDeletion';
-import { useConfirm } from './useConfirm';
-import { useServerWrite } from './useServerWrite';
+} from '../../Controller/Tickets/ticketDeletion';
+import { useConfirm } from '../../Hooks/useConfirm';
+import { useServerWrite } from '../../Hooks/useServerWrite';
 
 const NO_IDS = [];
 

@@ -6,7 +6,7 @@ import {
   selectBusiness,
   selectHasSynced,
   selectIsAdmin,
-} from '../Redux/selectors';
+} from '../../Redux/selectors';
 
 const selectNeedsSetup = state =>
   selectIsAdmin(state) &&

@@ -3,7 +3,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** A period's `label` between buttons named "Previous `unit`" and "Next `unit`". */
-const WeekStepper = ({ label, unit = 'week', onPrevious, onNext }) => (
+const PeriodStepper = ({ label, unit = 'week', onPrevious, onNext }) => (
   <View style={styles.row}>
     <IconButton
       isRepeatable
@@ -34,4 +34,4 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
 });
 
-export default WeekStepper;
+export default PeriodStepper;

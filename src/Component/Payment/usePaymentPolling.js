@@ -2,10 +2,10 @@ import { SECOND_MS } from '@kelpie/rules/dates/duration';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { getPayment } from '../API/CardAPI';
-import { selectIsOnline } from '../Redux/selectors';
-import { syncRequested } from '../Redux/syncSlice';
-import { useServerData } from './useServerData';
+import { getPayment } from '../../API/CardAPI';
+import { useServerData } from '../../Hooks/useServerData';
+import { selectIsOnline } from '../../Redux/selectors';
+import { syncRequested } from '../../Redux/syncSlice';
 
 const POLLING_INTERVAL_MS = 3 * SECOND_MS;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from './useServices';
+import { useServices } from '../../Hooks/useServices';
 
 /** Whether notifications are allowed, read again on return from the system settings. */
 export const useNotificationPermission = () => {

@@ -4,16 +4,16 @@ import {
 } from '@kelpie/rules/tickets/ticketList';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { listTickets } from '../API/TicketAPI';
+import { listTickets } from '../../API/TicketAPI';
+import { useServerList } from '../../Hooks/useServerList';
+import { useServerSearch } from '../../Hooks/useServerSearch';
 import {
   selectCurrentUser,
   selectHasSynced,
   selectIsOnline,
   selectSyncErrorMessage,
-} from '../Redux/selectors';
-import { selectTickets } from '../Redux/ticketSelectors';
-import { useServerList } from './useServerList';
-import { useServerSearch } from './useServerSearch';
+} from '../../Redux/selectors';
+import { selectTickets } from '../../Redux/ticketSelectors';
 
 /** The tickets of a list query: the held ones at once, then any others from the server. */
 export const useTicketList = ({ tab, status, q }) => {

@@ -1,5 +1,5 @@
 import { toLocalDate } from '@kelpie/rules/dates/businessTime';
-import { getBusiness } from '../business/businessQueries.js';
+import { getBusiness } from './businessQueries.js';
 
 /** The date of `now` in the business's time zone. */
 export async function getBusinessDate({ db, now }) {

@@ -5,8 +5,8 @@ import {
   saveDraft,
   selectDraft,
   sendDraft,
-} from '../Controller/Reply/drafts';
-import { useAction } from './useAction';
+} from '../../Controller/Reply/drafts';
+import { useAction } from '../../Hooks/useAction';
 
 const EMPTY_DRAFT = {
   bodyHtml: '',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectUnread } from '../Redux/pushSlice';
+import { selectUnread } from '../../Redux/pushSlice';
 
 /** The header action that opens the notification list. */
 export const useNotificationBell = () => {

@@ -9,16 +9,16 @@ import {
   getPdfFile,
   saveDraftInvoice,
   sendDraftInvoice,
-} from '../API/BillingAPI';
+} from '../../API/BillingAPI';
 import {
   removeInvoiceDraft,
   sendQueuedWork,
   updateInvoiceDraft,
-} from '../Controller/Billing/invoiceDraft';
-import { openServerFile } from '../Controller/Files/serverFiles';
-import { selectInvoiceDraft } from '../Redux/billingSelectors';
-import { useServerWrite } from './useServerWrite';
-import { useUninvoicedLines } from './useUninvoicedLines';
+} from '../../Controller/Billing/invoiceDraft';
+import { openServerFile } from '../../Controller/Files/serverFiles';
+import { useServerWrite } from '../../Hooks/useServerWrite';
+import { useUninvoicedLines } from '../../Hooks/useUninvoicedLines';
+import { selectInvoiceDraft } from '../../Redux/billingSelectors';
 
 const NO_LINES = { timeLines: [], partLines: [] };
 

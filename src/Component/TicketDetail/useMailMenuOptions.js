@@ -1,18 +1,18 @@
 import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useSelector } from 'react-redux';
-import { markAsSpam } from '../API/MailboxAPI';
-import { buildOnMyWayText } from '../Controller/Reply/onMyWay';
-import { findOpeningMessage } from '../Controller/Tickets/buildTimeline';
+import { markAsSpam } from '../../API/MailboxAPI';
+import { buildOnMyWayText } from '../../Controller/Reply/onMyWay';
+import { findOpeningMessage } from '../../Controller/Tickets/buildTimeline';
+import { useCloseScreen } from '../../Hooks/useCloseScreen';
+import { useConfirm } from '../../Hooks/useConfirm';
+import { useServerWrite } from '../../Hooks/useServerWrite';
 import {
   selectBusiness,
   selectCurrentUser,
   selectIsAdmin,
-} from '../Redux/selectors';
-import { openMessagingApp } from '../Utils/contactLinks';
-import { showSuccessToast } from '../Utils/toast';
-import { useCloseScreen } from './useCloseScreen';
-import { useConfirm } from './useConfirm';
-import { useServerWrite } from './useServerWrite';
+} from '../../Redux/selectors';
+import { openMessagingApp } from '../../Utils/contactLinks';
+import { showSuccessToast } from '../../Utils/toast';
 
 /** Two OptionSheet options for a ticket's menu. Each is falsy where it doesn't apply. */
 export const useMailMenuOptions = ticket => {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { getCustomer } from '../API/CustomerAPI';
-import { selectTickets } from '../Redux/ticketSelectors';
-import { useServerData } from './useServerData';
+import { getCustomer } from '../../API/CustomerAPI';
+import { useServerData } from '../../Hooks/useServerData';
+import { selectTickets } from '../../Redux/ticketSelectors';
 
 // A ticket without a number is unsent, and so the newest.
 const getSortNumber = ticket => ticket.number ?? Number.MAX_SAFE_INTEGER;

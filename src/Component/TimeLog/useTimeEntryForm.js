@@ -9,10 +9,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { selectTimeZone } from '../Redux/selectors';
-import { showTimeSavedToast } from '../Utils/showTimeSavedToast';
-import { useDiscardGuard } from './useDiscardGuard';
-import { useSchemaForm } from './useSchemaForm';
+import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
+import { useSchemaForm } from '../../Hooks/useSchemaForm';
+import { selectTimeZone } from '../../Redux/selectors';
+import { showTimeSavedToast } from '../../Utils/showTimeSavedToast';
 
 /**
  * The state of TimeEntryFields, opened on `entry`. A preset duration keeps the

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { markReadSilently } from '../Controller/Push/unreadNotifications';
-import { selectUnread } from '../Redux/pushSlice';
-import { subscribeToForeground } from '../Utils/subscribeToForeground';
+import { markReadSilently } from '../../Controller/Push/unreadNotifications';
+import { selectUnread } from '../../Redux/pushSlice';
+import { subscribeToForeground } from '../../Utils/subscribeToForeground';
 
 /** Marks a ticket's notifications as read while the user is looking at it. */
 export const useMarkTicketRead = ticketId => {

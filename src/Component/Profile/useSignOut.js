@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { signOut } from '../Controller/Session/signIn';
-import { selectOutboxItems } from '../Redux/outboxSelectors';
-import { selectTimer } from '../Redux/timeSelectors';
+import { signOut } from '../../Controller/Session/signIn';
+import { selectOutboxItems } from '../../Redux/outboxSelectors';
+import { selectTimer } from '../../Redux/timeSelectors';
 import { formatCount } from '@kelpie/rules/formatCount';
-import { useConfirm } from './useConfirm';
+import { useConfirm } from '../../Hooks/useConfirm';
 
 const DEFAULT_QUESTION = {
   title: 'Sign out?',

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
-import { getSchedule } from '../API/ScheduleAPI';
+import { getSchedule } from '../../API/ScheduleAPI';
 import {
   buildAppointments,
   groupByDate,
-} from '../Controller/Time/buildSchedule';
-import { selectWaitingItems } from '../Redux/outboxSelectors';
-import { selectCurrentUser, selectTimeZone } from '../Redux/selectors';
-import { selectTickets } from '../Redux/ticketSelectors';
-import { useServerData } from './useServerData';
+} from '../../Controller/Time/buildSchedule';
+import { useServerData } from '../../Hooks/useServerData';
+import { selectWaitingItems } from '../../Redux/outboxSelectors';
+import { selectCurrentUser, selectTimeZone } from '../../Redux/selectors';
+import { selectTickets } from '../../Redux/ticketSelectors';
 
 /** The useServerData result for a user's visits on consecutive `dates`, with `days` that are there offline too. */
 export const useSchedule = (assigneeId, dates) => {
