@@ -1,3 +1,4 @@
+import { getChangedFields } from '@kelpie/rules/getChangedFields';
 import {
   notifyAssignment,
   notifyBooking,
@@ -26,17 +27,15 @@ function buildEditEvents(
  * So is the move from `chosenStatus`, if given, to `changes.status`.
  */
 export async function updateTicket(context, ticket, changes, chosenStatus) {
-  const changedEntries = Object.entries(changes).filter(
-    ([field, value]) => ticket[field] !== value,
-  );
-  if (changedEntries.length === 0) {
+  const changedFields = getChangedFields(ticket, changes);
+  if (Object.keys(changedFields).length === 0) {
     return ticket;
   }
 
   const isReopened =
     ticket.duplicateOfId && { ...ticket, ...changes }.status !== 'closed';
   const updatedTicket = await updateTicketRow(context.db, ticket.id, {
-    ...Object.fromEntries(changedEntries),
+    ...changedFields,
     ...(isReopened && { duplicateOfId: null }),
     updatedAt: context.now,
     lastActivityAt: context.now,

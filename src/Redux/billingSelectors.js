@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectLocalRecord } from './selectors';
 import { selectTicket } from './ticketSelectors';
 
-// Unticked records are stored, so that one added later starts ticked.
+// Excluded ids are stored, so that a record added later starts included.
 const EMPTY_INVOICE_DRAFT = { id: null, lines: [], excludedIds: [] };
 
 /** A ticket with the fields of `settleAccount`, or undefined if the phone doesn't hold it. */

@@ -24,7 +24,7 @@ export const requestNewSignInCode =
   (dispatch, _getState, { credentials }) =>
     dispatch(requestSignInCode(credentials));
 
-export const forgetCredentials = () => (_dispatch, _getState, runtime) => {
+export const clearCredentials = () => (_dispatch, _getState, runtime) => {
   runtime.credentials = null;
 };
 

@@ -1,5 +1,4 @@
 import { addListener } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import { selectWaitingItems } from '../../Redux/outboxSelectors';
 import { selectIsOnline, selectServerUrl } from '../../Redux/selectors';
 import {
@@ -7,6 +6,7 @@ import {
   syncFinished,
   syncRequested,
 } from '../../Redux/syncSlice';
+import { subscribeToForeground } from '../../Utils/subscribeToForeground';
 import { synchronizeAndUpload } from './synchronize';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -55,11 +55,6 @@ export const startSyncScheduler =
 
     const listen = (actionCreator, effect) =>
       dispatch(addListener({ actionCreator, effect }));
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        runSync();
-      }
-    });
     const stopCallbacks = [
       listen(syncRequested, runSync),
       listen(syncFinished, scheduleRetry),
@@ -68,7 +63,7 @@ export const startSyncScheduler =
         `${selectServerUrl(getState())}/health`,
         handleConnectivity,
       ),
-      () => appStateSubscription.remove(),
+      subscribeToForeground(runSync),
       () => clearTimeout(retryTimer),
     ];
 

@@ -3,12 +3,12 @@ import { TEST_CARDS } from '../../../dev/cardProcessor/ledger.js';
 import { attachFile } from '../../support/attachmentFixtures.js';
 import { issueInvoice, recordCash } from '../../support/billingFixtures.js';
 import { openCardPayment } from '../../support/cardFixtures.js';
-import { createTicket } from '../../support/fixtures.js';
 import {
   buildCustomerMail,
   getInboundHeaders,
   postReply,
 } from '../../support/mailFixtures.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 import { logTime } from '../../support/timeFixtures.js';
 
 const FILE_BYTES = 20_000;

@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { isDeadlock } from '../../../server/database/databaseErrors.js';
 import { findTicket } from '../../../server/tickets/ticketQueries.js';
-import { createTicket } from '../../support/fixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 after(() => server.close());

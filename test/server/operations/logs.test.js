@@ -4,15 +4,15 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { createLogger } from '../../../server/logger.js';
+import { createApiClient } from '../../support/apiClient.js';
 import {
   createAccount,
   postLogin,
   requestCode,
-} from '../../support/accounts.js';
-import { createApiClient } from '../../support/apiClient.js';
-import { createTicket } from '../../support/fixtures.js';
+} from '../../support/authFixtures.js';
 import { deliverMail, postReply } from '../../support/mailFixtures.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const PRIVATE_TEXT = 'TheKeyIsUnderTheMat';
 

@@ -11,12 +11,12 @@ import { migrateDatabase } from '../../../server/database/migrateDatabase.js';
 import { findTicket } from '../../../server/tickets/ticketQueries.js';
 import { getUploadPath } from '../../support/attachmentFixtures.js';
 import { stopProcess, waitForOutput } from '../../support/childProcess.js';
-import { createTicket } from '../../support/fixtures.js';
 import { postReply } from '../../support/mailFixtures.js';
 import { connectPush } from '../../support/pushSocket.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { createTestDatabase } from '../../support/testDatabase.js';
 import { startTestServer } from '../../support/testServer.js';
+import { createTicket } from '../../support/ticketFixtures.js';
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: 'admin' });
