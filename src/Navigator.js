@@ -21,7 +21,6 @@ const Tab = createBottomTabNavigator();
 // A screen is required when it first opens, which keeps its modules out of start-up.
 // Each tab is `{ name, icon, getComponent, isAdminOnly }`.
 const TABS = [
-  // Everyone
   {
     name: 'Tickets',
     icon: 'clipboard-text-outline',
@@ -38,14 +37,12 @@ const TABS = [
     getComponent: () =>
       require('./Component/Timesheet/TimesheetScreen').default,
   },
-  // Admins
   {
     name: 'Money',
     icon: 'cash-multiple',
     getComponent: () => require('./Component/Money/MoneyScreen').default,
     isAdminOnly: true,
   },
-  // Settings
   {
     name: 'Profile',
     icon: 'account-circle-outline',
@@ -130,7 +127,7 @@ const ADMIN_SCREENS = {
     require('./Component/Mailbox/BlockedSendersScreen').default,
   SavedReplies: () => require('./Component/Reply/SavedReplyListScreen').default,
   SavedReply: () => require('./Component/Reply/SavedReplyScreen').default,
-  // Accounts
+  // Money and payroll
   UnpaidInvoices: () =>
     require('./Component/Money/UnpaidInvoicesScreen').default,
   UninvoicedWork: () =>

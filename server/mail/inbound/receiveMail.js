@@ -4,7 +4,7 @@ import { keepFiles, runWithPendingFiles } from '../../files/pendingFiles.js';
 import { UnreadableMailError } from '../parsing/UnreadableMailError.js';
 import { findInboundMail, upsertInboundMail } from './inboundMailQueries.js';
 import { storeRawMail, unpackRawMail } from './rawMail.js';
-import { routeMail, buildSetAsideResult } from './routeMail.js';
+import { buildSetAsideResult, routeMail } from './routeMail.js';
 
 /** Runs `route` and stores its result in one transaction, unless `record` is a duplicate. */
 function recordMailOnce(services, { isRetry, ...record }, route) {

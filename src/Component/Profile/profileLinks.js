@@ -32,20 +32,16 @@ export const PROFILE_SECTIONS = [
     title: 'Admin',
     isAdminOnly: true,
     links: [
-      // Team and business
       { icon: 'account-group-outline', title: 'Users', route: 'Users' },
       { icon: 'domain', title: 'Business settings', route: 'Business' },
       { icon: 'history', title: 'Activity log', route: 'AuditLog' },
-      // Mail
       { icon: 'email-outline', title: 'Mailbox', route: 'Mailbox' },
       {
         icon: 'message-flash-outline',
         title: 'Saved replies',
         route: 'SavedReplies',
       },
-      // Prices
       { icon: 'tag-multiple-outline', title: 'Price list', route: 'PriceList' },
-      // Import
       { icon: 'file-upload-outline', title: 'Import', route: 'Import' },
     ],
   },

@@ -1,13 +1,11 @@
 /**
  * The ticket's overflow menu. An item opens `route` with `{ ticketId }`, and is
- * listed unless `isOffered(ticket, user)` is false.
+ * listed unless `isOffered(ticket)` is false.
  */
 export const MENU_ITEMS = [
-  // Parts and quotes
   { label: 'Add a part', icon: 'package-variant-closed', route: 'Parts' },
   { label: 'Write a quote', icon: 'file-sign', route: 'NewQuote' },
 
-  // The ticket itself
   { label: 'Edit ticket', icon: 'pencil-outline', route: 'EditTicket' },
   {
     label: 'Close as duplicate',

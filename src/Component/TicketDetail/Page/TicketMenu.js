@@ -1,15 +1,12 @@
 import { isActiveStatus } from '@kelpie/rules/tickets/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import OptionSheet from '../../../Control/OptionSheet';
-import { selectCurrentUser } from '../../../Redux/selectors';
 import { formatTicketNumber } from '../../../Utils/formatTicketNumber';
 import { MENU_ITEMS } from '../menuItems';
 import { useMailMenuOptions } from '../useMailMenuOptions';
 
 const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
   const navigation = useNavigation();
-  const user = useSelector(selectCurrentUser);
   const { onMyWayOption, spamOption } = useMailMenuOptions(ticket);
 
   const visitOption = isActiveStatus(ticket.status) && {
@@ -18,7 +15,7 @@ const TicketMenu = ({ ticket, isVisible, onEditVisit, onClose }) => {
     onPress: onEditVisit,
   };
   const routeOptions = MENU_ITEMS.filter(
-    item => item.isOffered?.(ticket, user) ?? true,
+    item => item.isOffered?.(ticket) ?? true,
   ).map(({ label, icon, route }) => ({
     label,
     icon,
