@@ -5,10 +5,7 @@ import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { createWorkerLogger } from '../jobs/workerLogger.js';
 import { createPool } from './createPool.js';
 
-export const MIGRATIONS_DIRECTORY = path.join(
-  import.meta.dirname,
-  '../migrations',
-);
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');
 
 async function getMigrations() {
   const migrations = {};
@@ -24,7 +21,7 @@ async function getMigrations() {
   return migrations;
 }
 
-/** Migrates the job queue's schema and ours. Concurrent callers take turns. */
+/** Migrates the job queue's schema and ours. Concurrent callers are serialised. */
 export async function migrateDatabase(databaseUrl, logger) {
   const pool = createPool(databaseUrl, logger, {
     statement_timeout: 0,

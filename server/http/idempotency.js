@@ -43,7 +43,7 @@ function findStoredWrite(db, userId, key) {
  * Runs `write` in a transaction that also stores its response under the
  * request's Idempotency-Key. A repeated request cannot commit: it fails on the
  * key's unique index, if not sooner, and is given the stored response. This
- * order spares every first attempt a lookup.
+ * order avoids a lookup on every first attempt.
  */
 export async function runIdempotentWrite(context, route, write) {
   const { db, user, now, request } = context;
