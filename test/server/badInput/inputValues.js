@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 const UNKNOWN_ID = '7f000000-0000-4000-8000-000000000001';
 const NESTING_DEPTH = 50_000;
+const MAX_ENUM_VALUE_COUNT = 10;
 // Used where a schema states no maximum.
 const DEFAULT_MAX_LENGTH = 5000;
 
@@ -79,7 +80,7 @@ export function listBoundaryValues(schema, name) {
     return variants.flatMap(variant => listBoundaryValues(variant, name));
   }
   if (schema.enum || 'const' in schema) {
-    return schema.enum ?? [schema.const];
+    return schema.enum?.slice(0, MAX_ENUM_VALUE_COUNT) ?? [schema.const];
   }
 
   switch (schema.type) {
