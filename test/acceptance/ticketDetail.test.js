@@ -3,7 +3,11 @@ import { after, afterEach, test } from 'node:test';
 import { addDuration, DAY_MS } from '@kelpie/rules/dates/duration';
 import { createTicket } from '../support/ticketFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
-import { choosePickerOption, pressButton } from './support/controls.js';
+import {
+  choosePickerOption,
+  fillField,
+  pressButton,
+} from './support/controls.js';
 import {
   addNote,
   chooseMenuItem,
@@ -129,4 +133,19 @@ test('a ticket that is reassigned while open says that it is gone', async () => 
   await admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id });
 
   await phone.getByText('This ticket is no longer available').waitFor();
+});
+
+test('a note is confirmed when its ticket was reassigned during typing', async () => {
+  const { technician, ticket } = await createAssignedTicket('Garage door');
+  const phone = await openTicket(technician, ticket);
+  await pressButton(phone, 'Note');
+  await fillField(phone, 'Note', 'The remote is in the meter box.');
+  await admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id });
+  await phone
+    .getByText('This ticket is no longer available')
+    .waitFor({ state: 'attached' });
+
+  await pressButton(phone, 'Save note');
+
+  await phone.getByText('Note saved').waitFor();
 });

@@ -15,6 +15,7 @@ import { useSchemaForm } from '../../Hooks/useSchemaForm';
 import { useTicket } from '../../Hooks/useTicket';
 import { formatCount } from '@kelpie/rules/formatCount';
 import { formatTicketLabel } from '../../Utils/formatTicketNumber';
+import { showSuccessToast } from '../../Utils/toast';
 
 const LENGTH_HINT_THRESHOLD = 500;
 
@@ -33,15 +34,20 @@ const NoteScreen = ({ route }) => {
   const runAction = useAction();
   const form = useSchemaForm(noteSchema, { body: '' });
 
-  const saveNote = useFormSubmit(form, ({ body }) =>
-    runAction(
+  const saveNote = useFormSubmit(form, async ({ body }) => {
+    const isSaved = await runAction(
       queueOperation({
         type: 'addNote',
         ticketId,
         body: { id: generateId(), body },
       }),
-    ),
-  );
+    );
+    // A ticket that has left the phone has no timeline to show the note in.
+    if (isSaved && !ticket) {
+      showSuccessToast('Note saved');
+    }
+    return isSaved;
+  });
 
   return (
     <Screen
