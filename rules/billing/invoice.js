@@ -90,3 +90,8 @@ export function getAdjustmentError(invoice, adjustment) {
     ? `An invoice can’t come to more than ${formatCents(MAX_AMOUNT_CENTS)}`
     : null;
 }
+
+/** Such an invoice has the status paid, although nobody paid it. */
+export function isAdjustedToZero(invoice) {
+  return invoice.status === 'paid' && invoice.paidCents === 0;
+}

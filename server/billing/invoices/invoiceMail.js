@@ -3,7 +3,11 @@ import {
   listInvoiceTotalRows,
   formatTotalRows,
 } from '@kelpie/rules/billing/documentText';
-import { getBuyerEmail, isLiveInvoice } from '@kelpie/rules/billing/invoice';
+import {
+  getBuyerEmail,
+  isAdjustedToZero,
+  isLiveInvoice,
+} from '@kelpie/rules/billing/invoice';
 import { formatCents } from '@kelpie/rules/billing/money';
 import { RuleError } from '@kelpie/rules/RuleError';
 import { addPayUrl } from '../../card/payLinks.js';
@@ -17,8 +21,10 @@ export function buildInvoiceMailContent(invoice) {
   const details = formatTotalRows(listInvoiceTotalRows(invoice));
 
   if (invoice.status === 'paid') {
-    const paragraphs = [introduction, 'It is paid in full. Thank you.'];
-    return { heading, paragraphs, details };
+    const outcome = isAdjustedToZero(invoice)
+      ? 'There is nothing to pay.'
+      : 'It is paid in full. Thank you.';
+    return { heading, paragraphs: [introduction, outcome], details };
   }
   const instructions = buildPaymentInstructions(invoice);
   return {

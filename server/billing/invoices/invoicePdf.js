@@ -2,12 +2,19 @@ import {
   formatLongDate,
   listInvoiceTotalRows,
 } from '@kelpie/rules/billing/documentText';
+import { isAdjustedToZero } from '@kelpie/rules/billing/invoice';
 import { renderDocumentPdf } from '../pdf/renderDocumentPdf.js';
 import { buildPaymentInstructions } from './paymentInstructions.js';
 
 const STAMPS = { draft: 'DRAFT', paid: 'PAID', void: 'VOID' };
 
 function buildNote(invoice) {
+  if (isAdjustedToZero(invoice)) {
+    return {
+      heading: 'Nothing to pay',
+      text: 'The price has been adjusted to zero.',
+    };
+  }
   switch (invoice.status) {
     case 'paid':
       return { heading: 'Paid in full', text: 'Thank you for your payment.' };
@@ -25,7 +32,7 @@ export function renderInvoicePdf(invoice) {
   return renderDocumentPdf({
     title: 'Tax Invoice',
     number: invoice.number ?? 'Preview',
-    stamp: STAMPS[invoice.status],
+    stamp: isAdjustedToZero(invoice) ? undefined : STAMPS[invoice.status],
     seller: invoice.seller,
     buyer: invoice.buyer,
     reference: invoice.reference,

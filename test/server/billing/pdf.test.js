@@ -139,3 +139,13 @@ test('an adjustment note’s PDF gives the reason and the change in price and GS
     ],
   );
 });
+
+test('the PDF of an invoice adjusted to zero does not say that it was paid', async () => {
+  const invoice = await issueInvoice(technician, await createAssignedTicket());
+  await adjustInvoice(admin, invoice, -invoice.subtotalCents);
+
+  const text = await readPdfText(await downloadPdf(invoice));
+
+  assert.match(text, /Nothing to pay/);
+  assert.doesNotMatch(text, /PAID|Paid in full/);
+});

@@ -1,4 +1,4 @@
-import { isOverdue } from '@kelpie/rules/billing/invoice';
+import { isAdjustedToZero, isOverdue } from '@kelpie/rules/billing/invoice';
 import { useSelector } from 'react-redux';
 import Chip from '../../../Control/Chip';
 import { selectTimeZone } from '../../../Redux/selectors';
@@ -8,10 +8,11 @@ function getChipProps(invoice, today) {
   if (invoice.status === 'void') {
     return { label: 'Void', tone: 'neutral' };
   }
+  if (isAdjustedToZero(invoice)) {
+    return { label: 'Nothing to pay', tone: 'neutral' };
+  }
   if (invoice.status === 'paid') {
-    return invoice.paidCents > 0
-      ? { label: 'Paid', tone: 'success', icon: 'check' }
-      : { label: 'Nothing to pay', tone: 'neutral' };
+    return { label: 'Paid', tone: 'success', icon: 'check' };
   }
   if (isOverdue(invoice, today)) {
     return { label: 'Overdue', tone: 'danger' };
