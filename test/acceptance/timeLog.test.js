@@ -1,5 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
+import {
+  after,
+  afterEach,
+  before,
+  beforeEach,
+  describe,
+  test,
+} from 'node:test';
 import { createTicket } from '../support/ticketFixtures.js';
 import { getTimesheet, logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
@@ -43,7 +50,7 @@ async function listSavedMinutes() {
 }
 
 describe('the time log', () => {
-  it('Check 8: Time validation', async () => {
+  test('Check 8: Time validation', async () => {
     await pressButton(page, 'Log time');
     await chooseDateTime(page, 'Start', '10:00');
     await chooseDateTime(page, 'End', '09:00');
@@ -57,7 +64,7 @@ describe('the time log', () => {
     assert.deepEqual(await listSavedMinutes(), [90]);
   });
 
-  it('logs the past two hours in three taps', async () => {
+  test('logs the past two hours in three taps', async () => {
     await setPhoneTime('05T01:01');
     await pressButton(page, 'Log time');
     await openTab(page, '2 h');
@@ -65,7 +72,7 @@ describe('the time log', () => {
     assert.deepEqual([start, minutes], ['2027-01-04T12:00:00.000Z', 120]);
   });
 
-  it('warns of an overlap, and still saves', async () => {
+  test('warns of an overlap, and still saves', async () => {
     await logTime(technician, null);
     await setPhoneTime('05T10:30');
     await pressButton(page, 'Log time');
@@ -73,7 +80,7 @@ describe('the time log', () => {
     assert.equal((await saveEntry('Save time')).minutes, 60);
   });
 
-  it('corrects an entry to end on the next day', async () => {
+  test('corrects an entry to end on the next day', async () => {
     await logTime(technician, ticket, { start: '2027-01-05T21:00:00+11:00' });
     await pressButton(page, /9:00 pm – 11:00 pm/);
     await chooseDateTime(page, 'End', '01:00');
@@ -82,7 +89,7 @@ describe('the time log', () => {
     assert.deepEqual(await listSavedMinutes(), [240]);
   });
 
-  it('removes a mistaken entry', async () => {
+  test('removes a mistaken entry', async () => {
     await logTime(technician, ticket);
     await pressButton(page, /9:00 am – 11:00 am/);
     await pressButton(page, 'Remove this time');
@@ -101,13 +108,13 @@ describe('a timer started at 09:00', () => {
   // The phone's clock keeps running, so the taps themselves may add or take a minute.
   const toQuarterHours = ({ minutes }) => Math.round(minutes / 15);
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     await setPhoneTime('05T09:45');
     await page.reload();
     assert.equal(toQuarterHours(await saveEntry('Stop and save')), 3);
   });
 
-  it('is saved after its ticket has left the phone', async () => {
+  test('is saved after its ticket has left the phone', async () => {
     await pressButton(page, 'Back');
     await admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id });
     await page.getByText('No tickets assigned to you').waitFor();
@@ -115,7 +122,7 @@ describe('a timer started at 09:00', () => {
     assert.equal((await saveEntry('Stop and save')).ticketId, ticket.id);
   });
 
-  it('is saved when another timer starts', async () => {
+  test('is saved when another timer starts', async () => {
     await pressButton(page, 'Back');
     await createTicket(technician, {
       subject: 'Leaking tap',
@@ -134,7 +141,7 @@ describe('a timer started at 09:00', () => {
     );
   });
 
-  it('asks for the true end after 16 hours', async () => {
+  test('asks for the true end after 16 hours', async () => {
     await setPhoneTime('06T07:00');
     await pressButton(page, 'Stop and save');
     await page.getByText('When did you finish?').waitFor();

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
+import {
+  after,
+  afterEach,
+  before,
+  beforeEach,
+  describe,
+  test,
+} from 'node:test';
 import { createTicket } from '../support/ticketFixtures.js';
 import { logTime } from '../support/timeFixtures.js';
 import { startAcceptanceStack } from './support/acceptanceStack.js';
@@ -45,7 +52,7 @@ describe('the timesheet', () => {
     await pressButton(page, 'Save time');
   }
 
-  it('counts time with no ticket while offline, and sends it later', async () => {
+  test('counts time with no ticket while offline, and sends it later', async () => {
     await logTime(technician, ticket);
     const page = await openPhoneAt('Timesheet');
     await getTuesdayRow(page, '2 h', '0 h').waitFor();
@@ -64,7 +71,7 @@ describe('the timesheet', () => {
     );
   });
 
-  it('corrects an entry from its day', async () => {
+  test('corrects an entry from its day', async () => {
     await logTime(technician, ticket);
     const page = await openPhoneAt('Timesheet');
     await getTuesdayRow(page, '2 h', '0 h').click();
@@ -82,7 +89,7 @@ describe('the timesheet', () => {
 });
 
 describe('payroll', () => {
-  it('approves the team’s week and shares its CSV', async () => {
+  test('approves the team’s week and shares its CSV', async () => {
     const contractor = await stack.createUser({
       name: 'Sample Contractor',
       isContractor: true,
@@ -109,7 +116,7 @@ describe('payroll', () => {
 });
 
 describe('the schedule', () => {
-  it('shows a visit that was moved while offline', async () => {
+  test('shows a visit that was moved while offline', async () => {
     await technician.patch(`/tickets/${ticket.id}`, {
       scheduledStart: '2027-01-05T16:00:00+11:00',
       scheduledEnd: '2027-01-05T17:00:00+11:00',

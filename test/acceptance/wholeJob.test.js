@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { after, afterEach, before, describe, test } from 'node:test';
 import { STATUSES } from '@kelpie/rules/tickets/ticketStatus';
 import { openMailbox } from '../../dev/panel/mailbox.js';
 import { createPanelRoutes } from '../../dev/panel/panelRoutes.js';
@@ -81,14 +81,14 @@ describe('the dev page with its sample business', () => {
     await rm(mailboxDirectory, { recursive: true });
   });
 
-  it('has a sample ticket in every status', async () => {
+  test('has a sample ticket in every status', async () => {
     for (const status of STATUSES) {
       const { items } = await admin.get(`/tickets?tab=all&status=${status}`);
       assert.notEqual(items.length, 0, `No ticket has the status ${status}`);
     }
   });
 
-  it('takes a job from a customer’s email to a closed ticket', async () => {
+  test('takes a job from a customer’s email to a closed ticket', async () => {
     const subject = 'Oven stays cold';
     const { page, phone } = await openDevPage(stack, TEST_USERS.sam);
 
@@ -137,7 +137,7 @@ describe('the dev page with its sample business', () => {
     );
   });
 
-  it('adds a reply written in the mailbox to its ticket', async () => {
+  test('adds a reply written in the mailbox to its ticket', async () => {
     const subject = 'Install a car charger';
     const { page, phone } = await openDevPage(stack, TEST_USERS.marco);
     await openTicket(phone, 'Mine', subject);
@@ -155,7 +155,7 @@ describe('the dev page with its sample business', () => {
     assert.equal(messages.at(-1).text, 'The garage will be open.');
   });
 
-  it('opens a ticket from an .eml file', async () => {
+  test('opens a ticket from an .eml file', async () => {
     const { page, phone } = await openDevPage(stack, TEST_USERS.priya);
 
     const [fileChooser] = await Promise.all([

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import { formatWeek } from '@kelpie/rules/dates/businessTime';
 import {
   addDuration,
@@ -25,7 +25,7 @@ describe('countMinutes', () => {
     [90, 2],
     [5400, 90],
   ]) {
-    it(`rounds ${seconds} seconds to ${expected}`, () => {
+    test(`rounds ${seconds} seconds to ${expected}`, () => {
       assert.equal(countMinutes(buildPeriod(seconds * SECOND_MS)), expected);
     });
   }
@@ -38,16 +38,16 @@ describe('getPeriodError', () => {
     ['a period that rounds to 0 minutes', 29_999, /at least 1 minute/],
     ['1 ms more than 16 hours', 16 * HOUR_MS + 1, /longer than 16 hours/],
   ]) {
-    it(`refuses ${name}`, () => {
+    test(`refuses ${name}`, () => {
       assert.match(getPeriodError(buildPeriod(durationMs)), expected);
     });
   }
 
-  it('accepts exactly 30 seconds', () => {
+  test('accepts exactly 30 seconds', () => {
     assert.equal(getPeriodError(buildPeriod(30 * SECOND_MS)), null);
   });
 
-  it('accepts exactly 16 hours', () => {
+  test('accepts exactly 16 hours', () => {
     assert.equal(getPeriodError(buildPeriod(16 * HOUR_MS)), null);
   });
 });
@@ -59,18 +59,18 @@ describe('formatDuration', () => {
     [120, '2 h'],
     [1470, '24 h 30 m'],
   ]) {
-    it(`formats ${minutes} minutes as "${expected}"`, () => {
+    test(`formats ${minutes} minutes as "${expected}"`, () => {
       assert.equal(formatDuration(minutes), expected);
     });
   }
 });
 
 describe('formatWeek', () => {
-  it('names a single month once', () => {
+  test('names a single month once', () => {
     assert.equal(formatWeek('2027-01-04'), '4 – 10 January 2027');
   });
 
-  it('names both months of a week that spans two', () => {
+  test('names both months of a week that spans two', () => {
     assert.equal(formatWeek('2027-03-29'), '29 Mar – 4 Apr 2027');
   });
 });

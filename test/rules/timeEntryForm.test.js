@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import { countMinutes, toLocalPeriod } from '@kelpie/rules/dates/period';
 import { createTimeEntryFormSchema } from '@kelpie/rules/time/timeEntryForm';
 import { fc } from '../support/property.js';
@@ -29,14 +29,14 @@ function listIssues({ error }) {
 }
 
 describe('the time entry form', () => {
-  it('refuses an end before the start', () => {
+  test('refuses an end before the start', () => {
     assert.deepEqual(
       listIssues(parseForm({ startTime: '22:00', endTime: '02:00' })),
       ['endTime: End time must be after the start time'],
     );
   });
 
-  it('accepts an earlier end time on the next day', () => {
+  test('accepts an earlier end time on the next day', () => {
     const { data } = parseForm({
       startTime: '22:00',
       endTime: '02:00',
@@ -45,7 +45,7 @@ describe('the time entry form', () => {
     assert.equal(countMinutes(data), 240);
   });
 
-  it('asks for a missing end', () => {
+  test('asks for a missing end', () => {
     assert.deepEqual(listIssues(parseForm({ endTime: '' })), [
       'endTime: Choose the time that you finished',
     ]);
@@ -55,7 +55,7 @@ describe('the time entry form', () => {
     ['2027-04-04', 240],
     ['2027-10-03', 120],
   ]) {
-    it(`counts 01:00 to 04:00 on ${date} as ${expected} minutes`, () => {
+    test(`counts 01:00 to 04:00 on ${date} as ${expected} minutes`, () => {
       const { data } = parseForm({
         date,
         startTime: '01:00',
@@ -65,7 +65,7 @@ describe('the time entry form', () => {
     });
   }
 
-  it('refuses a time that daylight saving skips', () => {
+  test('refuses a time that daylight saving skips', () => {
     const result = parseForm({
       date: '2027-10-03',
       startTime: '02:30',
@@ -76,11 +76,11 @@ describe('the time entry form', () => {
     ]);
   });
 
-  it('drops a timer’s seconds once either time is changed', () => {
+  test('drops a timer’s seconds once either time is changed', () => {
     assert.equal(countMinutes(parseForm({ endTime: '11:00' }).data), 120);
   });
 
-  it('keeps a start in the repeated hour when only the end is changed', () => {
+  test('keeps a start in the repeated hour when only the end is changed', () => {
     const secondHalfPastTwo = '2027-04-03T16:30:00.000Z';
     const { data } = parseForm(
       { endTime: '04:00' },
@@ -89,7 +89,7 @@ describe('the time entry form', () => {
     assert.equal(data.start, secondHalfPastTwo);
   });
 
-  it('returns any entry’s exact instants when its times are unchanged', () => {
+  test('returns any entry’s exact instants when its times are unchanged', () => {
     fc.assert(
       fc.property(entryArbitrary, timeZoneArbitrary, (entry, timeZone) => {
         const { data } = parseForm({ description: 'Edited' }, entry, timeZone);

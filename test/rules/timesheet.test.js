@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import { addDays, toLocalDate } from '@kelpie/rules/dates/businessTime';
 import { getWeekPeriod } from '@kelpie/rules/dates/period';
 import {
@@ -24,13 +24,13 @@ function buildEntry(id, startTime, endTime) {
 }
 
 describe('listDayTotals', () => {
-  it('counts a minute that spans midnight once', () => {
+  test('counts a minute that spans midnight once', () => {
     const entry = buildEntry('entry', '12:59:30', '13:00:30');
     const days = listDayTotals([entry], '2027-01-04', 'Australia/Sydney');
     assert.equal(sumMinutes(days, 'billableMinutes'), 1);
   });
 
-  it('splits any entry into days that sum to its minutes', () => {
+  test('splits any entry into days that sum to its minutes', () => {
     fc.assert(
       fc.property(entryArbitrary, timeZoneArbitrary, (entry, timeZone) => {
         const date = toLocalDate(entry.start, timeZone);
@@ -43,7 +43,7 @@ describe('listDayTotals', () => {
     );
   });
 
-  it('gives days that sum to the week’s total', () => {
+  test('gives days that sum to the week’s total', () => {
     fc.assert(
       fc.property(
         fc.array(entryArbitrary, { minLength: 1 }),
@@ -65,7 +65,7 @@ describe('listDayTotals', () => {
 describe('findOverlap', () => {
   const entry = buildEntry('entry', '01:00:00', '02:00:00');
 
-  it('finds an entry that shares a minute', () => {
+  test('finds an entry that shares a minute', () => {
     const other = buildEntry('other', '01:59:00', '03:00:00');
     assert.equal(findOverlap(entry, [other]), other);
   });
@@ -76,7 +76,7 @@ describe('findOverlap', () => {
     ['a separate entry', buildEntry('other', '05:00:00', '06:00:00')],
     ['an overlap of seconds', buildEntry('other', '00:00:00', '01:00:45')],
   ]) {
-    it(`ignores ${name}`, () => {
+    test(`ignores ${name}`, () => {
       assert.equal(findOverlap(entry, [other]), undefined);
     });
   }

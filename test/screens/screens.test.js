@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, test } from '@jest/globals';
 import { TICKET_LINK_PREFIX } from '@kelpie/rules/notifications/notifications';
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -40,7 +40,7 @@ afterEach(async () => {
   await finishAnimations();
 });
 
-it('signs in with a password and a code', async () => {
+test('signs in with a password and a code', async () => {
   await runAndSettle(() => phone.dispatch(signOut()));
   await typeText('Password', PASSWORD);
   await pressText('Continue');
@@ -53,7 +53,7 @@ it('signs in with a password and a code', async () => {
   expectText('No hot water');
 });
 
-it('opens a link that arrived while signed out after sign-in', async () => {
+test('opens a link that arrived while signed out after sign-in', async () => {
   await runAndSettle(() => phone.dispatch(signOut()));
   const event = { url: TICKET_LINK_PREFIX + ticket.id };
   await runAndSettle(() =>
@@ -67,7 +67,7 @@ it('opens a link that arrived while signed out after sign-in', async () => {
   expectText('The taps run cold.');
 });
 
-it.each([
+test.each([
   ['the ticket', ['No hot water'], 'The taps run cold.'],
   ['the reply composer', ['No hot water', 'Reply'], 'Kind regards'],
   ['the note composer', ['No hot water', 'Note'], /customer cannot see/],
@@ -96,20 +96,20 @@ it.each([
 });
 
 describe('pull to refresh', () => {
-  it('updates the ticket list', async () => {
+  test('updates the ticket list', async () => {
     db.updateTicket(ticket, { subject: 'Leaking tap' });
     await pullToRefresh();
     expectText('Leaking tap');
   });
 
-  it('keeps the ticket list when the server can’t be reached', async () => {
+  test('keeps the ticket list when the server can’t be reached', async () => {
     phone.httpAdapter.mockRejectedValue(new Error('Network Error'));
     await pullToRefresh();
     expectText('Offline');
     expectText('No hot water');
   });
 
-  it('updates the timeline', async () => {
+  test('updates the timeline', async () => {
     await pressText('No hot water');
     db.insertRecord(ticket, 'notes', {
       body: 'Gate code 4',
@@ -119,7 +119,7 @@ describe('pull to refresh', () => {
     expectText('Gate code 4');
   });
 
-  it('updates the schedule', async () => {
+  test('updates the schedule', async () => {
     await pressText('Schedule');
     db.updateTicket(ticket, { scheduledStart: NOW });
     await pullToRefresh();
@@ -127,19 +127,19 @@ describe('pull to refresh', () => {
   });
 });
 
-it('syncs on returning to the foreground', async () => {
+test('syncs on returning to the foreground', async () => {
   db.updateTicket(ticket, { subject: 'Leaking tap' });
   await returnToForeground();
   expectText('Leaking tap');
 });
 
-it('steps the schedule’s day view to the next week', async () => {
+test('steps the schedule’s day view to the next week', async () => {
   await pressText('Schedule');
   await runAndSettle(() => fireEvent.press(screen.getByLabelText('Next week')));
   expect(screen.getByLabelText(/^Tuesday 12 January/)).toBeChecked();
 });
 
-it('shows progress until picked photos are compressed', async () => {
+test('shows progress until picked photos are compressed', async () => {
   phone.services.photoLibrary.pickPhotos.mockReturnValue(new Promise(() => {}));
   await pressText('No hot water');
   await pressText('Attach');
@@ -147,7 +147,7 @@ it('shows progress until picked photos are compressed', async () => {
   expectText('Adding');
 });
 
-it('closes no other screen when a save ends after its form was left', async () => {
+test('closes no other screen when a save ends after its form was left', async () => {
   await pressText('No hot water');
   await pressText('Note');
   await typeText('Note', 'Element has failed');
@@ -170,7 +170,7 @@ describe('with the camera permission denied', () => {
     await pressText('Take photo');
   });
 
-  it('attaches from the file picker', async () => {
+  test('attaches from the file picker', async () => {
     phone.services.documentPicker.pickFiles.mockResolvedValue([
       buildPickedFile('report.txt'),
     ]);
@@ -179,7 +179,7 @@ describe('with the camera permission denied', () => {
     expect(ticket.attachments).toMatchObject([{ fileName: 'report.txt' }]);
   });
 
-  it('opens the camera once the settings allow it', async () => {
+  test('opens the camera once the settings allow it', async () => {
     await pressText('Open settings');
     expect(phone.services.camera.openSettings).toHaveBeenCalled();
     await returnToForeground();
@@ -193,13 +193,13 @@ describe('with the notification permission denied', () => {
     await pressText('Profile');
   });
 
-  it('links from Profile to the settings', async () => {
+  test('links from Profile to the settings', async () => {
     expectText('Notifications are off');
     await pressText('Open settings');
     expect(phone.services.notifier.openSettings).toHaveBeenCalled();
   });
 
-  it('hides the banner once the settings allow them', async () => {
+  test('hides the banner once the settings allow them', async () => {
     phone.services.notifier.hasPermission.mockResolvedValue(true);
     await returnToForeground();
     expectNoText('Notifications are off');
@@ -226,31 +226,31 @@ if (Platform.OS === 'ios') {
       await choosePickerOption('Priority', 'Urgent');
     });
 
-    it('saves nothing while the wheel turns', () => {
+    test('saves nothing while the wheel turns', () => {
       expect(ticket.priority).toBe('normal');
     });
 
-    it('saves and closes on Done', async () => {
+    test('saves and closes on Done', async () => {
       await pressText('Done');
       expect(ticket.priority).toBe('urgent');
       expectNoText('Done');
     });
   });
 } else {
-  it('saves the picker dialog’s choice at once', async () => {
+  test('saves the picker dialog’s choice at once', async () => {
     await pressText('No hot water');
     await choosePickerOption('Priority', 'Urgent');
     expect(ticket.priority).toBe('urgent');
   });
 
   describe('the hardware back button', () => {
-    it('returns from a ticket to the list', async () => {
+    test('returns from a ticket to the list', async () => {
       await pressText('No hot water');
       await pressHardwareBack();
       expectText('Mine');
     });
 
-    it('leaves select mode', async () => {
+    test('leaves select mode', async () => {
       await runAndSettle(() =>
         fireEvent(screen.getByText('No hot water'), 'longPress'),
       );
@@ -259,7 +259,7 @@ if (Platform.OS === 'ios') {
       expectNoText('Delete 1');
     });
 
-    it('asks before discarding a typed note', async () => {
+    test('asks before discarding a typed note', async () => {
       await pressText('No hot water');
       await pressText('Note');
       await typeText('Note', 'Element has failed');

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
+import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { queueAttachment } from '../../src/Controller/Files/uploads';
 import { selectOutboxItems } from '../../src/Redux/outboxSelectors';
 import { buildPickedFile } from '../support/memoryServices';
@@ -51,19 +51,19 @@ describe('a phone that was ahead of a restored backup', () => {
     Promise.all([originalServer.close(), restoredServer?.close()]),
   );
 
-  it('must sign in again, as the backup lacks its refresh token', () => {
+  test('must sign in again, as the backup lacks its refresh token', () => {
     expect(wasSignedOut).toBe(true);
   });
 
-  it('ends equal to the restored server', () =>
+  test('ends equal to the restored server', () =>
     expectEqualToServer(phone, admin));
 
-  it('adds its unsent note to those in the backup', async () => {
+  test('adds its unsent note to those in the backup', async () => {
     const { notes } = await admin.get(`/tickets/${ticket.id}`);
     expect(notes.map(note => note.body)).toEqual(['In the backup', 'Unsent']);
   });
 
-  it('adds its unsent file to those in the backup', async () => {
+  test('adds its unsent file to those in the backup', async () => {
     const { attachments } = await admin.get(`/tickets/${ticket.id}`);
     const contents = await Promise.all(
       attachments.map(({ id }) =>
@@ -73,7 +73,7 @@ describe('a phone that was ahead of a restored backup', () => {
     expect(contents.map(String)).toEqual(['backed-up.txt', 'unsent.txt']);
   });
 
-  it('keeps work on a ticket that the backup lacks, as needing attention', () => {
+  test('keeps work on a ticket that the backup lacks, as needing attention', () => {
     expect(selectOutboxItems(phone.state)).toMatchObject([
       {
         state: 'failed',

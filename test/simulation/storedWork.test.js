@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
+import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { HOUR_MS, addDuration } from '@kelpie/rules/dates/duration';
 import mapValues from 'lodash/mapValues';
 import { operations } from '../../src/API/Outbox/operations';
@@ -53,11 +53,11 @@ describe('work stored by release 1', () => {
 
   afterAll(() => server.close());
 
-  it('is shown on its ticket before any sync', () => {
+  test('is shown on its ticket before any sync', () => {
     expect(selectTickets(openedState)).toMatchObject([EXPECTED_TICKET]);
   });
 
-  it('can be listed on the sync screen', () => {
+  test('can be listed on the sync screen', () => {
     for (const item of selectOutboxItems(openedState)) {
       const { detail } = operations[item.type].describeItem(
         item,
@@ -67,19 +67,19 @@ describe('work stored by release 1', () => {
     }
   });
 
-  it('keeps its drafts', () => {
+  test('keeps its drafts', () => {
     expect(selectDraft(openedState, ticketId).bodyHtml).toContain('back on');
     expect(selectInvoiceDraft(openedState, ticketId).lines).toMatchObject([
       { description: 'Call-out fee', unitCents: 90_00 },
     ]);
   });
 
-  it('is all accepted by the server', () => {
+  test('is all accepted by the server', () => {
     expect(phone.state.outbox).toEqual({});
     expect(sentTicket).toMatchObject(EXPECTED_TICKET);
   });
 
-  it('has a running timer that can be saved', async () => {
+  test('has a running timer that can be saved', async () => {
     const end = addDuration(selectTimer(phone.state).start, HOUR_MS);
     await phone.dispatch(stopTimer({ end }));
     await phone.sync();

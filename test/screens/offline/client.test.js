@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { createClient } from '../../../src/API/createClient';
 import { createSignedInClient } from '../../../src/API/createSignedInClient';
 import { createFakeServer } from '../../fakeServer/createFakeServer';
@@ -43,12 +43,12 @@ beforeEach(async () => {
   );
 });
 
-it('gives a request a timeout of 20 s', async () => {
+test('gives a request a timeout of 20 s', async () => {
   await listTickets();
   expect(httpAdapter.mock.lastCall[0].timeout).toBe(20_000);
 });
 
-it.each([
+test.each([
   ['a captive portal’s page', buildPortalResponse()],
   ['JSON from another server', { status: 200, headers: {}, data: '{}' }],
   ['a proxy’s 401', { status: 401, headers: {}, data: '' }],
@@ -59,7 +59,7 @@ it.each([
   expect(onReachability.mock.calls).toEqual([[false]]);
 });
 
-it('returns no response after it is closed', async () => {
+test('returns no response after it is closed', async () => {
   const request = listTickets();
   client.close();
   await expect(request).rejects.toMatchObject({ status: 401 });
@@ -68,14 +68,14 @@ it('returns no response after it is closed', async () => {
 describe('with an expired access token', () => {
   beforeEach(expireAccessTokens);
 
-  it('refreshes once for simultaneous requests', async () => {
+  test('refreshes once for simultaneous requests', async () => {
     await Promise.all([listTickets(), listTickets(), listTickets()]);
     expect(
       listRequestUrls().filter(url => url === '/auth/refresh'),
     ).toHaveLength(1);
   });
 
-  it('uses no new token that the keychain failed to save', async () => {
+  test('uses no new token that the keychain failed to save', async () => {
     jest
       .spyOn(keychain, 'setRefreshToken')
       .mockRejectedValue(new Error('Keychain locked'));
@@ -83,7 +83,7 @@ describe('with an expired access token', () => {
     expect(listRequestUrls()).toEqual(['/tickets', '/auth/refresh']);
   });
 
-  it('refreshes again for a request that outlasts the next token too', async () => {
+  test('refreshes again for a request that outlasts the next token too', async () => {
     const releaseRequest = delayNextRequest();
     const slowRequest = listTickets();
     await listTickets();
@@ -92,7 +92,7 @@ describe('with an expired access token', () => {
     await expect(slowRequest).resolves.toMatchObject({ items: [] });
   });
 
-  it.each([
+  test.each([
     [
       'times out',
       () => Promise.reject(new Error('timeout of 20000ms exceeded')),
@@ -110,7 +110,7 @@ describe('with an expired access token', () => {
     await expect(listTickets()).resolves.toMatchObject({ items: [] });
   });
 
-  it('ends the sign-in when the refresh is refused', async () => {
+  test('ends the sign-in when the refresh is refused', async () => {
     user.active = false;
     await expect(listTickets()).rejects.toMatchObject({ status: 401 });
     expect(onExpired).toHaveBeenCalledTimes(1);

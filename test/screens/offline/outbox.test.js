@@ -3,8 +3,8 @@ import {
   beforeEach,
   describe,
   expect,
-  it,
   jest,
+  test,
 } from '@jest/globals';
 import { MINUTE_MS } from '@kelpie/rules/dates/duration';
 import { queueAttachment } from '../../../src/Controller/Files/uploads';
@@ -43,7 +43,7 @@ beforeEach(async () => {
 
 afterEach(() => phone.app.stop());
 
-it.each([408, 429, 503])(
+test.each([408, 429, 503])(
   'retries a %i until the server recovers',
   async status => {
     failRequests('Gate code', status);
@@ -57,14 +57,14 @@ it.each([408, 429, 503])(
   },
 );
 
-it('still pulls while the server delays an item', async () => {
+test('still pulls while the server delays an item', async () => {
   failRequests('Gate code', 429);
   db.updateTicket(ticket, { subject: 'Leaking tap' });
   await phone.dispatch(queueNote(ticket, 'Gate code'));
   expect(getShownTicket().subject).toBe('Leaking tap');
 });
 
-it('moves on from an item whose 500 keeps repeating', async () => {
+test('moves on from an item whose 500 keeps repeating', async () => {
   failRequests('First', 500);
   await phone.dispatch(queueNote(ticket, 'First'));
   await phone.dispatch(queueNote(ticket, 'Second'));
@@ -77,7 +77,7 @@ it('moves on from an item whose 500 keeps repeating', async () => {
   ]);
 });
 
-it('doesn’t count a refresh’s 500 against an item', async () => {
+test('doesn’t count a refresh’s 500 against an item', async () => {
   db.usersByAccessToken.clear();
   failRequests('refreshToken', 500);
   await phone.dispatch(queueNote(ticket, 'Gate code'));
@@ -97,11 +97,11 @@ describe('two status changes that conflict with another user’s', () => {
     await phone.setConnected(true);
   });
 
-  it('give way to the server’s status', () => {
+  test('give way to the server’s status', () => {
     expect(getShownTicket().status).toBe('scheduled');
   });
 
-  it('are both accepted when retried together', async () => {
+  test('are both accepted when retried together', async () => {
     await phone.dispatch(retryItems(listItems()));
     expect(ticket.status).toBe('resolved');
     expect(listItems()).toEqual([]);
@@ -124,7 +124,7 @@ describe('the note and file of a refused new ticket', () => {
     phone.httpAdapter.mockImplementation(phone.server.httpAdapter);
   });
 
-  it('fail with it', () => {
+  test('fail with it', () => {
     expect(listItems().map(item => item.error.code)).toEqual([
       'injected',
       'ticket_not_created',
@@ -132,7 +132,7 @@ describe('the note and file of a refused new ticket', () => {
     ]);
   });
 
-  it.each([0, 1, 2])(
+  test.each([0, 1, 2])(
     'are sent with it when item %i is retried',
     async index => {
       await phone.dispatch(retryItems([listItems()[index]]));
@@ -143,7 +143,7 @@ describe('the note and file of a refused new ticket', () => {
     },
   );
 
-  it('are discarded with it', async () => {
+  test('are discarded with it', async () => {
     await phone.dispatch(discardItem(listItems()[0]));
     expect(listItems()).toEqual([]);
     expect(await phone.services.files.listFiles('work')).toEqual([]);

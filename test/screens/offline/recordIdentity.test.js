@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it } from '@jest/globals';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { synchronize } from '../../../src/Controller/Sync/synchronize';
 import { selectTicket } from '../../../src/Redux/ticketSelectors';
 import { queueNote } from '../../support/queueNote';
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 afterEach(() => phone.app.stop());
 
-it('keeps the identity of unchanged records when a sync replaces their ticket', async () => {
+test('keeps the identity of unchanged records when a sync replaces their ticket', async () => {
   await phone.dispatch(queueNote(ticket, 'Valve ordered'));
   await phone.dispatch(synchronize());
   const oldTicket = selectTicket(phone.state, ticket.id);

@@ -3,8 +3,8 @@ import {
   beforeEach,
   describe,
   expect,
-  it,
   jest,
+  test,
 } from '@jest/globals';
 import { signOut } from '../../../src/Controller/Session/signIn';
 import { synchronize } from '../../../src/Controller/Sync/synchronize';
@@ -36,7 +36,7 @@ beforeEach(async () => {
 afterEach(() => phone.app.stop());
 
 describe('a full disk', () => {
-  it('refuses new work, and doesn’t show it as saved', async () => {
+  test('refuses new work, and doesn’t show it as saved', async () => {
     fillDisk();
     await expect(phone.dispatch(queueNote(ticket, 'Refused'))).rejects.toThrow(
       'Free up some storage space',
@@ -44,7 +44,7 @@ describe('a full disk', () => {
     expect(getShownTicket().notes).toMatchObject([{ body: 'Unsent' }]);
   });
 
-  it('is reported, and stops neither sends nor syncs', async () => {
+  test('is reported, and stops neither sends nor syncs', async () => {
     await phone.dispatch(queueNote(ticket, 'Also unsent'));
     db.updateTicket(ticket, { subject: 'Leaking tap' });
     fillDisk();
@@ -55,7 +55,7 @@ describe('a full disk', () => {
     expect(getShownTicket().subject).toBe('Leaking tap');
   });
 
-  it('stores what it missed once there is space', async () => {
+  test('stores what it missed once there is space', async () => {
     db.updateTicket(ticket, { subject: 'Leaking tap' });
     const freeDisk = fillDisk();
     await phone.setConnected(true);
@@ -67,7 +67,7 @@ describe('a full disk', () => {
     expect(getShownTicket()).toEqual(ticket);
   });
 
-  it('never lets one user’s work be sent under the next user’s token', async () => {
+  test('never lets one user’s work be sent under the next user’s token', async () => {
     const freeDisk = fillDisk();
     await phone.dispatch(signOut());
     await phone.setConnected(true);
@@ -87,12 +87,12 @@ describe('a second user on the same phone', () => {
     await phone.signIn(db.insertUser({ role: 'admin', password: PASSWORD }));
   });
 
-  it('sees none of the first user’s tickets or work', () => {
+  test('sees none of the first user’s tickets or work', () => {
     expect(phone.state.ticket).toEqual({});
     expect(phone.state.outbox).toEqual({});
   });
 
-  it('leaves that work for the first user to send', async () => {
+  test('leaves that work for the first user to send', async () => {
     expect(ticket.notes).toEqual([]);
     await phone.dispatch(signOut());
     await phone.signIn(user);
@@ -100,7 +100,7 @@ describe('a second user on the same phone', () => {
   });
 });
 
-it('keeps the order of work that is saved as the sign-in ends', async () => {
+test('keeps the order of work that is saved as the sign-in ends', async () => {
   await phone.dispatch(queueNote(ticket, 'Second'));
   await phone.dispatch(signOut());
   await phone.dispatch(queueNote(ticket, 'Third'));

@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { buildAppointments } from '../../../src/Controller/Time/buildSchedule';
 
 const USER = { id: 'admin', role: 'admin' };
@@ -22,22 +22,22 @@ function listStarts(sources) {
 }
 
 describe('buildAppointments', () => {
-  it('prefers a held ticket to the visit as last seen', () => {
+  test('prefers a held ticket to the visit as last seen', () => {
     expect(
       listStarts({ serverAppointments: [VISIT], tickets: [MOVED_TICKET] }),
     ).toEqual([MOVED_START]);
   });
 
-  it('drops a visit whose ticket has left the working set', () => {
+  test('drops a visit whose ticket has left the working set', () => {
     expect(listStarts({ serverAppointments: [VISIT] })).toEqual([]);
   });
 
-  it('keeps a closed ticket’s visit that the phone does not hold', () => {
+  test('keeps a closed ticket’s visit that the phone does not hold', () => {
     const serverAppointments = [{ ...VISIT, status: 'closed' }];
     expect(listStarts({ serverAppointments })).toEqual([VISIT.scheduledStart]);
   });
 
-  it('shows an unsent booking on a colleague’s schedule', () => {
+  test('shows an unsent booking on a colleague’s schedule', () => {
     const starts = listStarts({
       assigneeId: 'colleague',
       serverAppointments: [],

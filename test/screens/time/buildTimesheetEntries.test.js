@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { buildTimesheetEntries } from '../../../src/Controller/Time/buildTimesheetEntries';
 
 const USER_ID = 'technician';
@@ -40,52 +40,52 @@ function listMinutes({ entries = [], ...sources }) {
 }
 
 describe('buildTimesheetEntries', () => {
-  it('adds an unsent entry', () => {
+  test('adds an unsent entry', () => {
     expect(listMinutes({ items: [LOG_ITEM] })).toEqual([120]);
   });
 
-  it('counts an entry once when its response was lost', () => {
+  test('counts an entry once when its response was lost', () => {
     expect(listMinutes({ entries: [ENTRY], items: [LOG_ITEM] })).toEqual([120]);
   });
 
-  it('keeps an admin’s unsent entry off a colleague’s timesheet', () => {
+  test('keeps an admin’s unsent entry off a colleague’s timesheet', () => {
     expect(listMinutes({ items: [LOG_ITEM], userId: 'colleague' })).toEqual([]);
   });
 
-  it('applies an unsent correction', () => {
+  test('applies an unsent correction', () => {
     expect(listMinutes({ entries: [ENTRY], items: [CORRECTION_ITEM] })).toEqual(
       [45],
     );
   });
 
-  it('adds an entry that an unsent correction moves in from another week', () => {
+  test('adds an entry that an unsent correction moves in from another week', () => {
     expect(listMinutes({ items: [CORRECTION_ITEM] })).toEqual([45]);
   });
 
-  it('applies an unsent removal', () => {
+  test('applies an unsent removal', () => {
     expect(listMinutes({ entries: [ENTRY], items: [REMOVAL_ITEM] })).toEqual(
       [],
     );
   });
 
-  it('adds an entry that was sent after the timesheet was generated', () => {
+  test('adds an entry that was sent after the timesheet was generated', () => {
     const sentEntries = [{ ...ENTRY, updatedAt: AFTER_TIMESHEET }];
     expect(listMinutes({ sentEntries })).toEqual([120]);
   });
 
-  it('applies a removal that was sent after the timesheet was generated', () => {
+  test('applies a removal that was sent after the timesheet was generated', () => {
     const sentEntries = [
       { ...ENTRY, updatedAt: AFTER_TIMESHEET, isRemoved: true },
     ];
     expect(listMinutes({ entries: [ENTRY], sentEntries })).toEqual([]);
   });
 
-  it('prefers the timesheet to an entry that was sent before it', () => {
+  test('prefers the timesheet to an entry that was sent before it', () => {
     const sentEntries = [{ ...ENTRY, updatedAt: BEFORE_TIMESHEET }];
     expect(listMinutes({ sentEntries })).toEqual([]);
   });
 
-  it('uses the held tickets for a week that was never loaded', () => {
+  test('uses the held tickets for a week that was never loaded', () => {
     const tickets = [
       { id: 'ticket', timeEntries: [{ ...ENTRY, ticketId: 'ticket' }] },
     ];

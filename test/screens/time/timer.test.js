@@ -3,8 +3,8 @@ import {
   beforeEach,
   describe,
   expect,
-  it,
   jest,
+  test,
 } from '@jest/globals';
 import { HOUR_MS } from '@kelpie/rules/dates/duration';
 import { openSession } from '../../../src/Controller/Session/sessionLifecycle';
@@ -64,7 +64,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('a timer that has run for an hour', () => {
-  it.each([0, 1, 2])(
+  test.each([0, 1, 2])(
     'is saved once if the app is killed %i writes into stopping it',
     async writeCount => {
       storage.remainingWriteCount = writeCount;
@@ -80,7 +80,7 @@ describe('a timer that has run for an hour', () => {
     },
   );
 
-  it('is saved once by two simultaneous stops', async () => {
+  test('is saved once by two simultaneous stops', async () => {
     await Promise.all([
       store.dispatch(stopTimer()),
       store.dispatch(stopTimer()),
@@ -88,18 +88,18 @@ describe('a timer that has run for an hour', () => {
     expect(listQueuedEntries()).toHaveLength(1);
   });
 
-  it('is not replaced by a second start', async () => {
+  test('is not replaced by a second start', async () => {
     await store.dispatch(startTimer(getTicketFields()));
     expect(selectTimer(store.getState()).start).toBe(START);
   });
 
-  it('keeps running when the storage is full', async () => {
+  test('keeps running when the storage is full', async () => {
     storage.remainingWriteCount = 0;
     await expect(store.dispatch(stopTimer())).rejects.toThrow('couldn’t save');
     expect(selectTimer(store.getState()).start).toBe(START);
   });
 
-  it('keeps running when it has become too long to save', async () => {
+  test('keeps running when it has become too long to save', async () => {
     jest.advanceTimersByTime(16 * HOUR_MS);
     await expect(store.dispatch(stopTimer())).rejects.toThrow('16 hours');
     expect(selectTimer(store.getState()).start).toBe(START);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import Papa from 'papaparse';
 import { buildCsv } from '../../../server/exports/csv.js';
 
@@ -10,18 +10,18 @@ function writeAndReadCell(value) {
 }
 
 describe('buildCsv', () => {
-  it('writes a byte order mark, the headings and CRLF line endings', () => {
+  test('writes a byte order mark, the headings and CRLF line endings', () => {
     assert.equal(
       buildCsv(COLUMNS, ['Nguyễn']),
       '\ufeffValue,Unit\r\nNguyễn,each\r\n',
     );
   });
 
-  it('writes only the headings for no records', () => {
+  test('writes only the headings for no records', () => {
     assert.equal(buildCsv(COLUMNS, []), '\ufeffValue,Unit\r\n');
   });
 
-  it('writes null as an empty cell', () => {
+  test('writes null as an empty cell', () => {
     assert.equal(writeAndReadCell(null), '');
   });
 
@@ -35,13 +35,13 @@ describe('buildCsv', () => {
     '=1\n+2',
     '-1\n+2',
   ]) {
-    it(`escapes the formula ${JSON.stringify(formula)}`, () => {
+    test(`escapes the formula ${JSON.stringify(formula)}`, () => {
       assert.equal(writeAndReadCell(formula), `'${formula}`);
     });
   }
 
   for (const value of ['-12.50', -3, 'Tap, "mixer"\nand washer']) {
-    it(`keeps ${JSON.stringify(value)} unchanged`, () => {
+    test(`keeps ${JSON.stringify(value)} unchanged`, () => {
       assert.equal(writeAndReadCell(value), String(value));
     });
   }

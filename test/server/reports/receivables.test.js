@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 import { addDays } from '@kelpie/rules/dates/businessTime';
 import { listAllItems } from '../../support/apiClient.js';
 import {
@@ -23,7 +23,7 @@ function setBusinessDate(date) {
 }
 
 describe('unpaid invoices', () => {
-  it('are grouped by days overdue, in the summary and the list alike', async () => {
+  test('are grouped by days overdue, in the summary and the list alike', async () => {
     const today = '2020-09-01';
     const expectedDays = {
       current: [0],
@@ -53,7 +53,7 @@ describe('unpaid invoices', () => {
     }
   });
 
-  it('list the balance of a deleted ticket’s invoice, unlinked', async () => {
+  test('list the balance of a deleted ticket’s invoice, unlinked', async () => {
     const ticket = await createAssignedTicket();
     const invoice = await issueInvoice(admin, ticket);
     await recordCash(admin, ticket, 20_00);
@@ -66,7 +66,7 @@ describe('unpaid invoices', () => {
     assert.deepEqual([balanceCents, ticketId, subject], [200_00, null, null]);
   });
 
-  it('name the ticket to restore only while it is deleted', async () => {
+  test('name the ticket to restore only while it is deleted', async () => {
     const ticket = await createAssignedTicket();
     const invoice = await issueInvoice(admin, ticket);
     async function getDeletedTicketId() {
@@ -88,7 +88,7 @@ describe('a reminder', () => {
     return { ticket, invoice, path: `${getInvoicePath(invoice)}/remind` };
   }
 
-  it('gives the overdue balance and attaches the invoice', async () => {
+  test('gives the overdue balance and attaches the invoice', async () => {
     setBusinessDate('2027-05-03');
     const { ticket, invoice, path } = await prepareReminder();
     await recordCash(admin, ticket, 20_00);
@@ -105,7 +105,7 @@ describe('a reminder', () => {
     assert.equal(mail.attachments[0].filename, `${invoice.number}.pdf`);
   });
 
-  it('is sent at most once on a business date', async () => {
+  test('is sent at most once on a business date', async () => {
     setBusinessDate('2027-06-01');
     const { path } = await prepareReminder();
     await admin.post(path);
@@ -116,13 +116,13 @@ describe('a reminder', () => {
     await admin.post(path);
   });
 
-  it('is refused when nothing is owed', async () => {
+  test('is refused when nothing is owed', async () => {
     const { invoice, path } = await prepareReminder();
     await voidInvoice(admin, invoice);
     await assertRefused(admin, path, undefined, 'nothing_owed');
   });
 
-  it('is refused for an invoice of another ticket', async () => {
+  test('is refused for an invoice of another ticket', async () => {
     const { invoice } = await prepareReminder();
     const { id: ticketId } = await createAssignedTicket();
     const path = `${getInvoicePath({ ...invoice, ticketId })}/remind`;
@@ -131,7 +131,7 @@ describe('a reminder', () => {
 });
 
 describe('weekly takings', () => {
-  it('count a payment and its refund in their own weeks, and no reversed payment', async () => {
+  test('count a payment and its refund in their own weeks, and no reversed payment', async () => {
     const ticket = await createAssignedTicket();
     setBusinessDate('2035-06-03');
     const payment = await recordCash(admin, ticket, 100_00);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, test } from 'node:test';
 import { getDayPeriod } from '@kelpie/rules/dates/period';
 import { isVisitInPeriod } from '@kelpie/rules/tickets/schedule';
 import { startTestServer } from '../../support/testServer.js';
@@ -37,7 +37,7 @@ async function listTicketIds(query, user = technician) {
 }
 
 describe('GET /schedule', () => {
-  it('gives what is needed to call and navigate', async () => {
+  test('gives what is needed to call and navigate', async () => {
     await bookVisit('07T08:30', '07T10:30');
     const { items } = await technician.get(`/schedule?from=${DATE}&to=${DATE}`);
     assert.deepEqual(
@@ -51,7 +51,7 @@ describe('GET /schedule', () => {
     );
   });
 
-  it('orders visits by start', async () => {
+  test('orders visits by start', async () => {
     const later = await bookVisit('07T14:00', '07T15:00');
     const earlier = await bookVisit('07T08:00', '07T09:00');
     assert.deepEqual(await listTicketIds(), [earlier.id, later.id]);
@@ -66,7 +66,7 @@ describe('GET /schedule', () => {
     ['started the day before with no end', '06T23:59', null, false],
     ['starts as the day ends', '08T00:00', '08T01:00', false],
   ]) {
-    it(`${isListed ? 'lists' : 'omits'} a visit that ${name}, as the app does`, async () => {
+    test(`${isListed ? 'lists' : 'omits'} a visit that ${name}, as the app does`, async () => {
       const ticket = await bookVisit(start, end);
       const day = getDayPeriod(DATE, 'Australia/Sydney');
       assert.equal((await listTicketIds()).includes(ticket.id), isListed);
@@ -74,7 +74,7 @@ describe('GET /schedule', () => {
     });
   }
 
-  it('accepts instants as bounds', async () => {
+  test('accepts instants as bounds', async () => {
     await bookVisit('07T08:00', '07T09:00');
     const afternoon = await bookVisit('07T14:00', '07T15:00');
     const query = {
@@ -84,7 +84,7 @@ describe('GET /schedule', () => {
     assert.deepEqual(await listTicketIds(query), [afternoon.id]);
   });
 
-  it('accepts an offset whose plus sign is not escaped', async () => {
+  test('accepts an offset whose plus sign is not escaped', async () => {
     await bookVisit('07T08:00', '07T09:00');
     const afternoon = await bookVisit('07T14:00', '07T15:00');
     const { items } = await technician.get(
@@ -96,19 +96,19 @@ describe('GET /schedule', () => {
     );
   });
 
-  it('keeps the visit of a closed ticket', async () => {
+  test('keeps the visit of a closed ticket', async () => {
     const ticket = await bookVisit('07T08:00', '07T09:00');
     await moveTicket(technician, ticket, 'resolved', 'closed');
     assert.deepEqual(await listTicketIds(), [ticket.id]);
   });
 
-  it('omits a deleted ticket', async () => {
+  test('omits a deleted ticket', async () => {
     const ticket = await bookVisit('07T08:00', '07T09:00');
     await admin.post('/tickets/delete', { ids: [ticket.id] });
     assert.deepEqual(await listTicketIds(), []);
   });
 
-  it('shows an admin only the chosen user’s visits', async () => {
+  test('shows an admin only the chosen user’s visits', async () => {
     await bookVisit('07T08:00', '07T09:00', admin);
     const ticket = await bookVisit('07T08:00', '07T09:00');
     assert.deepEqual(await listTicketIds({ userId: technician.id }, admin), [
@@ -121,7 +121,7 @@ describe('GET /schedule', () => {
     'from=today&to=2027-01-07',
     'from=2027-01-07',
   ]) {
-    it(`refuses ${search}`, async () => {
+    test(`refuses ${search}`, async () => {
       const { status } = await technician.request('GET', `/schedule?${search}`);
       assert.equal(status, 400);
     });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, test } from 'node:test';
 import { startTestServer } from '../../support/testServer.js';
 import {
   WEEK_START,
@@ -41,7 +41,7 @@ function requestCorrection({ id }) {
 
 describe('approving a week', () => {
   for (const method of ['PATCH', 'DELETE']) {
-    it(`locks its entries against ${method}, for an admin too`, async () => {
+    test(`locks its entries against ${method}, for an admin too`, async () => {
       await approveWeek(admin, technician);
       const { status, body } = await admin.request(
         method,
@@ -52,17 +52,17 @@ describe('approving a week', () => {
     });
   }
 
-  it('leaves another week unlocked', async () => {
+  test('leaves another week unlocked', async () => {
     await approveWeek(admin, technician, '2027-01-11');
     assert.equal((await requestCorrection(entry)).status, 200);
   });
 
-  it('leaves another user’s week unlocked', async () => {
+  test('leaves another user’s week unlocked', async () => {
     await approveWeek(admin, admin);
     assert.equal((await requestCorrection(entry)).status, 200);
   });
 
-  it('locks an entry that runs into it from the week before', async () => {
+  test('locks an entry that runs into it from the week before', async () => {
     const overnightEntry = await logTime(technician, null, {
       start: '2027-01-03T23:00:00+11:00',
     });
@@ -70,7 +70,7 @@ describe('approving a week', () => {
     assert.equal((await requestCorrection(overnightEntry)).status, 409);
   });
 
-  it('is refused when the hours differ from those that the admin saw', async () => {
+  test('is refused when the hours differ from those that the admin saw', async () => {
     await logTime(technician, null, { minutes: 30 });
     const { body } = await requestApproval({
       userId: technician.id,
@@ -79,7 +79,7 @@ describe('approving a week', () => {
     assert.equal(body.code, 'timesheet_changed');
   });
 
-  it('never succeeds together with a concurrent correction', async () => {
+  test('never succeeds together with a concurrent correction', async () => {
     const responses = await Promise.all([
       requestApproval({ userId: technician.id, totalMinutes: 120 }),
       requestCorrection(entry),
@@ -87,7 +87,7 @@ describe('approving a week', () => {
     assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
   });
 
-  it('refuses an unknown user', async () => {
+  test('refuses an unknown user', async () => {
     const { status } = await requestApproval({
       userId: randomUUID(),
       totalMinutes: 0,
@@ -95,12 +95,12 @@ describe('approving a week', () => {
     assert.equal(status, 404);
   });
 
-  it('refuses a user who is listed twice', async () => {
+  test('refuses a user who is listed twice', async () => {
     const timesheet = { userId: technician.id, totalMinutes: 120 };
     assert.equal((await requestApproval(timesheet, timesheet)).status, 400);
   });
 
-  it('is undone by reopening', async () => {
+  test('is undone by reopening', async () => {
     await approveWeek(admin, technician);
     await admin.post('/timesheets/reopen', {
       weekOf: '2027-01-07',
@@ -113,13 +113,13 @@ describe('approving a week', () => {
 describe('time that arrives after approval', () => {
   beforeEach(() => approveWeek(admin, technician));
 
-  it('is counted and flagged', async () => {
+  test('is counted and flagged', async () => {
     await logTime(technician, null, { minutes: 30 });
     const { totalMinutes, lateMinutes } = await getTimesheet(technician);
     assert.deepEqual([totalMinutes, lateMinutes], [150, 30]);
   });
 
-  it('is flagged when it is moved in from another week', async () => {
+  test('is flagged when it is moved in from another week', async () => {
     const movedEntry = await logTime(technician, null, {
       start: '2027-01-12T09:00:00+11:00',
     });
@@ -127,12 +127,12 @@ describe('time that arrives after approval', () => {
     assert.equal((await getTimesheet(technician)).lateMinutes, 45);
   });
 
-  it('can still be corrected', async () => {
+  test('can still be corrected', async () => {
     const lateEntry = await logTime(technician, null);
     assert.equal((await requestCorrection(lateEntry)).status, 200);
   });
 
-  it('loses its flag when the week is approved again', async () => {
+  test('loses its flag when the week is approved again', async () => {
     await logTime(technician, null);
     await approveWeek(admin, technician);
     const { entries } = await getTimesheet(technician);

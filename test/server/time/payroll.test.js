@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import { startTestServer } from '../../support/testServer.js';
 import { createTicket } from '../../support/ticketFixtures.js';
 import {
@@ -43,7 +43,7 @@ before(async () => {
 after(() => server.close());
 
 describe('GET /timesheets/team', () => {
-  it('totals every active user, and a disabled user who has time', async () => {
+  test('totals every active user, and a disabled user who has time', async () => {
     const { items } = await admin.get(`/timesheets/team?weekOf=${WEEK_START}`);
     assert.deepEqual(
       items.map(member => [
@@ -64,7 +64,7 @@ describe('GET /timesheets/team', () => {
 });
 
 describe('GET /timesheets/export', () => {
-  it('lists local start and finish times by date, with contractors last', async () => {
+  test('lists local start and finish times by date, with contractors last', async () => {
     const csv = await admin.get(EXPORT_PATH);
     assert.deepEqual(csv.toString().trim().split('\r\n'), [
       'Name,Type,Date,Start,Finish,Minutes,Hours,Billable,Ticket,Description,Approval',
@@ -76,7 +76,7 @@ describe('GET /timesheets/export', () => {
     ]);
   });
 
-  it('names the download after its week', async () => {
+  test('names the download after its week', async () => {
     const { headers } = await admin.request('GET', EXPORT_PATH);
     assert.match(
       headers.get('content-disposition'),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, test } from 'node:test';
 import { startTestServer } from '../../support/testServer.js';
 import { createTicket } from '../../support/ticketFixtures.js';
 import {
@@ -31,7 +31,7 @@ async function listTicketEntries() {
 }
 
 describe('logging time', () => {
-  it('adds the entry to the ticket', async () => {
+  test('adds the entry to the ticket', async () => {
     const entry = await logTime(technician, ticket, { description: 'Element' });
     assert.deepEqual(await listTicketEntries(), [entry]);
   });
@@ -42,14 +42,14 @@ describe('logging time', () => {
     [89.5, 90],
     [960, 960],
   ]) {
-    it(`stores ${minutes} minutes as ${expected}`, async () => {
+    test(`stores ${minutes} minutes as ${expected}`, async () => {
       const entry = await logTime(technician, ticket, { minutes });
       assert.equal(entry.minutes, expected);
     });
   }
 
   for (const minutes of [-60, 0, 0.49, 960.01]) {
-    it(`refuses a period of ${minutes} minutes`, async () => {
+    test(`refuses a period of ${minutes} minutes`, async () => {
       const { status, body } = await technician.request(
         'POST',
         getEntriesPath(ticket),
@@ -58,7 +58,7 @@ describe('logging time', () => {
       assert.deepEqual([status, body.code], [422, 'invalid_period']);
     });
 
-    it(`has a constraint against a period of ${minutes} minutes`, async () => {
+    test(`has a constraint against a period of ${minutes} minutes`, async () => {
       const { id } = await logTime(technician, ticket);
       await assert.rejects(
         server.db
@@ -71,7 +71,7 @@ describe('logging time', () => {
     });
   }
 
-  it('ignores the fields that only the server sets', async () => {
+  test('ignores the fields that only the server sets', async () => {
     const entry = await technician.post(getEntriesPath(ticket), {
       ...buildTimeEntry({ minutes: 60 }),
       minutes: 600,
@@ -85,24 +85,24 @@ describe('logging time', () => {
     );
   });
 
-  it('accepts an overlap', async () => {
+  test('accepts an overlap', async () => {
     await logTime(technician, ticket);
     await logTime(technician, ticket);
     assert.equal((await listTicketEntries()).length, 2);
   });
 
-  it('accepts queued time after the ticket was reassigned', async () => {
+  test('accepts queued time after the ticket was reassigned', async () => {
     await admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id });
     const entry = await logTime(technician, ticket);
     assert.deepEqual(await listTicketEntries(), [entry]);
   });
 
-  it('stores time with no ticket as non-billable', async () => {
+  test('stores time with no ticket as non-billable', async () => {
     const entry = await logTime(technician, null, { ticketId: ticket.id });
     assert.deepEqual([entry.ticketId, entry.billable], [null, false]);
   });
 
-  it('refuses billable time with no ticket', async () => {
+  test('refuses billable time with no ticket', async () => {
     const { body } = await technician.request(
       'POST',
       '/time-entries',
@@ -120,7 +120,7 @@ describe('correcting time', () => {
     entryPath = `${getEntriesPath(ticket)}/${entry.id}`;
   });
 
-  it('changes only the given fields', async () => {
+  test('changes only the given fields', async () => {
     const { minutes, billable, description } = await technician.patch(
       entryPath,
       buildTimeEntry({ minutes: 45 }),
@@ -128,7 +128,7 @@ describe('correcting time', () => {
     assert.deepEqual([minutes, billable, description], [45, true, 'Element']);
   });
 
-  it('keeps the old values, with who replaced them', async () => {
+  test('keeps the old values, with who replaced them', async () => {
     await admin.patch(
       entryPath,
       buildTimeEntry({ minutes: 45, description: 'Valve' }),
@@ -145,19 +145,19 @@ describe('correcting time', () => {
     );
   });
 
-  it('records no correction when nothing changes', async () => {
+  test('records no correction when nothing changes', async () => {
     await technician.patch(entryPath, { description: 'Element' });
     assert.deepEqual((await getTimesheet(technician)).corrections, []);
   });
 
-  it('checks a new start against the stored end', async () => {
+  test('checks a new start against the stored end', async () => {
     const { body } = await technician.request('PATCH', entryPath, {
       start: entry.end,
     });
     assert.equal(body.code, 'invalid_period');
   });
 
-  it('ignores the fields that only the server sets', async () => {
+  test('ignores the fields that only the server sets', async () => {
     const response = await technician.patch(entryPath, {
       minutes: 600,
       userId: admin.id,
@@ -166,7 +166,7 @@ describe('correcting time', () => {
     assert.deepEqual(response, entry);
   });
 
-  it('refuses a colleague who can see the ticket', async () => {
+  test('refuses a colleague who can see the ticket', async () => {
     const colleague = await server.createUser();
     await admin.patch(`/tickets/${ticket.id}`, { assigneeId: colleague.id });
     const { status } = await colleague.request('PATCH', entryPath, {
@@ -175,7 +175,7 @@ describe('correcting time', () => {
     assert.equal(status, 403);
   });
 
-  it('refuses the id of another ticket’s entry', async () => {
+  test('refuses the id of another ticket’s entry', async () => {
     const otherTicket = await createTicket(admin);
     const { status } = await admin.request(
       'PATCH',
@@ -185,7 +185,7 @@ describe('correcting time', () => {
     assert.equal(status, 404);
   });
 
-  it('lets the author correct time on a deleted ticket', async () => {
+  test('lets the author correct time on a deleted ticket', async () => {
     await admin.post('/tickets/delete', { ids: [ticket.id] });
     const { minutes } = await technician.patch(
       `/time-entries/${entry.id}`,
@@ -195,7 +195,7 @@ describe('correcting time', () => {
   });
 
   for (const method of ['PATCH', 'DELETE']) {
-    it(`refuses an admin’s ${method} once the entry is invoiced`, async () => {
+    test(`refuses an admin’s ${method} once the entry is invoiced`, async () => {
       await admin.patch('/business', {
         name: 'Sample Plumbing',
         abn: '51824753556',
@@ -220,13 +220,13 @@ describe('correcting time', () => {
 });
 
 describe('removing time', () => {
-  it('takes the entry off the ticket', async () => {
+  test('takes the entry off the ticket', async () => {
     const entry = await logTime(technician, ticket);
     await technician.delete(`/time-entries/${entry.id}`);
     assert.deepEqual(await listTicketEntries(), []);
   });
 
-  it('keeps the removed values', async () => {
+  test('keeps the removed values', async () => {
     const entry = await logTime(technician, ticket);
     await technician.delete(`/time-entries/${entry.id}`);
     const { corrections } = await getTimesheet(technician);
@@ -236,7 +236,7 @@ describe('removing time', () => {
     );
   });
 
-  it('is not undone by a replay of the entry’s creation', async () => {
+  test('is not undone by a replay of the entry’s creation', async () => {
     const request = [
       getEntriesPath(ticket),
       buildTimeEntry({ id: randomUUID() }),

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, test } from 'node:test';
 import { startTestServer } from '../../support/testServer.js';
 import { createTicket } from '../../support/ticketFixtures.js';
 import { getTimesheet, logTime } from '../../support/timeFixtures.js';
@@ -24,7 +24,7 @@ async function listBillableMinutes(weekOf = '2027-01-04') {
 }
 
 describe('GET /timesheets', () => {
-  it('runs from Monday to Sunday, for any date in the week', async () => {
+  test('runs from Monday to Sunday, for any date in the week', async () => {
     const { days } = await getTimesheet(technician, { weekOf: '2027-01-10' });
     assert.deepEqual(
       [days.length, days[0].date, days[6].date],
@@ -32,7 +32,7 @@ describe('GET /timesheets', () => {
     );
   });
 
-  it('splits a day into billable and non-billable minutes', async () => {
+  test('splits a day into billable and non-billable minutes', async () => {
     await logTime(technician, ticket, { minutes: 90 });
     await logTime(technician, ticket, { minutes: 20, billable: false });
     await logTime(technician, null, { minutes: 25 });
@@ -45,18 +45,18 @@ describe('GET /timesheets', () => {
     });
   });
 
-  it('leaves out a colleague’s time on the same ticket', async () => {
+  test('leaves out a colleague’s time on the same ticket', async () => {
     await logTime(admin, ticket);
     assert.equal((await getTimesheet(technician)).totalMinutes, 0);
   });
 
-  it('shows an admin another user’s week', async () => {
+  test('shows an admin another user’s week', async () => {
     await logTime(technician, ticket);
     const timesheet = await getTimesheet(admin, { userId: technician.id });
     assert.equal(timesheet.totalMinutes, 120);
   });
 
-  it('splits an entry across midnight between its days', async () => {
+  test('splits an entry across midnight between its days', async () => {
     await logTime(technician, ticket, {
       start: '2027-01-05T22:30:00+11:00',
       minutes: 210,
@@ -64,7 +64,7 @@ describe('GET /timesheets', () => {
     assert.deepEqual(await listBillableMinutes(), [0, 90, 120, 0, 0, 0, 0]);
   });
 
-  it('splits an entry across Sunday midnight between its weeks', async () => {
+  test('splits an entry across Sunday midnight between its weeks', async () => {
     await logTime(technician, ticket, {
       start: '2027-01-10T09:00:00+11:00',
       minutes: 960,
@@ -80,7 +80,7 @@ describe('GET /timesheets', () => {
     ['2027-04-04', '+11:00', '+10:00', 240],
     ['2027-10-03', '+10:00', '+11:00', 120],
   ]) {
-    it(`counts 01:00 to 04:00 in Sydney on ${date} as ${expected} minutes`, async () => {
+    test(`counts 01:00 to 04:00 in Sydney on ${date} as ${expected} minutes`, async () => {
       await logTime(technician, ticket, {
         start: `${date}T01:00:00${startOffset}`,
         end: `${date}T04:00:00${endOffset}`,
@@ -97,7 +97,7 @@ describe('GET /timesheets', () => {
     });
   }
 
-  it('includes the 25th hour of the day that daylight saving ends', async () => {
+  test('includes the 25th hour of the day that daylight saving ends', async () => {
     await logTime(technician, ticket, {
       start: '2027-04-04T23:00:00+10:00',
       minutes: 60,
@@ -108,7 +108,7 @@ describe('GET /timesheets', () => {
     );
   });
 
-  it('uses the business’s time zone', async context => {
+  test('uses the business’s time zone', async context => {
     await admin.patch('/business', { timeZone: 'Australia/Perth' });
     context.after(() =>
       admin.patch('/business', { timeZone: 'Australia/Sydney' }),
@@ -117,7 +117,7 @@ describe('GET /timesheets', () => {
     assert.deepEqual(await listBillableMinutes(), [120, 0, 0, 0, 0, 0, 0]);
   });
 
-  it('names a visible ticket', async () => {
+  test('names a visible ticket', async () => {
     await logTime(technician, ticket);
     const [entry] = (await getTimesheet(technician)).entries;
     assert.deepEqual(
@@ -131,7 +131,7 @@ describe('GET /timesheets', () => {
     reassigned: () =>
       admin.patch(`/tickets/${ticket.id}`, { assigneeId: admin.id }),
   })) {
-    it(`counts the time of a ${state} ticket without naming it`, async () => {
+    test(`counts the time of a ${state} ticket without naming it`, async () => {
       await logTime(technician, ticket);
       await hideTicket();
 
@@ -149,7 +149,7 @@ describe('GET /timesheets', () => {
     });
   }
 
-  it('refuses a date that does not exist', async () => {
+  test('refuses a date that does not exist', async () => {
     const { status } = await technician.request(
       'GET',
       '/timesheets?weekOf=2027-02-30',
