@@ -135,6 +135,8 @@ for (const [name, task] of Object.entries(TASKS)) {
 
 test('a double tap doesn’t press the control that its first half put there', async () => {
   const { page, ticketCard } = await openTicketList();
+  // Installed before any tap, because the fake clock can't clear a real timer.
+  await page.clock.install();
   await ticketCard.click();
   const { x, y, width, height } = await getButton(
     page,
