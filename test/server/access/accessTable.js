@@ -25,7 +25,7 @@ export function getRouteName({ method, url }) {
 
 /** Builds a valid request for `row` against a new `ticket` of `actors.assignee`. */
 export async function prepareRequest(row, actors) {
-  const ticket = await createTicket(actors.admin, {
+  const ticket = await createTicket(actors.assignee, {
     assigneeId: actors.assignee.id,
   });
   const prepared = (await row.prepare?.({ ...actors, ticket })) ?? {};

@@ -2,7 +2,7 @@ import { buildTimeEntry, logTime } from '../../../support/timeFixtures.js';
 import { ADMINS, SIGNED_IN, TICKET_VIEWERS } from '../expectations.js';
 
 const CORRECTION = { description: 'Replace element' };
-const EMPTY_WEEK = '2026-06-01';
+const WEEK_OF = '2026-06-01';
 
 const prepareNewEntry = () => ({ body: buildTimeEntry() });
 
@@ -47,34 +47,37 @@ export const rows = [
     route: 'GET /timesheets',
     expected: { ...ADMINS, assignee: 200 },
     prepare: ({ assignee }) => ({
-      query: { weekOf: EMPTY_WEEK, userId: assignee.id },
+      query: { weekOf: WEEK_OF, userId: assignee.id },
     }),
   },
   {
     route: 'GET /timesheets/team',
     expected: ADMINS,
-    prepare: () => ({ query: { weekOf: EMPTY_WEEK } }),
+    prepare: () => ({ query: { weekOf: WEEK_OF } }),
   },
   {
     route: 'GET /timesheets/export',
     expected: ADMINS,
-    prepare: () => ({ query: { weekOf: EMPTY_WEEK } }),
+    prepare: () => ({ query: { weekOf: WEEK_OF } }),
   },
   {
     route: 'POST /timesheets/approve',
     expected: ADMINS,
-    prepare: ({ assignee }) => ({
-      body: {
-        weekOf: EMPTY_WEEK,
-        timesheets: [{ userId: assignee.id, totalMinutes: 0 }],
-      },
-    }),
+    async prepare({ server }) {
+      const user = await server.createUser();
+      return {
+        body: {
+          weekOf: WEEK_OF,
+          timesheets: [{ userId: user.id, totalMinutes: 0 }],
+        },
+      };
+    },
   },
   {
     route: 'POST /timesheets/reopen',
     expected: ADMINS,
     prepare: ({ assignee }) => ({
-      body: { weekOf: EMPTY_WEEK, userId: assignee.id },
+      body: { weekOf: WEEK_OF, userId: assignee.id },
     }),
   },
 ];
