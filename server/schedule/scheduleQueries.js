@@ -12,8 +12,11 @@ const APPOINTMENT_COLUMNS = [
   'tickets.suburb',
   'tickets.scheduledStart',
   'tickets.scheduledEnd',
-  'customers.name as customerName',
-  'customers.phone as customerPhone',
+  'tickets.customerName',
+  // As a join, the prepared statement's generic plan reads every customer.
+  sql`(select phone from customers where id = tickets.customer_id)`.as(
+    'customerPhone',
+  ),
 ];
 
 /** `isVisitInPeriod` as a condition, in the form that the index tickets_visit_end serves. */
@@ -26,7 +29,6 @@ function buildPeriodFilter({ start, end }) {
 export function listAppointments(db, { assigneeId, period, limit }) {
   return db
     .selectFrom('tickets')
-    .innerJoin('customers', 'customers.id', 'tickets.customerId')
     .select(APPOINTMENT_COLUMNS)
     .where('tickets.assigneeId', '=', assigneeId)
     .where('tickets.deleted', '=', false)
