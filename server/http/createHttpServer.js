@@ -55,9 +55,17 @@ function setCommonHeaders(request, reply, done) {
 }
 
 // A keep-alive connection that is busy when the server closes would delay the exit.
-function closeConnectionWhenDraining(request, reply, _payload, done) {
+function announceCloseWhenDraining(request, reply, _payload, done) {
   if (!request.server.server.listening) {
     reply.header('connection', 'close');
+  }
+  done();
+}
+
+// A download that began before the server closed has already promised keep-alive.
+function endConnectionWhenDraining(request, _reply, done) {
+  if (!request.server.server.listening) {
+    request.socket?.end();
   }
   done();
 }
@@ -96,7 +104,8 @@ export async function createHttpServer(services, routes) {
     throw errors.notFound('page');
   });
   app.addHook('onRequest', setCommonHeaders);
-  app.addHook('onSend', closeConnectionWhenDraining);
+  app.addHook('onSend', announceCloseWhenDraining);
+  app.addHook('onResponse', endConnectionWhenDraining);
   app.addHook('onResponse', logResponse);
 
   await app.register(helmet, getHelmetOptions());
