@@ -13,6 +13,15 @@ export const SMALL_PHONE = {
   reducedMotion: 'reduce',
 };
 
+// netinfo listens only to navigator.connection, which the headless shell never updates.
+function forwardConnectivityEvents() {
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () =>
+      navigator.connection.dispatchEvent(new Event('change')),
+    );
+  }
+}
+
 /** Starts Chromium. Each phone is a browser context, with storage of its own. */
 export async function startPhones(appUrl) {
   const browser = await launchChromium();
@@ -29,6 +38,7 @@ export async function startPhones(appUrl) {
       ...contextOptions,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    await context.addInitScript(forwardConnectivityEvents);
 
     // Only the first load is signed in this way, so a reload is an app restart.
     const pendingSignIns = [signIn];
